@@ -1,0 +1,12 @@
+export { default as account } from './account.json';
+export { default as common } from './common.json';
+export { default as fields } from './fields.json';
+export { default as formFill } from './formFill.json';
+export { default as formList } from './formList.json';
+export { default as live } from './live.json';
+export { default as location } from './location.json';
+export { default as media } from './media.json';
+export { default as publicForm } from './publicForm.json';
+export { default as review } from './review.json';
+export { default as sent } from './sent.json';
+export { default as swiss } from './swiss.json';
