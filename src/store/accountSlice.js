@@ -1,1 +1,26 @@
-export const accountReducer = (state = {}) => state;
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+
+// An `instance` without a `member` means that the instance ended the sign-in.
+const initialState = { instance: null, member: null };
+
+const accountSlice = createSlice({
+  name: 'account',
+  initialState,
+  reducers: {
+    accountChanged: (_state, { payload: { instance, member } }) => ({ instance, member }),
+  },
+});
+
+export const { accountChanged } = accountSlice.actions;
+export const accountReducer = accountSlice.reducer;
+
+/** Returns `{ instance: { host, name, … } | null, member: { id, displayName, email } | null }`. */
+export const selectAccount = state => state.account;
+
+export const selectIsSignInExpired = ({ account }) => Boolean(account.instance) && !account.member;
+
+/** Returns the signed-in member's principal, with a stable reference, or null. */
+export const selectMemberPrincipal = createSelector(
+  [state => state.account.instance?.host, state => state.account.member?.id],
+  (instanceHost, userId) => (userId ? { type: 'member', instanceHost, userId } : null),
+);
