@@ -1,3 +1,5 @@
+import { createFakePermissions } from './fakePermissions.js';
+
 export function createFakeMediaAdapters() {
-  return {};
+  return { permissions: createFakePermissions() };
 }

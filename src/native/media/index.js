@@ -1,3 +1,5 @@
+import { createPermissions } from './permissions';
+
 export function createNativeMediaAdapters() {
-  return {};
+  return { permissions: createPermissions() };
 }

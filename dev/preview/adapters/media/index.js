@@ -1,3 +1,5 @@
+import { createBrowserPermissions } from './browserPermissions';
+
 export function createBrowserMediaAdapters() {
-  return {};
+  return { permissions: createBrowserPermissions() };
 }
