@@ -27,6 +27,7 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   plugins: ['import', 'i18next'],
   env: { es2022: true },
+  globals: { TextEncoder: 'readonly' },
   ignorePatterns: ['dist/', '.cache/', 'android/', 'ios/', 'test-results/', 'screenshots/'],
   rules: {
     curly: 'error',

@@ -1,1 +1,13 @@
-export {};
+export * from './answers.js';
+export * from './edits.js';
+export * from './fieldPaths.js';
+export * from './formatValue.js';
+export * from './migrateValues.js';
+export * from './outline.js';
+export * from './principal.js';
+export * from './referenceLists.js';
+export * from './responseLimits.js';
+export * from './validateFormDefinition.js';
+export * from './validateResponse.js';
+export * from './valueTypes.js';
+export * from './visibility.js';

@@ -1,0 +1,7 @@
+/**
+ * Returns the string under which the data of `principal` is stored. A principal is the identity
+ * behind a draft or request: a member, a session guest or the holder of a public token.
+ */
+export function getPrincipalKey({ type, instanceHost, userId, publicToken }) {
+  return [instanceHost, type, type === 'anonymous' ? publicToken : userId].join('|');
+}
