@@ -12,6 +12,9 @@ const FORMATS_BY_MIME = {
   'audio/mp4': { extension: 'm4a', magic: ISO_MEDIA_MAGIC },
 };
 
+export const PHOTO_LONG_EDGE_PIXELS = 2500;
+export const PHOTO_JPEG_QUALITY = 0.8;
+
 /** The number of leading bytes that `matchesMagicNumber` needs. */
 export const MAGIC_NUMBER_BYTES = 8;
 
