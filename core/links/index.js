@@ -1,1 +1,1 @@
-export {};
+export * from './links.js';

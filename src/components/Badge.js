@@ -1,0 +1,31 @@
+import { makeStyles, useTheme } from '@rneui/themed';
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** A small pill that shows a count or a status. */
+export function Badge({ label, tone = 'primary', icon, style }) {
+  const styles = useStyles();
+  const { colors } = useTheme().theme;
+  return (
+    <View style={[styles.badge, { backgroundColor: colors[`${tone}Tint`] }, style]}>
+      {icon && <Icon name={icon} size={14} color={tone} />}
+      <Text variant="caption" weight="semiBold" color={tone} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ radii, spacing }) => ({
+  badge: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 3,
+    borderRadius: radii.pill,
+  },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,84 @@
+import { makeStyles, useTheme } from '@rneui/themed';
+import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TONE_ICONS } from './toneIcons';
+import { Touchable } from './Touchable';
+
+/**
+ * A full-width strip under the header, or with `isInset` a rounded notice within the content.
+ * `tone` may also be `inverse`. `action` is `{ label, onPress }`.
+ */
+export function Banner({
+  title,
+  message,
+  tone = 'primary',
+  icon = TONE_ICONS[tone],
+  action,
+  isInset = false,
+  style,
+}) {
+  const styles = useStyles();
+  const { colors } = useTheme().theme;
+  useAnnouncement([title, message].filter(Boolean).join('. '));
+
+  const isInverse = tone === 'inverse';
+  const color = isInverse ? 'onInverse' : tone;
+  const backgroundColor = isInverse ? colors.inverse : colors[`${tone}Tint`];
+
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.banner, isInset && styles.inset, { backgroundColor }, style]}
+    >
+      <View style={styles.content}>
+        <Icon name={icon} size={18} color={color} style={styles.icon} />
+        <View style={styles.texts}>
+          {Boolean(title) && (
+            <Text variant="secondary" weight="bold" color={color} style={styles.text}>
+              {title}
+            </Text>
+          )}
+          {Boolean(message) && (
+            <Text variant="secondary" weight="medium" color={color} style={styles.text}>
+              {message}
+            </Text>
+          )}
+        </View>
+      </View>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="secondary" weight="bold" color={color} style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ radii, sizes, spacing }) => ({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  inset: { paddingHorizontal: spacing.md, paddingVertical: 2, borderRadius: radii.button },
+  content: {
+    flexGrow: 1,
+    flexBasis: 200,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingVertical: 10,
+  },
+  icon: { marginTop: 1 },
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  text: { flexShrink: 1 },
+  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+  actionLabel: { textAlign: 'right', textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { makeStyles } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HEADER_MAX_FONT_SCALE, HeaderAction } from './HeaderAction';
+import { Text } from './Text';
+
+// The title's minimum width plus the bar's padding, and an icon action plus its gap.
+const RESERVED_TITLE_WIDTH = 140;
+const ICON_ACTION_WIDTH = 50;
+const SINGLE_LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: HEADER_MAX_FONT_SCALE };
+
+/**
+ * `variant` is `back`, `close` (full-screen editors) or `root` (large title, no back button).
+ * `actions` holds the props of each HeaderAction; falsy entries are skipped.
+ */
+export function Header({ title, subtitle, variant = 'back', onBack, actions = [], style }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+
+  const isRoot = variant === 'root';
+  const shownActions = actions.filter(Boolean);
+  const otherControlCount = isRoot ? shownActions.length - 1 : shownActions.length;
+  const maxActionWidth = width - RESERVED_TITLE_WIDTH - otherControlCount * ICON_ACTION_WIDTH;
+  const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+
+  return (
+    <View style={[styles.header, safeArea, style]}>
+      <View style={styles.bar}>
+        {!isRoot && (
+          <HeaderAction
+            icon={variant === 'close' ? 'close' : 'chevron-back'}
+            label={t(variant)}
+            onPress={onBack ?? (() => navigation.goBack())}
+          />
+        )}
+        <View style={[styles.titles, isRoot && styles.rootTitles]}>
+          <Text
+            role="heading"
+            variant={isRoot ? 'heading' : 'header'}
+            color="onHeader"
+            style={isRoot && styles.rootTitle}
+            {...SINGLE_LINE_PROPS}
+          >
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="caption" color="onHeaderSecondary" {...SINGLE_LINE_PROPS}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {shownActions.map(action => (
+          <HeaderAction key={action.label} maxWidth={maxActionWidth} {...action} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, spacing }) => ({
+  header: { backgroundColor: colors.header },
+  bar: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.md,
+  },
+  titles: { flex: 1 },
+  rootTitles: { flexDirection: 'column-reverse', paddingLeft: spacing.md },
+  rootTitle: { fontSize: 22, lineHeight: 28 },
+}));

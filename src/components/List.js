@@ -1,0 +1,25 @@
+import { useTheme } from '@rneui/themed';
+import { FlashList } from '@shopify/flash-list';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+// FlashList would otherwise keep the old first row in place and hide rows added above it.
+const NO_SCROLL_ANCHOR = { disabled: true };
+
+/** A FlashList with the page gutter that ends clear of the home bar. */
+export function List({ contentContainerStyle, ...props }) {
+  const { spacing } = useTheme().theme;
+  const insets = useSafeAreaInsets();
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      contentContainerStyle={{
+        paddingHorizontal: spacing.lg,
+        paddingBottom: spacing.lg + insets.bottom,
+        ...contentContainerStyle,
+      }}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Banner } from './Banner';
+
+/** Renders nothing while the phone is online. */
+export function OfflineBanner({ message }) {
+  const { t } = useTranslation();
+  const isOnline = useSelector(state => state.connectivity.isOnline);
+  if (isOnline) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="inverse"
+      icon="cloud-offline-outline"
+      title={t('offline')}
+      message={message ?? t('offlineHint')}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { SheetPanel } from './SheetPanel';
+
+/**
+ * A bottom sheet, mounted only while it is on screen. `onClose` asks the owner to set `isOpen` to
+ * false. `onHidden` runs once the sheet is gone: iOS can present another modal only after that.
+ * The other props are SheetPanel's.
+ */
+export function Sheet({ isOpen, onHidden, ...panelProps }) {
+  const [isMounted, setIsMounted] = useState(isOpen);
+  const [hideCount, setHideCount] = useState(0);
+  if (isOpen && !isMounted) {
+    setIsMounted(true);
+  }
+
+  const notifyHidden = useEffectEvent(() => onHidden?.());
+  useEffect(() => {
+    if (hideCount > 0) {
+      notifyHidden();
+    }
+  }, [hideCount]);
+
+  function unmountPanel() {
+    setIsMounted(false);
+    setHideCount(count => count + 1);
+  }
+
+  // The key gives a sheet that is reopened during its closing animation a new panel.
+  return (
+    isMounted && (
+      <SheetPanel key={hideCount} isOpen={isOpen} onHidden={unmountPanel} {...panelProps} />
+    )
+  );
+}

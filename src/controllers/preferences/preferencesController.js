@@ -1,0 +1,30 @@
+import { LANGUAGES } from '@constata/core';
+import { languageChanged } from '../../store/preferencesSlice';
+
+const STORAGE_KEY = 'preferences';
+const FALLBACK_LANGUAGE = 'en';
+// Phones set to Swiss German or Romansh get German.
+const LANGUAGE_ALIASES = { gsw: 'de', rm: 'de' };
+
+function findSupportedLanguage(languageTags) {
+  return languageTags
+    .map(languageTag => languageTag.toLowerCase().split('-')[0])
+    .map(language => LANGUAGE_ALIASES[language] ?? language)
+    .find(language => LANGUAGES.includes(language));
+}
+
+/** The app follows the phone's language until the user chooses one. */
+export function createPreferencesController({ adapters, storage, store }) {
+  async function start() {
+    const preferences = await storage.getItem(STORAGE_KEY).catch(adapters.logger.logError);
+    const phoneLanguage = findSupportedLanguage(adapters.locale.getPreferredLanguages());
+    store.dispatch(languageChanged(preferences?.language ?? phoneLanguage ?? FALLBACK_LANGUAGE));
+  }
+
+  async function setLanguage(language) {
+    store.dispatch(languageChanged(language));
+    await storage.setItem(STORAGE_KEY, { schemaVersion: 1, language });
+  }
+
+  return { start, setLanguage };
+}

@@ -1,0 +1,70 @@
+// Colours that do not depend on the colour scheme: the brand, and content on the header or camera.
+const sharedColors = {
+  brand: '#085CA7',
+  white: '#FFFFFF',
+  black: '#000000',
+  onHeader: '#FFFFFF',
+  onHeaderSecondary: '#D3E4F5',
+  headerControl: 'rgba(255, 255, 255, 0.14)',
+  scrim: 'rgba(8, 12, 18, 0.62)',
+};
+
+export const lightColors = {
+  ...sharedColors,
+  header: '#085CA7',
+  primary: '#085CA7',
+  onPrimary: '#FFFFFF',
+  primaryTint: '#E4EEF8',
+  background: '#F1F2F7',
+  card: '#FFFFFF',
+  inputBackground: '#F1F2F7',
+  border: '#E2E2E2',
+  text: '#121820',
+  secondaryText: '#5A616B',
+  success: '#086E19',
+  successTint: '#E2F4E5',
+  error: '#C62828',
+  errorTint: '#FDECEC',
+  warning: '#7A4F00',
+  warningTint: '#FFF1CC',
+  neutral: '#5A616B',
+  neutralTint: '#E8EAF0',
+  inverse: '#2A3039',
+  onInverse: '#FFFFFF',
+};
+
+export const darkColors = {
+  ...sharedColors,
+  header: '#0B3A66',
+  primary: '#83B8EA',
+  onPrimary: '#0E1116',
+  primaryTint: '#17314B',
+  background: '#0E1116',
+  card: '#191D24',
+  inputBackground: '#262B34',
+  border: '#30363F',
+  text: '#F2F4F7',
+  secondaryText: '#A9B1BC',
+  success: '#6FD387',
+  successTint: '#15321E',
+  error: '#FF8A80',
+  errorTint: '#3E1E1E',
+  warning: '#FFD37A',
+  warningTint: '#3A2E10',
+  neutral: '#A9B1BC',
+  neutralTint: '#2B313B',
+  inverse: '#343B46',
+  onInverse: '#F2F4F7',
+};
+
+/** Each has a contrast of at least 4.5 with white initials. */
+export const avatarColors = [
+  '#085CA7',
+  '#8A3DB0',
+  '#0B7A75',
+  '#B4480B',
+  '#B02A63',
+  '#4A55C4',
+  '#55701A',
+  '#7A5230',
+];
