@@ -1,1 +1,6 @@
+export * from './editDocuments.js';
+export * from './logicalClock.js';
+export * from './participants.js';
+export * from './replica.js';
 export * from './sessionCode.js';
+export { listPendingUploadPaths } from './sharedValues.js';

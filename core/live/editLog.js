@@ -1,0 +1,87 @@
+import { joinFieldPath, resolveFieldPath, splitFieldPath } from '../forms/index.js';
+import { getEditDocumentId } from './editDocuments.js';
+import { isGuestId } from './participants.js';
+
+/** Orders edits by `logicalTimestamp`, then by document id. The last one wins. */
+export function compareEdits(first, second) {
+  return (
+    first.logicalTimestamp - second.logicalTimestamp ||
+    (getEditDocumentId(first) < getEditDocumentId(second) ? -1 : 1)
+  );
+}
+
+/** Returns `fieldPath` preceded by the paths of the field, row and cell that contain it. */
+export function listEnclosingPaths(fieldPath) {
+  const segments = splitFieldPath(fieldPath);
+  return segments.map((_, index) => joinFieldPath(...segments.slice(0, index + 1)));
+}
+
+// A signature belongs to the signer named in its first stored version; a client cannot forge that
+// order. A guest may only sign under their own id, and only change their own signature.
+function filterSignatureEdits(edits) {
+  const authenticEdits = edits.filter(
+    ({ editorId, value }) => !isGuestId(editorId) || !value || value.signing.signerId === editorId,
+  );
+  const [firstVersion] = authenticEdits
+    .filter(edit => edit.value)
+    .sort(
+      (first, second) =>
+        (first.storedAtMs ?? Infinity) - (second.storedAtMs ?? Infinity) ||
+        compareEdits(first, second),
+    );
+  const signerId = firstVersion?.value.signing.signerId;
+  return authenticEdits.filter(
+    ({ editorId }) => !isGuestId(editorId) || !firstVersion || editorId === signerId,
+  );
+}
+
+/**
+ * Keeps the newest version of each edit document. The winning edit of a path depends only on the
+ * set of added edits, not on their order or on duplicates.
+ */
+export function createEditLog(form) {
+  const editsByPath = new Map();
+  const winningEditsByPath = new Map();
+  const editedPathsByEnclosingPath = new Map();
+
+  function selectWinningEdit(fieldPath) {
+    const edits = [...editsByPath.get(fieldPath).values()];
+    const isSignature = resolveFieldPath(form, fieldPath).field.type === 'signature';
+    return (isSignature ? filterSignatureEdits(edits) : edits).sort(compareEdits).at(-1);
+  }
+
+  function registerPath(fieldPath) {
+    editsByPath.set(fieldPath, new Map());
+    for (const enclosingPath of listEnclosingPaths(fieldPath)) {
+      const editedPaths = editedPathsByEnclosingPath.get(enclosingPath) ?? new Set();
+      editedPathsByEnclosingPath.set(enclosingPath, editedPaths.add(fieldPath));
+    }
+  }
+
+  return {
+    addEdit(edit) {
+      const { fieldPath } = edit;
+      if (!editsByPath.has(fieldPath)) {
+        registerPath(fieldPath);
+      }
+      const editsById = editsByPath.get(fieldPath);
+      const documentId = getEditDocumentId(edit);
+      const isOutdated = editsById.get(documentId)?.logicalTimestamp > edit.logicalTimestamp;
+      if (!isOutdated) {
+        editsById.set(documentId, edit);
+        winningEditsByPath.set(fieldPath, selectWinningEdit(fieldPath));
+      }
+    },
+
+    getWinningEdit(fieldPath) {
+      return winningEditsByPath.get(fieldPath);
+    },
+
+    /** Returns the winning edits of `fieldPath` and of its rows, cells and attachments. */
+    listWinningEditsWithin(fieldPath) {
+      return [...(editedPathsByEnclosingPath.get(fieldPath) ?? [])]
+        .map(editedPath => winningEditsByPath.get(editedPath))
+        .filter(Boolean);
+    },
+  };
+}

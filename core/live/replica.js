@@ -1,0 +1,131 @@
+import { getNextSortIndex, resolveFieldPath } from '../forms/index.js';
+import { areValuesEqual, createDraftProjection, getEnclosingRowPath } from './draftProjection.js';
+import { compareEdits, createEditLog, listEnclosingPaths } from './editLog.js';
+import { getSharedValue, isPathShared, isPathVisible, listSharedPaths } from './sharedValues.js';
+
+/**
+ * Returns one device's copy of a session's edits. It does no I/O: the caller passes in the draft's
+ * values, applies the edits of `getDraftEdits` to the draft, and stores and sends `getOutbox()`.
+ * `outbox` is the stored result of an earlier `getOutbox()`.
+ */
+export function createReplica({ form, editorId, deviceId, clock, outbox = [] }) {
+  const editLog = createEditLog(form);
+  // An edit is unconfirmed until it is received back. Every edit stored before it has been
+  // received by then, so it is known whether one of them outranks it.
+  const unconfirmedEditsByPath = new Map();
+  const acknowledgedEdits = new WeakSet();
+
+  function addOwnEdit({ fieldPath, value, logicalTimestamp }) {
+    const edit = { editorId, deviceId, fieldPath, value, logicalTimestamp };
+    clock.observeTimestamp(logicalTimestamp);
+    editLog.addEdit(edit);
+    unconfirmedEditsByPath.set(fieldPath, edit);
+  }
+
+  function isOwnEdit(edit) {
+    return edit.editorId === editorId && edit.deviceId === deviceId;
+  }
+
+  function isOutranked(edit) {
+    return !areValuesEqual(editLog.getWinningEdit(edit.fieldPath)?.value, edit.value);
+  }
+
+  function isInRemotelyDeletedRow(edit) {
+    const rowPath = getEnclosingRowPath(form, edit.fieldPath);
+    const rowEdit = rowPath && editLog.getWinningEdit(rowPath);
+    return edit.value !== null && rowEdit?.value === null && !isOwnEdit(rowEdit);
+  }
+
+  function isStaleDeletion(edit) {
+    const isNewerAnswer = other =>
+      other.fieldPath !== edit.fieldPath && other.value !== null && compareEdits(other, edit) > 0;
+    return edit.value === null && editLog.listWinningEditsWithin(edit.fieldPath).some(isNewerAnswer);
+  }
+
+  function restoreRow(values, fieldPath) {
+    const rows = values[resolveFieldPath(form, fieldPath).rootField.id];
+    const value = { sortIndex: getNextSortIndex(rows) };
+    addOwnEdit({ fieldPath, value, logicalTimestamp: clock.createTimestamp() });
+  }
+
+  function isConfirmation(edit) {
+    const unconfirmedEdit = unconfirmedEditsByPath.get(edit.fieldPath);
+    return isOwnEdit(edit) && unconfirmedEdit?.logicalTimestamp === edit.logicalTimestamp;
+  }
+
+  outbox.forEach(addOwnEdit);
+
+  return {
+    getDraftEdits: createDraftProjection(form, editLog),
+
+    /** Queues what changed at `fieldPaths` from `previousValues` to `values` on this device. */
+    recordLocalChanges({ previousValues, values, fieldPaths }) {
+      const logicalTimestamp = clock.createTimestamp();
+      for (const fieldPath of fieldPaths.filter(path => isPathShared(form, path))) {
+        const value = getSharedValue(form, values, fieldPath);
+        const hasChanged =
+          value !== undefined &&
+          !areValuesEqual(value, getSharedValue(form, previousValues, fieldPath));
+        const isWithheld =
+          value !== null &&
+          !editLog.getWinningEdit(fieldPath) &&
+          !isPathVisible(form, values, fieldPath);
+        if (hasChanged && !isWithheld) {
+          addOwnEdit({ fieldPath, value, logicalTimestamp });
+        }
+      }
+    },
+
+    /**
+     * Queues the visible answers that have no edit yet: those from before the session, and those
+     * that were hidden until now. Returns their paths. Call it only after receiving all edits.
+     */
+    recordUnsharedValues(values, logicalTimestamp) {
+      const edits = listSharedPaths(form, values)
+        .filter(fieldPath => !editLog.getWinningEdit(fieldPath))
+        .map(fieldPath => ({ fieldPath, value: getSharedValue(form, values, fieldPath) }))
+        .filter(edit => edit.value !== undefined);
+      edits.forEach(edit => addOwnEdit({ ...edit, logicalTimestamp }));
+      return edits.map(edit => edit.fieldPath);
+    },
+
+    /** Merges stored `edits`. Returns this device's edits that lost before anyone saw them. */
+    receiveEdits(values, edits) {
+      for (const edit of edits) {
+        clock.observeTimestamp(edit.logicalTimestamp);
+        editLog.addEdit(edit);
+      }
+      const overriddenEdits = [];
+      for (const edit of [...unconfirmedEditsByPath.values()]) {
+        if (isOutranked(edit)) {
+          unconfirmedEditsByPath.delete(edit.fieldPath);
+          overriddenEdits.push(edit);
+        } else if (isStaleDeletion(edit)) {
+          restoreRow(values, edit.fieldPath);
+          overriddenEdits.push(edit);
+        }
+      }
+      const confirmedEdits = edits.filter(isConfirmation);
+      confirmedEdits.forEach(edit => unconfirmedEditsByPath.delete(edit.fieldPath));
+      return [...overriddenEdits, ...confirmedEdits.filter(isInRemotelyDeletedRow)];
+    },
+
+    /** Returns the newest unacknowledged edit of each path. */
+    getOutbox() {
+      return [...unconfirmedEditsByPath.values()].filter(edit => !acknowledgedEdits.has(edit));
+    },
+
+    acknowledgeEdits(edits) {
+      edits.forEach(edit => acknowledgedEdits.add(edit));
+    },
+
+    /** Returns the last editor's id for `fieldPaths` and the fields, rows and cells around them. */
+    getLastEditorIds(fieldPaths) {
+      const entries = [...new Set(fieldPaths.flatMap(listEnclosingPaths))].map(fieldPath => [
+        fieldPath,
+        editLog.listWinningEditsWithin(fieldPath).sort(compareEdits).at(-1)?.editorId,
+      ]);
+      return Object.fromEntries(entries);
+    },
+  };
+}

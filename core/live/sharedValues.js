@@ -1,0 +1,69 @@
+import {
+  convertValuesToEdits,
+  getValueAtPath,
+  getVisibleColumns,
+  getVisibleValues,
+  isAttachmentField,
+  isFieldVisible,
+  joinFieldPath,
+  listAttachments,
+  resolveFieldPath,
+} from '../forms/index.js';
+import { omitLocalProperties } from '../media/localProperties.js';
+
+/** Returns whether `fieldPath` addresses a part of `form` outside its host-only fields and columns. */
+export function isPathShared(form, fieldPath) {
+  const target = resolveFieldPath(form, fieldPath);
+  return target !== null && !target.rootField.isSessionHostOnly && !target.field.isSessionHostOnly;
+}
+
+export function isPathVisible(form, values, fieldPath) {
+  const { rootField, field, rowId } = resolveFieldPath(form, fieldPath);
+  const row = rowId && getValueAtPath(form, values, joinFieldPath(rootField.id, rowId));
+  return (
+    isFieldVisible(form, values, rootField) &&
+    (!row || getVisibleColumns(form, values, rootField, row).includes(field))
+  );
+}
+
+/** Returns the path of each answer, row and attachment that is neither hidden nor host-only. */
+export function listSharedPaths(form, values) {
+  return convertValuesToEdits(form, getVisibleValues(form, values))
+    .map(edit => edit.fieldPath)
+    .filter(fieldPath => isPathShared(form, fieldPath));
+}
+
+/**
+ * Returns the value of the edit that shares `fieldPath`. It is undefined for an attachment
+ * without a `remoteKey`, whose file other participants cannot download yet.
+ */
+export function getSharedValue(form, values, fieldPath) {
+  const { field, itemId } = resolveFieldPath(form, fieldPath);
+  const value = getValueAtPath(form, values, fieldPath);
+  if (!itemId || value === null) {
+    return value;
+  }
+  const { id, cells, ...itemValue } = value;
+  if (!isAttachmentField(field)) {
+    return itemValue;
+  }
+  return itemValue.remoteKey ? omitLocalProperties(itemValue) : undefined;
+}
+
+/** Returns the edit for the draft: `edit` with the device-local properties that `values` has. */
+export function convertToDraftEdit(form, values, { fieldPath, value }) {
+  const localValue = getValueAtPath(form, values, fieldPath);
+  if (!value?.sha256 || value.sha256 !== localValue?.sha256) {
+    return { fieldPath, value };
+  }
+  const sharedProperties = omitLocalProperties(localValue);
+  const localEntries = Object.entries(localValue).filter(([key]) => !(key in sharedProperties));
+  return { fieldPath, value: { ...value, ...Object.fromEntries(localEntries) } };
+}
+
+/** Returns the paths of the shared attachments that still wait for their upload. */
+export function listPendingUploadPaths(form, values) {
+  return listAttachments(form, getVisibleValues(form, values))
+    .filter(({ fieldPath, attachment }) => !attachment.remoteKey && isPathShared(form, fieldPath))
+    .map(({ fieldPath }) => fieldPath);
+}
