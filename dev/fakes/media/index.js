@@ -1,5 +1,17 @@
+import { createFakeAudioPlayer, createFakeAudioRecorder } from './fakeAudio.js';
+import { createFakeFileSystem } from './fakeFileSystem.js';
+import { createFakeMediaPicker } from './fakeMediaPicker.js';
 import { createFakePermissions } from './fakePermissions.js';
 
 export function createFakeMediaAdapters() {
-  return { permissions: createFakePermissions() };
+  const fileSystem = createFakeFileSystem();
+  return {
+    permissions: createFakePermissions(),
+    fileSystem,
+    mediaPicker: createFakeMediaPicker(fileSystem),
+    audioRecorder: createFakeAudioRecorder(fileSystem),
+    audioPlayer: createFakeAudioPlayer(),
+    createVideoThumbnail: async uri => `${uri}.jpg`,
+    VideoPlayer: () => null,
+  };
 }

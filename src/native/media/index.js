@@ -3,7 +3,7 @@ import { createAudioRecorder } from './audioRecorder';
 import { createFileSystem } from './fileSystem';
 import { createMediaPicker } from './mediaPicker';
 import { createPermissions } from './permissions';
-import { VideoFrame, VideoPlayer } from './videoViews';
+import { VideoPlayer } from './VideoPlayer';
 
 export function createNativeMediaAdapters() {
   return {
@@ -13,6 +13,5 @@ export function createNativeMediaAdapters() {
     audioRecorder: createAudioRecorder(),
     audioPlayer: createAudioPlayer(),
     VideoPlayer,
-    VideoFrame,
   };
 }
