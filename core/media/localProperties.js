@@ -17,16 +17,3 @@ export function omitLocalPropertiesFromValues(form, values) {
   );
   return applyEdits(form, values, edits);
 }
-
-/** Returns `attachment` as the other participants receive it, or null until it is uploaded. */
-export function getSharedAttachment(attachment) {
-  return attachment.remoteKey ? omitLocalProperties(attachment) : null;
-}
-
-/** Returns `sharedAttachment` with the local file of `localAttachment`, if it has the same content. */
-export function mergeSharedAttachment(localAttachment, sharedAttachment) {
-  const attachment = omitLocalProperties(sharedAttachment);
-  return localAttachment?.localUri && localAttachment.sha256 === attachment.sha256
-    ? { ...attachment, localUri: localAttachment.localUri, status: 'uploaded' }
-    : attachment;
-}

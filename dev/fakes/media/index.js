@@ -11,7 +11,6 @@ export function createFakeMediaAdapters() {
     mediaPicker: createFakeMediaPicker(fileSystem),
     audioRecorder: createFakeAudioRecorder(fileSystem),
     audioPlayer: createFakeAudioPlayer(),
-    createVideoThumbnail: async uri => `${uri}.jpg`,
     VideoPlayer: () => null,
   };
 }

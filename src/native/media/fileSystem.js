@@ -10,15 +10,9 @@ import {
   stat,
   unlink,
 } from '@dr.pogodin/react-native-fs';
-
-const FILE_SCHEME = 'file://';
+import { FILE_SCHEME, convertUriToPath } from './convertUriToPath';
 
 const resolvePath = path => `${DocumentDirectoryPath}/${path}`;
-
-// react-native-fs removes the scheme of a URI but leaves it percent-encoded.
-function convertUriToPath(uri) {
-  return uri.startsWith(FILE_SCHEME) ? decodeURIComponent(uri.slice(FILE_SCHEME.length)) : uri;
-}
 
 function createParentDirectory(path) {
   const directory = path.slice(0, path.lastIndexOf('/'));

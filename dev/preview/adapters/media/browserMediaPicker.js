@@ -1,5 +1,4 @@
 import { PHOTO_JPEG_QUALITY, PHOTO_LONG_EDGE_PIXELS } from '@constata/core';
-import { loadVideo } from './browserVideo';
 
 function chooseFiles(inputAttributes) {
   return new Promise(resolve => {
@@ -10,8 +9,19 @@ function chooseFiles(inputAttributes) {
   });
 }
 
-async function readPhoto(file) {
-  const bitmap = await createImageBitmap(file);
+function loadVideo(uri) {
+  return new Promise((resolve, reject) => {
+    const video = document.createElement('video');
+    video.onloadedmetadata = () => (video.currentTime = 0);
+    video.onseeked = () => resolve(video);
+    video.onerror = () => reject(new Error(`Cannot decode the video at "${uri}"`));
+    video.preload = 'auto';
+    video.src = uri;
+  });
+}
+
+async function renderJpeg(imageSource) {
+  const bitmap = await createImageBitmap(imageSource);
   const scale = Math.min(1, PHOTO_LONG_EDGE_PIXELS / Math.max(bitmap.width, bitmap.height));
   const [width, height] = [bitmap.width, bitmap.height].map(length => Math.round(length * scale));
   const canvas = new OffscreenCanvas(width, height);
@@ -22,8 +32,10 @@ async function readPhoto(file) {
 
 async function readVideo(file) {
   const uri = URL.createObjectURL(file);
-  const { duration } = await loadVideo(uri);
-  return { uri, mime: file.type, durationMs: Math.floor(duration) * 1000 };
+  const video = await loadVideo(uri);
+  const thumbnail = await renderJpeg(video);
+  const durationMs = Math.floor(video.duration) * 1000;
+  return { uri, mime: file.type, durationMs, thumbnailUri: thumbnail.uri };
 }
 
 /** Opens the browser's file chooser in place of both the camera and the gallery. */
@@ -34,7 +46,7 @@ export function createBrowserMediaPicker() {
         accept: mediaType === 'photo' ? 'image/*' : 'video/*',
         multiple: source === 'gallery' && maxCount > 1,
       });
-      return Promise.all(files.map(mediaType === 'photo' ? readPhoto : readVideo));
+      return Promise.all(files.map(mediaType === 'photo' ? renderJpeg : readVideo));
     },
   };
 }

@@ -2,7 +2,7 @@ import { createBrowserAudioPlayer, createBrowserAudioRecorder } from './browserA
 import { createBrowserFileSystem } from './browserFileSystem';
 import { createBrowserMediaPicker } from './browserMediaPicker';
 import { createBrowserPermissions } from './browserPermissions';
-import { VideoPlayer, createVideoThumbnail } from './browserVideo';
+import { BrowserVideoPlayer } from './BrowserVideoPlayer';
 
 export function createBrowserMediaAdapters() {
   return {
@@ -11,7 +11,6 @@ export function createBrowserMediaAdapters() {
     mediaPicker: createBrowserMediaPicker(),
     audioRecorder: createBrowserAudioRecorder(),
     audioPlayer: createBrowserAudioPlayer(),
-    createVideoThumbnail,
-    VideoPlayer,
+    VideoPlayer: BrowserVideoPlayer,
   };
 }
