@@ -1,16 +1,9 @@
-const HOST_PATTERN = '[a-z0-9](?:[a-z0-9.-]{0,251}[a-z0-9])?(?::\\d{1,5})?';
-const KEY_PATTERN = '[\\w-]{1,128}';
-const SUFFIX_PATTERN = '/?(?:[?#].*)?';
+import { parseInstanceAddress } from '../account/index.js';
 
 // The path before `/api` is empty on a deployed instance and holds the project on an emulator.
-const WEB_LINK = new RegExp(
-  `^https?://(${HOST_PATTERN})(?:/[\\w-]+)*/api/(public|join)/(${KEY_PATTERN})${SUFFIX_PATTERN}$`,
-  'i',
-);
-const APP_LINK = new RegExp(
-  `^constata://open/(${HOST_PATTERN})/(public|join)/(${KEY_PATTERN})${SUFFIX_PATTERN}$`,
-  'i',
-);
+const WEB_LINK =
+  /^https?:\/\/([\w.:-]+)(?:\/[\w-]+)*\/api\/(public|join)\/([\w-]{1,128})\/?(?:[?#].*)?$/i;
+const APP_LINK = /^constata:\/\/open\/([\w.:-]+)\/(public|join)\/([\w-]{1,128})\/?(?:[?#].*)?$/i;
 
 /** Returns the web link of a public form. `baseUrl` is the instance's API base URL. */
 export function buildPublicFormLink({ baseUrl, publicToken }) {
@@ -33,13 +26,15 @@ export function buildAppLink(target) {
  * `{ type: 'session', instanceHost, code }`, or null when `text` is neither.
  */
 export function parseLink(text) {
-  const trimmedText = text.trim();
-  const match = WEB_LINK.exec(trimmedText) ?? APP_LINK.exec(trimmedText);
+  const match = WEB_LINK.exec(text.trim()) ?? APP_LINK.exec(text.trim());
   if (!match) {
     return null;
   }
-  const [, host, resource, key] = match;
-  const instanceHost = host.toLowerCase();
+  const [, address, resource, key] = match;
+  const { isValid, host: instanceHost } = parseInstanceAddress(address);
+  if (!isValid) {
+    return null;
+  }
   return resource.toLowerCase() === 'join'
     ? { type: 'session', instanceHost, code: key.toUpperCase() }
     : { type: 'publicForm', instanceHost, publicToken: key };

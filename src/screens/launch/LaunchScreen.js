@@ -1,0 +1,24 @@
+import { makeStyles } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Logo } from '../../components';
+
+/** Continues the native launch screen while stored data is read. */
+export function LaunchScreen() {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')} style={styles.screen}>
+      <Logo size={96} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  screen: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.header,
+  },
+}));

@@ -1,0 +1,83 @@
+import { makeStyles } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, Icon, Text } from '../../components';
+import { WelcomeHero } from './WelcomeHero';
+
+const MIN_HEIGHT_FOR_ILLUSTRATION = 700;
+
+export function WelcomeScreen({ navigation }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_HEIGHT_FOR_ILLUSTRATION;
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <ScrollView bounces={false} contentContainerStyle={styles.grow}>
+        <WelcomeHero isCompact={isCompact} />
+        <View style={[styles.panel, isCompact && styles.grow, { paddingBottom: insets.bottom }]}>
+          <View style={styles.content}>
+            <View style={styles.introduction}>
+              <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+                {t('welcome.title')}
+              </Text>
+              <Text color="secondaryText">{t('welcome.hint')}</Text>
+            </View>
+            <View style={styles.actions}>
+              <Button
+                icon="business-outline"
+                label={t('welcome.connect')}
+                onPress={() => navigation.navigate('InstanceEntry')}
+              />
+              <Button
+                variant="outline"
+                icon="qr-code-outline"
+                label={t('welcome.scan')}
+                onPress={() => navigation.navigate('Scanner')}
+              />
+              <Button
+                variant="text"
+                label={t('welcome.join')}
+                onPress={() => navigation.navigate('JoinSession', {})}
+              />
+              <View style={styles.privacyNote}>
+                <Icon name="shield-checkmark-outline" size={14} color="secondaryText" />
+                <Text variant="caption" style={styles.privacyText}>
+                  {t('welcome.privacy')}
+                </Text>
+              </View>
+            </View>
+          </View>
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
+  screen: { flex: 1, backgroundColor: colors.header },
+  grow: { flexGrow: 1 },
+  panel: {
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radii.panel,
+    borderTopRightRadius: radii.panel,
+  },
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth,
+    alignSelf: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xl,
+    paddingTop: spacing.xxl,
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.lg,
+  },
+  introduction: { gap: spacing.sm },
+  actions: { gap: spacing.sm },
+  privacyNote: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  privacyText: { flexShrink: 1 },
+}));
