@@ -7,6 +7,7 @@ export * from './outline.js';
 export * from './principal.js';
 export * from './referenceLists.js';
 export * from './responseLimits.js';
+export * from './sharedForm.js';
 export * from './validateFormDefinition.js';
 export * from './validateResponse.js';
 export * from './valueTypes.js';

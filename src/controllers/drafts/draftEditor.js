@@ -1,0 +1,88 @@
+import { createListenerSet } from '../createListenerSet';
+import { createAutosave } from './autosave';
+import { createLimitChecker, findMalformedEditError } from './editLimits';
+import { createFormState } from './formState';
+
+/**
+ * Creates the editor of an open draft. Every change of a value passes through its `applyEdits`.
+ * `writeDraft(editor)` stores the current values; `isReadOnly()` blocks the user's edits.
+ */
+export function createDraftEditor({
+  draft,
+  form,
+  listsById,
+  values,
+  writeDraft,
+  isReadOnly,
+  logger,
+}) {
+  const formState = createFormState({ form, listsById, initialValues: values });
+  const findLimitError = createLimitChecker(form, formState.getValues);
+  const editListeners = createListenerSet();
+  const stateListeners = createListenerSet();
+  const closeListeners = createListenerSet();
+  const autosave = createAutosave({
+    writeValues: () => writeDraft(editor),
+    onStatusChange: stateListeners.notifyListeners,
+    logger,
+  });
+
+  // Limits refuse only the user's edits: refusing a remote one would lose another person's work.
+  function findRefusal(edits, origin) {
+    const shapeError = findMalformedEditError(form, edits);
+    if (shapeError || origin !== 'user') {
+      return shapeError;
+    }
+    return isReadOnly() ? { code: 'readOnly' } : findLimitError(edits);
+  }
+
+  const editor = {
+    draftId: draft.id,
+    principal: draft.principal,
+    form,
+    listsById,
+    getValues: formState.getValues,
+    getValue: formState.getValue,
+    getOutline: formState.getOutline,
+    getError: formState.getError,
+    getSaveStatus: autosave.getStatus,
+    save: autosave.saveChanges,
+    subscribe: stateListeners.addListener,
+    onEdits: editListeners.addListener,
+    onClosed: closeListeners.addListener,
+
+    /**
+     * Applies all of `edits` and returns null, or none and returns the refusal `{ code, params }`.
+     * `origin` is 'user', 'remote' (another participant) or 'system' (an upload, for example).
+     */
+    applyEdits(edits, origin = 'user') {
+      const refusal = findRefusal(edits, origin);
+      if (refusal || edits.length === 0) {
+        return refusal;
+      }
+      formState.writeEdits(edits);
+      autosave.recordChange();
+      editListeners.notifyListeners({ edits, origin });
+      stateListeners.notifyListeners();
+      return null;
+    },
+
+    markTouched(fieldPath) {
+      formState.markTouched(fieldPath);
+      stateListeners.notifyListeners();
+    },
+
+    async validate() {
+      const errors = await formState.validateValues();
+      stateListeners.notifyListeners();
+      return errors;
+    },
+  };
+
+  function closeEditor() {
+    autosave.cancelScheduledSave();
+    closeListeners.notifyListeners();
+  }
+
+  return { editor, closeEditor, cancelAutosave: autosave.cancelScheduledSave };
+}

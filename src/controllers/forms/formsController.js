@@ -1,0 +1,142 @@
+import { getPrincipalKey, getReferencedListIds } from '@constata/core';
+import pLimit from 'p-limit';
+import { createFormsApi } from '../../api/formsApi';
+import { createFormStorage } from '../../storage/formStorage';
+import { selectAllDrafts } from '../../store/draftsSlice';
+import { removeCatalog, selectCatalog, updateCatalog } from '../../store/formsSlice';
+import { createListenerSet } from '../createListenerSet';
+
+const PARALLEL_DOWNLOAD_COUNT = 4;
+
+/** Keeps every form that a principal may fill in, and its reference lists, available offline. */
+export function createFormsController({ store, storage, logger, getApiClient }) {
+  const formStorage = createFormStorage(storage, logger);
+  const cacheClearedListeners = createListenerSet();
+  const formsCachedListeners = createListenerSet();
+  const limitDownloads = pLimit(PARALLEL_DOWNLOAD_COUNT);
+  const currentSyncsByPrincipalKey = new Map();
+
+  const getApi = (principal, sessionId) => createFormsApi(getApiClient(principal), sessionId);
+
+  /** Resolves to the cached form version, downloading it if it is missing. */
+  async function getForm(principal, formId, formVersion, sessionId) {
+    let form = await formStorage.readForm(principal, formId, formVersion);
+    if (!form) {
+      form = await getApi(principal, sessionId).fetchForm(formId, formVersion);
+      await formStorage.writeForm(principal, form);
+    }
+    return form;
+  }
+
+  async function getList(principal, listId, sessionId) {
+    let list = await formStorage.readList(principal, listId);
+    if (!list) {
+      list = await getApi(principal, sessionId).fetchList(listId);
+      await formStorage.writeList(principal, list);
+    }
+    return list;
+  }
+
+  /** Resolves to the reference lists of `form` by id, downloading those that are missing. */
+  async function getLists(principal, form, sessionId) {
+    const lists = await Promise.all(
+      getReferencedListIds(form).map(listId => getList(principal, listId, sessionId)),
+    );
+    return Object.fromEntries(lists.map(list => [list.id, list]));
+  }
+
+  // Listeners cache further data that the forms need. Their failure does not fail the sync.
+  function notifyFormsCached(principal, forms) {
+    const results = formsCachedListeners.notifyListeners({ principal, forms });
+    return Promise.all(results).catch(logger.logError);
+  }
+
+  async function cacheForm(principal, { formId, formVersion, sessionId }) {
+    const form = await getForm(principal, formId, formVersion, sessionId);
+    await getLists(principal, form, sessionId);
+    await notifyFormsCached(principal, [form]);
+    return form;
+  }
+
+  /** Puts the cached catalog of `principal` into the store and resolves to its form summaries. */
+  async function loadCatalog(principal) {
+    const catalog = await formStorage.readCatalog(principal);
+    if (!selectCatalog(store.getState(), principal).isLoaded) {
+      store.dispatch(updateCatalog({ principal, isLoaded: true, forms: catalog?.forms ?? null }));
+    }
+    return selectCatalog(store.getState(), principal).forms ?? [];
+  }
+
+  /**
+   * Downloads the catalog and every form and list that changed, and resolves to the form summaries.
+   * A sync stops writing once a later sync or clearCache has superseded it.
+   */
+  async function syncCatalog(principal) {
+    const syncId = Symbol('sync');
+    currentSyncsByPrincipalKey.set(getPrincipalKey(principal), syncId);
+    const runIfCurrent = write =>
+      currentSyncsByPrincipalKey.get(getPrincipalKey(principal)) === syncId && write();
+    const updateState = changes =>
+      runIfCurrent(() => store.dispatch(updateCatalog({ principal, ...changes })));
+
+    async function syncForm({ id, version }) {
+      let form = await formStorage.readForm(principal, id, version);
+      if (!form) {
+        form = await getApi(principal).fetchForm(id, version);
+        await runIfCurrent(() => formStorage.writeForm(principal, form));
+      }
+      return form;
+    }
+
+    async function syncList({ id, version }) {
+      if ((await formStorage.readListVersion(principal, id)) !== version) {
+        const list = await getApi(principal).fetchList(id);
+        await runIfCurrent(() => formStorage.writeList(principal, list));
+      }
+    }
+
+    updateState({ isSyncing: true });
+    try {
+      const { forms, lists } = await getApi(principal).fetchCatalog();
+      const [definitions] = await Promise.all([
+        limitDownloads.map(forms, syncForm),
+        limitDownloads.map(lists, syncList),
+      ]);
+      await runIfCurrent(() => formStorage.writeCatalog(principal, { forms }));
+      updateState({ forms, isLoaded: true, isSyncing: false, syncErrorCode: null });
+      await runIfCurrent(() => notifyFormsCached(principal, definitions));
+      await runIfCurrent(() => removeUnusedForms(principal, forms));
+      return forms;
+    } catch (error) {
+      updateState({ isSyncing: false, syncErrorCode: error.code ?? 'storageFailure' });
+      throw error;
+    }
+  }
+
+  function removeUnusedForms(principal, currentForms) {
+    const draftForms = selectAllDrafts(store.getState()).map(draft => ({
+      id: draft.formId,
+      version: draft.formVersion,
+    }));
+    return formStorage.removeOtherForms(principal, [...currentForms, ...draftForms]);
+  }
+
+  /** Deletes everything that is stored under getCacheKey(principal). */
+  async function clearCache(principal) {
+    currentSyncsByPrincipalKey.delete(getPrincipalKey(principal));
+    await formStorage.clearCache(principal);
+    store.dispatch(removeCatalog(principal));
+    await Promise.all(cacheClearedListeners.notifyListeners(principal));
+  }
+
+  return {
+    loadCatalog,
+    syncCatalog,
+    cacheForm,
+    getForm,
+    getLists,
+    clearCache,
+    onFormsCached: formsCachedListeners.addListener,
+    onCacheCleared: cacheClearedListeners.addListener,
+  };
+}

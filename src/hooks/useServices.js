@@ -1,0 +1,6 @@
+import { useContext } from 'react';
+import { ServicesContext } from '../contexts/ServicesContext';
+
+export function useServices() {
+  return useContext(ServicesContext);
+}

@@ -1,0 +1,24 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { accountReducer } from './accountSlice';
+import { connectivityReducer } from './connectivitySlice';
+import { draftsReducer } from './draftsSlice';
+import { formsReducer } from './formsSlice';
+import { liveSessionsReducer } from './liveSessionsSlice';
+import { preferencesReducer } from './preferencesSlice';
+import { submissionsReducer } from './submissionsSlice';
+import { uploadsReducer } from './uploadsSlice';
+
+export function createStore() {
+  return configureStore({
+    reducer: {
+      account: accountReducer,
+      connectivity: connectivityReducer,
+      drafts: draftsReducer,
+      forms: formsReducer,
+      liveSessions: liveSessionsReducer,
+      preferences: preferencesReducer,
+      submissions: submissionsReducer,
+      uploads: uploadsReducer,
+    },
+  });
+}
