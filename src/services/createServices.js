@@ -1,5 +1,6 @@
 import { createDraftsController } from '../controllers/drafts/draftsController';
 import { createFormsController } from '../controllers/forms/formsController';
+import { createPreferencesController } from '../controllers/preferences/preferencesController';
 import { createSubmissionController } from '../controllers/submission/submissionController';
 import { createJsonStorage } from '../storage/jsonStorage';
 import { setIsOnline } from '../store/connectivitySlice';
@@ -29,18 +30,19 @@ export function createServices(adapters) {
   const { appState, logger } = adapters;
   const store = createStore();
   const storage = createJsonStorage(adapters.keyValueStorage);
+  const preferences = createPreferencesController({ adapters, storage, store });
   const getApiClient = principal => services.getApiClient(principal);
   const forms = createFormsController({ store, storage, logger, getApiClient });
   const drafts = createDraftsController({ store, storage, forms, appState, logger });
   const submissions = createSubmissionController({ store, drafts, getApiClient, appState, logger });
-  const services = { adapters, store, storage, forms, drafts, submissions };
+  const services = { adapters, store, storage, preferences, forms, drafts, submissions };
 
   const featureServices = FEATURE_FACTORIES.flatMap(createFeatureServices => {
     const servicesByName = createFeatureServices(services);
     Object.assign(services, servicesByName);
     return Object.values(servicesByName);
   });
-  const startOrder = [drafts, ...featureServices, submissions];
+  const startOrder = [preferences, drafts, ...featureServices, submissions];
   let unsubscribeFromConnectivity;
 
   return Object.assign(services, {
