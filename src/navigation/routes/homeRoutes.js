@@ -1,3 +1,7 @@
+import { ScannerScreen } from '../../screens/scanner/ScannerScreen';
 import { WelcomeScreen } from '../../screens/welcome/WelcomeScreen';
 
-export const homeRoutes = [{ name: 'Welcome', component: WelcomeScreen }];
+export const homeRoutes = [
+  { name: 'Welcome', component: WelcomeScreen },
+  { name: 'Scanner', component: ScannerScreen },
+];

@@ -1,3 +1,5 @@
+import { ImageQrCamera } from './ImageQrCamera';
+
 export function createBrowserScannerAdapters() {
-  return {};
+  return { scanner: { QrCamera: ImageQrCamera } };
 }
