@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { makeStyles } from '@rneui/themed';
+import { View } from 'react-native';
+import { MediaGrid } from './MediaGrid';
+import { MediaTile } from './MediaTile';
+import { VoicePlayer } from './VoicePlayer';
+
+/** The read-only photos, videos or voice notes of one field, which is named `label`. */
+export function AttachmentList({ scope, fieldType, label, attachments }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+
+  if (fieldType === 'voice') {
+    return (
+      <View style={styles.voiceNotes}>
+        {attachments.map((attachment, index) => (
+          <VoicePlayer
+            key={attachment.id}
+            scope={scope}
+            attachment={attachment}
+            number={index + 1}
+          />
+        ))}
+      </View>
+    );
+  }
+
+  const openViewer = attachmentId =>
+    navigation.navigate('MediaViewer', { scope, fieldType, label, attachments, attachmentId });
+
+  return (
+    <MediaGrid>
+      {attachments.map((attachment, index) => (
+        <MediaTile
+          key={attachment.id}
+          scope={scope}
+          fieldType={fieldType}
+          attachment={attachment}
+          number={index + 1}
+          onPress={() => openViewer(attachment.id)}
+        />
+      ))}
+    </MediaGrid>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({ voiceNotes: { gap: spacing.sm } }));
