@@ -1,0 +1,71 @@
+import { deleteApp, initializeApp } from 'firebase/app';
+import { initializeAuth, signInWithCustomToken } from 'firebase/auth';
+import uuid from 'react-native-uuid';
+import { ApiError } from './ApiError';
+import { createSecureStoragePersistence } from './secureStoragePersistence';
+
+const REFUSAL_CODES = [
+  'auth/invalid-custom-token',
+  'auth/invalid-refresh-token',
+  'auth/invalid-user-token',
+  'auth/user-disabled',
+  'auth/user-token-expired',
+];
+
+// Only an explicit refusal ends a sign-in; an outage or an exhausted quota does not.
+function throwAsApiError(error) {
+  const code = REFUSAL_CODES.includes(error.code) ? 'unauthenticated' : 'networkFailure';
+  throw new ApiError(code, { cause: error });
+}
+
+/** Creates the Firebase app of one identity, whose tokens are kept under `storageKey`. */
+export function createFirebaseClient({ firebaseConfig, storageKey, secureStorage, connection }) {
+  let isClosed = false;
+  let firestorePromise = null;
+
+  const app = initializeApp(firebaseConfig, {
+    name: `${storageKey}:${uuid.v4()}`,
+    automaticDataCollectionEnabled: false,
+  });
+  const auth = initializeAuth(app, {
+    persistence: createSecureStoragePersistence({
+      secureStorage,
+      storageKey,
+      isClosed: () => isClosed,
+    }),
+  });
+  connection.configureAuth(auth);
+
+  async function loadFirestore() {
+    const { getFirestore } = await import('firebase/firestore');
+    const firestore = getFirestore(app);
+    connection.configureFirestore(firestore);
+    return firestore;
+  }
+
+  return {
+    async signIn(customToken) {
+      const { user } = await signInWithCustomToken(auth, customToken).catch(throwAsApiError);
+      return user.uid;
+    },
+
+    async getUserId() {
+      await auth.authStateReady();
+      return auth.currentUser?.uid ?? null;
+    },
+
+    getIdToken({ forceRefresh }) {
+      return auth.currentUser.getIdToken(forceRefresh).catch(throwAsApiError);
+    },
+
+    getFirestore() {
+      firestorePromise ??= loadFirestore();
+      return firestorePromise;
+    },
+
+    close() {
+      isClosed = true;
+      return deleteApp(app);
+    },
+  };
+}
