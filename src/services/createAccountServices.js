@@ -4,15 +4,7 @@ import { createAccountController } from '../controllers/account/accountControlle
 import { createInstancesController } from '../controllers/account/instancesController';
 import { createAccountStorage } from '../storage/accountStorage';
 
-export function createAccountServices(services) {
-  const { adapters, store, storage } = services;
-
-  // `drafts` and `forms` depend on `getApiClient`, so they join `services` after this call.
-  async function deleteLocalData(principal) {
-    await services.drafts.deleteDrafts(principal);
-    await services.forms.clearCache(principal);
-  }
-
+export function createAccountServices({ adapters, store, storage, drafts, forms }) {
   const accountStorage = createAccountStorage(storage);
   const instances = createInstancesController({ adapters, store, accountStorage });
   const firebaseClients = createFirebaseClients({ adapters, getInstance: instances.getInstance });
@@ -22,7 +14,8 @@ export function createAccountServices(services) {
     accountStorage,
     instances,
     firebaseClients,
-    deleteLocalData,
+    drafts,
+    forms,
   });
 
   function onUnauthenticated(principal) {

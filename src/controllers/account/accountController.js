@@ -16,7 +16,8 @@ export function createAccountController({
   accountStorage,
   instances,
   firebaseClients,
-  deleteLocalData,
+  drafts,
+  forms,
 }) {
   // Sign-in, sign-out and expiry each take several writes, which must not interleave.
   const runExclusively = pLimit(1);
@@ -111,8 +112,10 @@ export function createAccountController({
       runExclusively(async () => {
         const principal = getPrincipal();
         if (principal) {
+          // Deleting a draft may end its live session, which needs the tokens.
+          await drafts.deleteDrafts(principal);
           await firebaseClients.signOutMember(principal);
-          await deleteLocalData(principal);
+          await forms.clearCache(principal);
         }
         await accountStorage.removeAccount();
         store.dispatch(accountChanged({ instance: null, member: null }));
