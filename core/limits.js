@@ -32,4 +32,6 @@ export const RATE_LIMITS = {
   wrongSessionCodesPerClient: { maxAmount: 10, windowMs: 10 * MINUTE_MS },
   publicResponsesPerClient: { maxAmount: 120, windowMs: HOUR_MS },
   publicBytesPerToken: { maxAmount: 5 * GB, windowMs: DAY_MS },
+  guestBytesPerSession: { maxAmount: 5 * GB, windowMs: DAY_MS },
+  uploadBytesPerMember: { maxAmount: 20 * GB, windowMs: DAY_MS },
 };
