@@ -1,3 +1,39 @@
-export function createMediaServices() {
-  return {};
+import { createMediaStore } from '../api/mediaStore';
+import { createCaptureImporter } from '../controllers/media/captureImporter';
+import { createDownloader } from '../controllers/media/downloader';
+import { createFileCleaner } from '../controllers/media/fileCleaner';
+import { createUploadStep } from '../controllers/media/submissionUploads';
+import { createUploader } from '../controllers/media/uploader';
+import { createVoiceNotesController } from '../controllers/media/voiceNotesController';
+import { createMediaFiles } from '../storage/mediaFiles';
+import { selectIsOnline } from '../store/connectivitySlice';
+
+/** An entry point may replace the instance's MediaStore through `adapters.createMediaStore`. */
+export function createMediaServices(services) {
+  const { adapters, store, drafts, forms, submissions } = services;
+  const { fileSystem, logger } = adapters;
+  const isOnline = () => selectIsOnline(store.getState());
+  const createStore = adapters.createMediaStore ?? createMediaStore;
+  const getMediaStore = principal =>
+    createStore({ httpClient: services.getApiClient(principal), fileSystem });
+
+  const mediaFiles = createMediaFiles(fileSystem);
+  const fileCleaner = createFileCleaner({ drafts, forms, mediaFiles, logger });
+  const downloader = createDownloader({ fileSystem, mediaFiles, getMediaStore, isOnline });
+  const uploadAttachment = createUploader({ fileSystem, getMediaStore, isOnline });
+
+  submissions.addPreparationStep(
+    createUploadStep({ store, drafts, getMediaStore, uploadAttachment }),
+  );
+  submissions.onSubmitted(downloader.cacheSubmittedFiles);
+
+  return {
+    media: {
+      importCapture: createCaptureImporter({ fileSystem, mediaFiles, fileCleaner, logger }),
+      loadUri: downloader.loadUri,
+      findThumbnailUri: downloader.findThumbnailUri,
+    },
+    voiceNotes: createVoiceNotesController(adapters),
+    fileCleaner,
+  };
 }

@@ -51,7 +51,7 @@ export function MediaTile({ scope, fieldType, attachment, number, onPress, onRem
   );
 }
 
-const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = makeStyles(({ colors, radii, sizes }) => ({
   tile: {
     flex: 1,
     alignItems: 'center',

@@ -1,4 +1,5 @@
 import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { createSound } from 'react-native-nitro-sound';
 
 // Android refreshes its metering at most every 100 ms.
@@ -22,9 +23,12 @@ export function createAudioRecorder() {
       // `startRecorder` takes a path, not a URI.
       const path = `${CachesDirectoryPath}/recording-${Date.now()}.m4a`;
       await sound.startRecorder(path, AUDIO_SETTINGS, IS_METERING_ENABLED);
+      // Auto-lock would end the recording.
+      activateKeepAwake();
 
       return {
         async stop() {
+          deactivateKeepAwake();
           sound.removeRecordBackListener();
           return { uri: await sound.stopRecorder(), mime: 'audio/mp4' };
         },

@@ -1,0 +1,114 @@
+import { createHash } from 'node:crypto';
+import { MAGIC_NUMBER_BYTES, matchesMagicNumber } from '@constata/core';
+import { HttpError } from '../http/HttpError.js';
+import { BLOB_CHUNK_BYTES } from '../storage/blobStore.js';
+import { SCHEMA_VERSION } from '../storage/documents.js';
+import { calculateSha256 } from '../storage/hashing.js';
+
+const UNUSED_UPLOAD_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
+
+export function getUploads({ firestore }) {
+  return firestore.collection('uploads');
+}
+
+/** Returns the id under which `context.blobStore` holds the file of an attachment. */
+export function getUploadBlobId(remoteKey) {
+  return `upload-${remoteKey}`;
+}
+
+export function calculateExpiry({ getNow }) {
+  return new Date(getNow().getTime() + UNUSED_UPLOAD_RETENTION_MS);
+}
+
+export async function findUpload(context, remoteKey) {
+  return (await getUploads(context).doc(remoteKey).get()).data();
+}
+
+function consumeQuota({ rateLimiter }, caller, byteCount) {
+  if (caller.type === 'guest') {
+    return rateLimiter.consume('guestBytesPerSession', caller.sessionId, byteCount);
+  }
+  const limitName = caller.type === 'member' ? 'uploadBytesPerMember' : 'publicBytesPerToken';
+  return rateLimiter.consume(limitName, caller.id, byteCount);
+}
+
+/**
+ * Returns the upload of a file, creating it if necessary. Its key derives from the caller, the
+ * draft and the content, so a client resumes it without having stored anything.
+ */
+export async function startUpload(context, caller, { draftId, sessionId, mime, bytes, sha256 }) {
+  const remoteKey = calculateSha256(JSON.stringify([caller.id, draftId, mime, bytes, sha256]));
+  const reference = getUploads(context).doc(remoteKey);
+  const existingUpload = await findUpload(context, remoteKey);
+  if (!existingUpload) {
+    await consumeQuota(context, caller, bytes);
+  }
+  const properties = {
+    schemaVersion: SCHEMA_VERSION,
+    remoteKey,
+    ownerId: caller.id,
+    draftId,
+    mime,
+    bytes,
+    sha256,
+    expiresAt: calculateExpiry(context),
+    ...(sessionId && { sessionId }),
+  };
+  if (!existingUpload?.responseId) {
+    await reference.set(properties, { merge: true });
+  }
+  return existingUpload ?? properties;
+}
+
+export async function listMissingChunkIndexes({ blobStore }, { remoteKey, bytes, isComplete }) {
+  if (isComplete) {
+    return [];
+  }
+  const storedIndexes = new Set(await blobStore.listChunkIndexes(getUploadBlobId(remoteKey)));
+  const chunkCount = Math.ceil(bytes / BLOB_CHUNK_BYTES);
+  return [...Array(chunkCount).keys()].filter(chunkIndex => !storedIndexes.has(chunkIndex));
+}
+
+export async function writeUploadChunk({ blobStore }, upload, chunkIndex, chunk) {
+  const expectedBytes = Math.min(BLOB_CHUNK_BYTES, upload.bytes - chunkIndex * BLOB_CHUNK_BYTES);
+  if (expectedBytes <= 0 || chunk.length !== expectedBytes) {
+    const message = `${chunk.length} bytes at chunkIndex ${chunkIndex} do not fit the upload`;
+    throw new HttpError(422, 'invalidMedia', message);
+  }
+  if (!upload.isComplete) {
+    await blobStore.writeChunk(getUploadBlobId(upload.remoteKey), chunkIndex, chunk);
+  }
+}
+
+async function hasDeclaredContent({ blobStore }, { remoteKey, mime, sha256 }) {
+  const hash = createHash('sha256');
+  let leadingBytes;
+  for await (const chunk of blobStore.streamBlob(getUploadBlobId(remoteKey))) {
+    leadingBytes ??= chunk.subarray(0, MAGIC_NUMBER_BYTES);
+    hash.update(chunk);
+  }
+  return hash.digest('hex') === sha256 && matchesMagicNumber(mime, leadingBytes);
+}
+
+/** Verifies the stored chunks against the declared hash and format, and deletes a mismatch. */
+export async function completeUpload(context, upload) {
+  const { remoteKey, bytes, isComplete } = upload;
+  if (isComplete) {
+    return;
+  }
+  const missingCount = (await listMissingChunkIndexes(context, upload)).length;
+  if (missingCount > 0) {
+    throw new HttpError(422, 'mediaIncomplete', `The upload lacks ${missingCount} chunks`);
+  }
+  await context.blobStore.completeBlob(getUploadBlobId(remoteKey), { byteCount: bytes });
+  if (!(await hasDeclaredContent(context, upload))) {
+    await deleteUpload(context, remoteKey);
+    throw new HttpError(422, 'invalidMedia', 'The content does not match sha256 and mime');
+  }
+  await getUploads(context).doc(remoteKey).update({ isComplete: true });
+}
+
+export async function deleteUpload(context, remoteKey) {
+  await context.blobStore.deleteBlob(getUploadBlobId(remoteKey));
+  await getUploads(context).doc(remoteKey).delete();
+}

@@ -1,0 +1,64 @@
+import { createAttachmentEdit, listAttachments } from '@constata/core';
+import isEqual from 'fast-deep-equal';
+import pLimit from 'p-limit';
+import { ApiError } from '../../api/ApiError';
+import { getFilePath } from '../../storage/mediaFiles';
+import { retryTransfer } from './retryTransfer';
+
+const PARALLEL_UPLOAD_COUNT = 3;
+
+/** Returns a key that is equal for an attachment and its copies in duplicated rows. */
+export function getUploadKey({ sha256, remoteKey = '' }) {
+  return `${sha256}/${remoteKey}`;
+}
+
+/** Returns the `entries` of listAttachments by upload key, without copies. */
+export function indexByUploadKey(entries) {
+  return new Map(entries.map(entry => [getUploadKey(entry.attachment), entry]));
+}
+
+// The values are read again: a caption may have changed, or a row gone, during the upload.
+function updateAttachments(editor, uploadKey, changes) {
+  const edits = listAttachments(editor.form, editor.getValues())
+    .filter(({ attachment }) => getUploadKey(attachment) === uploadKey)
+    .filter(({ attachment }) => !isEqual(attachment, { ...attachment, ...changes }))
+    .map(({ fieldPath, attachment }) =>
+      createAttachmentEdit(fieldPath, { ...attachment, ...changes }),
+    );
+  editor.applyEdits(edits, 'system');
+}
+
+export function createUploader({ fileSystem, getMediaStore, isOnline }) {
+  const limitUploads = pLimit(PARALLEL_UPLOAD_COUNT);
+
+  async function uploadFile({ draftId, principal }, { field, attachment }, options) {
+    const { mime, bytes, sha256 } = attachment;
+    const localUri = getFilePath({ draftId }, attachment);
+    if (!(await fileSystem.hasFile(localUri))) {
+      throw new ApiError('mediaMissing', { message: `No file at localUri ${localUri}` });
+    }
+    const uploadOptions = { ...options, draftId, fieldType: field.type, bytes, sha256 };
+    return retryTransfer(
+      () => getMediaStore(principal).upload(localUri, mime, uploadOptions),
+      () => isOnline() && !options.signal.aborted,
+    );
+  }
+
+  /**
+   * Uploads the file of `entry`, an entry of listAttachments, and records the outcome in `editor`.
+   * `options` is `{ signal, sessionId?, onProgress? }`.
+   */
+  return async function uploadAttachment(editor, entry, options) {
+    const uploadKey = getUploadKey(entry.attachment);
+    try {
+      const remoteKey = await limitUploads(() => uploadFile(editor, entry, options));
+      updateAttachments(editor, uploadKey, { remoteKey, status: 'uploaded' });
+      return remoteKey;
+    } catch (error) {
+      if (!options.signal.aborted) {
+        updateAttachments(editor, uploadKey, { status: 'failed' });
+      }
+      throw error;
+    }
+  };
+}
