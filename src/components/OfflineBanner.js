@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { selectIsOnline } from '../store/connectivitySlice';
 import { Banner } from './Banner';
 
 /** Renders nothing while the phone is online. */
 export function OfflineBanner({ message }) {
   const { t } = useTranslation();
-  const isOnline = useSelector(state => state.connectivity.isOnline);
+  const isOnline = useSelector(selectIsOnline);
   if (isOnline) {
     return null;
   }

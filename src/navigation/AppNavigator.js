@@ -10,6 +10,7 @@ import { useSelector } from 'react-redux';
 import { selectIsSignInExpired, selectMemberPrincipal } from '../store/accountSlice';
 import { getRoutes, INITIAL_STATES } from './routes';
 import { useIncomingLinks } from './useIncomingLinks';
+import { useSubmissionToasts } from './useSubmissionToasts';
 
 const Stack = createStackNavigator();
 
@@ -26,6 +27,7 @@ export function AppNavigator() {
   const isMotionReduced = useReducedMotion();
   const navigationRef = useNavigationContainerRef();
   useIncomingLinks(navigationRef);
+  useSubmissionToasts(navigationRef);
 
   const navigationTheme = {
     ...DefaultTheme,

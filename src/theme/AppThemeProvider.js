@@ -7,7 +7,7 @@ const themeOptions = { ...tokens, avatarColors, lightColors, darkColors };
 const lightTheme = createTheme({ ...themeOptions, mode: 'light' });
 const darkTheme = createTheme({ ...themeOptions, mode: 'dark' });
 
-export function AppThemeProvider({ children }) {
-  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+export function AppThemeProvider({ isAlwaysDark = false, children }) {
+  const theme = useColorScheme() === 'dark' || isAlwaysDark ? darkTheme : lightTheme;
   return <ThemeProvider theme={theme}>{children}</ThemeProvider>;
 }

@@ -2,7 +2,10 @@ import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 import { Button, Icon, Text } from '../../components';
+import { selectDrafts } from '../../store/draftsSlice';
+import { SavedDrafts } from './SavedDrafts';
 import { WelcomeHero } from './WelcomeHero';
 
 const MIN_HEIGHT_FOR_ILLUSTRATION = 700;
@@ -12,7 +15,8 @@ export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_HEIGHT_FOR_ILLUSTRATION;
+  const drafts = useSelector(state => selectDrafts(state, null));
+  const isCompact = height / fontScale < MIN_HEIGHT_FOR_ILLUSTRATION || drafts.length > 1;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -21,10 +25,7 @@ export function WelcomeScreen({ navigation }) {
         <View style={[styles.panel, isCompact && styles.grow, { paddingBottom: insets.bottom }]}>
           <View style={styles.content}>
             <View style={styles.introduction}>
-              <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>
-                {t('welcome.title')}
-              </Text>
-              <Text color="secondaryText">{t('welcome.hint')}</Text>
+              {drafts.length > 0 ? <SavedDrafts drafts={drafts} /> : <Tagline />}
             </View>
             <View style={styles.actions}>
               <Button
@@ -57,6 +58,18 @@ export function WelcomeScreen({ navigation }) {
   );
 }
 
+function Tagline() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+        {t('welcome.title')}
+      </Text>
+      <Text color="secondaryText">{t('welcome.hint')}</Text>
+    </>
+  );
+}
+
 const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.header },
   grow: { flexGrow: 1 },
@@ -76,7 +89,7 @@ const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
     paddingHorizontal: spacing.xl,
     paddingBottom: spacing.lg,
   },
-  introduction: { gap: spacing.sm },
+  introduction: { gap: spacing.md },
   actions: { gap: spacing.sm },
   privacyNote: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   privacyText: { flexShrink: 1 },

@@ -1,0 +1,105 @@
+import { makeStyles, useTheme } from '@rneui/themed';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Button, List, Screen, SearchInput, SectionHeading } from '../../components';
+import { DraftCard } from '../../components/drafts/DraftCard';
+import { useDraftMenu } from '../../components/drafts/DraftMenu';
+import { useServices } from '../../hooks/useServices';
+import { selectMemberPrincipal } from '../../store/accountSlice';
+import { selectIsOnline } from '../../store/connectivitySlice';
+import { selectDrafts } from '../../store/draftsSlice';
+import { selectCatalog } from '../../store/formsSlice';
+import { buildListItems } from './buildListItems';
+import { NoDrafts, NoForms, NoMatches } from './emptyStates';
+import { FormCard } from './FormCard';
+import { FormListHeader } from './FormListHeader';
+
+export function FormListScreen() {
+  const styles = useStyles();
+  const { colors } = useTheme().theme;
+  const { t, i18n } = useTranslation('formList');
+  const { catalogWatcher, submissions } = useServices();
+  const principal = useSelector(selectMemberPrincipal);
+  const drafts = useSelector(state => selectDrafts(state, principal));
+  const catalog = useSelector(state => selectCatalog(state, principal));
+  const isOnline = useSelector(selectIsOnline);
+  const { draftMenu, openDraftMenu } = useDraftMenu();
+  const [query, setQuery] = useState('');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  useEffect(() => catalogWatcher.watchCatalog(principal), [catalogWatcher, principal]);
+
+  const forms = catalog.forms ?? [];
+  const items = buildListItems({ drafts, forms, query, language: i18n.language, isExpanded });
+  const hasRefreshFailed =
+    isOnline && !catalog.isSyncing && Boolean(catalog.forms && catalog.syncErrorCode);
+  const refreshCatalog = () => catalogWatcher.refreshCatalog(principal);
+
+  async function handlePullToRefresh() {
+    setIsRefreshing(true);
+    submissions.retryNow();
+    await refreshCatalog();
+    setIsRefreshing(false);
+  }
+
+  const renderersByType = {
+    draftsHeading: ({ count }) => <SectionHeading title={t('drafts')} badge={count} />,
+    draft: ({ draft }) => <DraftCard draft={draft} onOpenMenu={openDraftMenu} />,
+    draftsToggle: () => (
+      <Button
+        variant="tinted"
+        isCompact
+        icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+        label={isExpanded ? t('showFewerDrafts') : t('showAllDrafts', { total: drafts.length })}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+    ),
+    noDrafts: () => <NoDrafts />,
+    formsHeading: ({ count }) => <SectionHeading title={t('forms')} badge={count} />,
+    form: ({ form, title }) => <FormCard principal={principal} form={form} title={title} />,
+    noForms: () => <NoForms catalog={catalog} isOnline={isOnline} onRetry={refreshCatalog} />,
+    noMatches: () => <NoMatches />,
+  };
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<FormListHeader hasRefreshFailed={hasRefreshFailed} onRetry={refreshCatalog} />}
+    >
+      <List
+        data={items}
+        keyExtractor={item => `${item.type}/${item.id}`}
+        getItemType={item => item.type}
+        renderItem={({ item }) => (
+          <View style={styles.row}>{renderersByType[item.type](item)}</View>
+        )}
+        ListHeaderComponent={
+          <SearchInput
+            placeholder={t('search')}
+            value={query}
+            onChangeText={setQuery}
+            style={styles.search}
+          />
+        }
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            tintColor={colors.primary}
+            colors={[colors.primary]}
+            progressBackgroundColor={colors.card}
+            onRefresh={handlePullToRefresh}
+          />
+        }
+      />
+      {draftMenu}
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  search: { paddingTop: spacing.md },
+  row: { paddingTop: 10 },
+}));
