@@ -45,24 +45,32 @@ export function FormListScreen() {
     setIsRefreshing(false);
   }
 
-  const renderersByType = {
-    draftsHeading: ({ count }) => <SectionHeading title={t('drafts')} badge={count} />,
-    draft: ({ draft }) => <DraftCard draft={draft} onOpenMenu={openDraftMenu} />,
-    draftsToggle: () => (
-      <Button
-        variant="tinted"
-        isCompact
-        icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-        label={isExpanded ? t('showFewerDrafts') : t('showAllDrafts', { total: drafts.length })}
-        onPress={() => setIsExpanded(!isExpanded)}
-      />
-    ),
-    noDrafts: () => <NoDrafts />,
-    formsHeading: ({ count }) => <SectionHeading title={t('forms')} badge={count} />,
-    form: ({ form, title }) => <FormCard principal={principal} form={form} title={title} />,
-    noForms: () => <NoForms catalog={catalog} isOnline={isOnline} onRetry={refreshCatalog} />,
-    noMatches: () => <NoMatches />,
-  };
+  function renderRow(item) {
+    switch (item.type) {
+      case 'heading':
+        return <SectionHeading title={t(item.id)} badge={item.count} />;
+      case 'draft':
+        return <DraftCard draft={item.draft} onOpenMenu={openDraftMenu} />;
+      case 'draftsToggle':
+        return (
+          <Button
+            variant="tinted"
+            isCompact
+            icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+            label={isExpanded ? t('showFewerDrafts') : t('showAllDrafts', { total: drafts.length })}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        );
+      case 'form':
+        return <FormCard principal={principal} form={item.form} title={item.title} />;
+      case 'noDrafts':
+        return <NoDrafts />;
+      case 'noForms':
+        return <NoForms catalog={catalog} isOnline={isOnline} onRetry={refreshCatalog} />;
+      case 'noMatches':
+        return <NoMatches />;
+    }
+  }
 
   return (
     <Screen
@@ -73,9 +81,7 @@ export function FormListScreen() {
         data={items}
         keyExtractor={item => `${item.type}/${item.id}`}
         getItemType={item => item.type}
-        renderItem={({ item }) => (
-          <View style={styles.row}>{renderersByType[item.type](item)}</View>
-        )}
+        renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
         ListHeaderComponent={
           <SearchInput
             placeholder={t('search')}

@@ -9,7 +9,7 @@ function buildDraftItems(drafts, isExpanded) {
   const orderedDrafts = [...unsentDrafts, ...editedDrafts];
   const shownDrafts = isExpanded ? orderedDrafts : orderedDrafts.slice(0, COLLAPSED_DRAFT_COUNT);
   return [
-    { type: 'draftsHeading', count: drafts.length },
+    { type: 'heading', id: 'drafts', count: drafts.length },
     ...shownDrafts.map(draft => ({ type: 'draft', id: draft.id, draft })),
   ];
 }
@@ -18,7 +18,7 @@ function buildFormItems(forms, language) {
   const items = forms
     .map(form => ({ type: 'form', id: form.id, form, title: localizeText(form.title, language) }))
     .sort((first, second) => first.title.localeCompare(second.title, language));
-  return [{ type: 'formsHeading', count: forms.length }, ...items];
+  return [{ type: 'heading', id: 'forms', count: forms.length }, ...items];
 }
 
 function buildSearchItems({ drafts, forms, query, language }) {
