@@ -59,7 +59,10 @@ export const swissValueTypes = {
 
   // The title is stored beside the id so that the value displays offline and to session guests.
   link: {
-    schema: z.strictObject({ responseId: z.string().regex(/^[\w-]{1,64}$/), title: textSchema }),
+    schema: z.strictObject({
+      responseId: z.string().regex(/^[A-Za-z0-9][\w-]{0,63}$/),
+      title: textSchema,
+    }),
     format: value => value.title,
   },
 };

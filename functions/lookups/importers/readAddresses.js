@@ -16,12 +16,20 @@ const LIECHTENSTEIN_POSTCODE_PATTERN = /^94(?:8[5-9]|9[0-8])/;
 // An LV95 coordinate has seven integer digits, which makes every separator unambiguous.
 const EASTING_PATTERN = /^(2[ '’.,]?[4-8]\d\d[ '’.,]?\d{3})(?:[.,](\d+))?$/;
 const NORTHING_PATTERN = /^(1[ '’.,]?[0-3]\d\d[ '’.,]?\d{3})(?:[.,](\d+))?$/;
+// Scientific notation is accepted only with enough digits to give the metre.
+const EXPONENT_PATTERN = /^\d[.,]\d{6,}e\+?0?6$/i;
 // What a spreadsheet makes of a house number such as 12.1 or 1-3.
 const DATE_PATTERN =
   /^\d{4}-\d\d-\d\d|^\d\d?[./]\d\d?[./]\d{4}$|^\d\d?[.-] ?(?:jan|gen|f[eé][bv]|m[aä][rigy]|mrz|a[pv]r|ju[nli]|giu|lug|aug|ao[uû]|ago|se[pt]|o[ckt]t|nov|d[eéi][cz])/i;
 
 function parseCoordinate(row, column, pattern) {
-  const [, integer, fraction = '0'] = matchCell(row, column, pattern, 'an LV95 coordinate');
+  const text = EXPONENT_PATTERN.test(row[column])
+    ? Number(row[column].replace(',', '.')).toFixed(3)
+    : row[column];
+  const [, integer, fraction = '0'] = text.match(pattern) ?? [];
+  if (!integer) {
+    throw new ImportError(`${column} "${row[column]}" is not an LV95 coordinate with 7 digits`);
+  }
   return Math.round(Number(`${integer.replace(/\D/g, '')}.${fraction}`));
 }
 
@@ -30,7 +38,7 @@ function parseBuilding(row) {
     throw new ImportError(`ADR_NUMBER "${row.ADR_NUMBER}" is a date; format the column as text`);
   }
   return {
-    houseNumber: row.ADR_NUMBER,
+    houseNumber: row.ADR_NUMBER.replace(/[.,]0+$/, ''),
     easting: parseCoordinate(row, 'ADR_EASTING', EASTING_PATTERN),
     northing: parseCoordinate(row, 'ADR_NORTHING', NORTHING_PATTERN),
   };

@@ -21,7 +21,10 @@ function normalizeCell(cell = '') {
   if (cell.includes('\ufffd')) {
     throw new ImportError(`"${cell}" is not valid UTF-8; save the file as "CSV UTF-8"`);
   }
-  return cell.replace(/\s+/g, ' ').trim().normalize();
+  return cell
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .normalize();
 }
 
 function readLeadingRows(filePath, delimiter) {
@@ -72,19 +75,21 @@ function createRowParser(header, columns) {
 }
 
 /**
- * Streams the CSV file at `filePath` and calls `onRow(row, rowNumber)` for each non-empty row, keyed by `columns`
- * and `optionalColumns`. Column order, the case of the header, the delimiter and rows above the
- * header do not matter. An `ImportError` from `onRow` is rethrown with the file name and the row
- * number. `onProgress` receives the number of bytes read since its last call.
+ * Streams the CSV file at `filePath` and calls `onRow(row, rowNumber)` for each non-empty row, with
+ * its cells keyed by `columns` and `optionalColumns`. Column order, the case of the header, the
+ * delimiter and rows above the header do not matter. An `ImportError` from `onRow` is rethrown with
+ * the file name and the row number. `onProgress` receives the size of each chunk that is read.
  */
 export async function readCsvRows(filePath, { columns, optionalColumns = [], onRow, onProgress }) {
   const header = await findHeader(filePath, columns);
   const parseRow = createRowParser(header, [...columns, ...optionalColumns]);
   let rowNumber = 1;
+  let hasRows = false;
 
   function handleRecord(cells) {
     if (rowNumber > header.rowNumber && cells.some(cell => cell.trim() !== '')) {
       onRow(parseRow(cells), rowNumber);
+      hasRows = true;
     }
     rowNumber++;
   }
@@ -98,5 +103,8 @@ export async function readCsvRows(filePath, { columns, optionalColumns = [], onR
       throw new ImportError(`${basename(filePath)}, row ${rowNumber}: ${error.message}`);
     }
     throw error;
+  }
+  if (!hasRows) {
+    throw new ImportError(`${basename(filePath)}: there is no row under the header`);
   }
 }

@@ -93,7 +93,7 @@ function findAddressMatches(index, query, limit) {
 }
 
 /** Returns the best `limit` addresses for `query` from an opened address `index`. */
-export function searchAddresses(index, query, limit) {
+export function searchAddresses(index, query, { limit }) {
   const spellings = new Set([query, joinStreetTypes(query)]);
   const matches = [...spellings]
     .flatMap(spelling => findAddressMatches(index, spelling, limit))
