@@ -8,14 +8,14 @@ import { createVoiceNotesController } from '../controllers/media/voiceNotesContr
 import { createMediaFiles } from '../storage/mediaFiles';
 import { selectIsOnline } from '../store/connectivitySlice';
 
-/** An entry point may replace the instance's MediaStore through `adapters.createMediaStore`. */
+/** An entry point may replace the instance's MediaStore through `adapters.mediaStore`. */
 export function createMediaServices(services) {
   const { adapters, store, drafts, forms, submissions } = services;
   const { fileSystem, logger } = adapters;
   const isOnline = () => selectIsOnline(store.getState());
-  const createStore = adapters.createMediaStore ?? createMediaStore;
   const getMediaStore = principal =>
-    createStore({ httpClient: services.getApiClient(principal), fileSystem });
+    adapters.mediaStore ??
+    createMediaStore({ httpClient: services.getApiClient(principal), fileSystem });
 
   const mediaFiles = createMediaFiles(fileSystem);
   const fileCleaner = createFileCleaner({ drafts, forms, mediaFiles, logger });

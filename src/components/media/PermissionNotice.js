@@ -22,7 +22,7 @@ export function PermissionNotice({ permission }) {
       <Button
         variant="text"
         isCompact
-        label={t('openSettings')}
+        label={t('common:openSettings')}
         onPress={() => permissions.openSettings().catch(logger.logError)}
       />
     </View>

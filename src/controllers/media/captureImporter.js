@@ -1,3 +1,4 @@
+/* global atob */
 import { MAGIC_NUMBER_BYTES, findMediaErrorCode, matchesMagicNumber } from '@constata/core';
 import { getThumbnailPath } from '../../storage/mediaFiles';
 

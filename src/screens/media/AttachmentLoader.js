@@ -1,0 +1,38 @@
+import { makeStyles } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState, ProgressBar, Text } from '../../components';
+import { useAttachmentUri } from '../../hooks/useAttachmentUri';
+
+/** Renders `children(uri)` once the file of `attachment` is on this phone. */
+export function AttachmentLoader({ scope, attachment, children }) {
+  const styles = useStyles();
+  const { t } = useTranslation('media');
+  const { status, uri, fraction, retry } = useAttachmentUri(scope, attachment);
+
+  if (status === 'failed') {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title={t('viewer.failedTitle')}
+        hint={t('viewer.failedHint')}
+        action={{ label: t('common:retry'), onPress: retry }}
+      />
+    );
+  }
+  if (status === 'loading') {
+    return (
+      <View style={styles.loading}>
+        <ProgressBar percent={fraction * 100} />
+        <Text variant="secondary" isCentered>
+          {t('common:loading')}
+        </Text>
+      </View>
+    );
+  }
+  return children(uri);
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  loading: { flex: 1, width: 180, alignSelf: 'center', justifyContent: 'center', gap: spacing.md },
+}));
