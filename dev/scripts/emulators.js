@@ -21,11 +21,12 @@ export const EMULATOR_LOG_PATH = path.join(CACHE_DIRECTORY, 'emulators.log');
 const CONFIG_PATH = path.join(ROOT_DIRECTORY, `.firebase-offset-${PORT_OFFSET}.json`);
 // The CLI keeps one hub locator file per project id in TMPDIR. Socket paths in it must be short.
 const TEMPORARY_DIRECTORY = path.join(os.tmpdir(), `constata-${PORT_OFFSET}`);
+const HUB_URL = `http://${LOOPBACK_HOST}:${PORTS.hub}`;
 const READY_MESSAGE = 'All emulators ready';
 
 async function listRunningEmulators() {
   try {
-    const response = await fetch(`http://${LOOPBACK_HOST}:${PORTS.hub}/emulators`);
+    const response = await fetch(`${HUB_URL}/emulators`);
     return Object.keys(await response.json());
   } catch {
     return [];
@@ -117,5 +118,9 @@ export async function startEmulators(names = ALL_EMULATORS) {
     );
   }
   console.log('Reusing the running emulators.');
+  if (names.includes('functions')) {
+    // Also makes the emulator replace its workers, which hold the previous build.
+    await fetch(`${HUB_URL}/functions/enableBackgroundTriggers`, { method: 'PUT' });
+  }
   return { stop: async () => {} };
 }

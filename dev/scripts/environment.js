@@ -34,6 +34,7 @@ export const BUILT_PREVIEW_URL = `http://${LOOPBACK_HOST}:${PORTS.builtPreview}`
 
 export const INSTANCE_ENVIRONMENT = {
   BASE_URL: LINK_BASE_URL,
+  WEB_API_KEY: 'demo',
   // Stops Google's auth library from probing for a Compute Engine metadata server.
   METADATA_SERVER_DETECTION: 'none',
 };

@@ -1,0 +1,4 @@
+<!doctype html>
+<html lang="en">
+  <title>Returning to Constata</title>
+</html>

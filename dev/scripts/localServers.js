@@ -1,0 +1,36 @@
+import path from 'node:path';
+import { build, createServer, preview } from 'vite';
+import { seedLocalInstance } from '../seed/seedInstance.js';
+import { createEmulatorContext } from './createEmulatorContext.js';
+import { startEmulators } from './emulators.js';
+import { API_BASE_URL, ROOT_DIRECTORY } from './environment.js';
+
+const VITE_OPTIONS = {
+  configFile: path.join(ROOT_DIRECTORY, 'dev/preview/vite.config.mjs'),
+  configLoader: 'native',
+};
+
+/** Starts all emulators, seeds them and returns `{ context, stop }` once the API answers. */
+export async function startLocalInstance() {
+  const { stop } = await startEmulators();
+  const context = createEmulatorContext();
+  await seedLocalInstance(context);
+  const response = await fetch(`${API_BASE_URL}/instance`);
+  if (!response.ok) {
+    throw new Error(`GET /instance returned ${response.status}: ${await response.text()}`);
+  }
+  return { context, stop };
+}
+
+/** Serves the preview at `PREVIEW_URL`, and reloads it when a source file changes. */
+export async function startDevelopmentPreview() {
+  const server = await createServer(VITE_OPTIONS);
+  await server.listen();
+}
+
+/** Serves a production build of the preview at `BUILT_PREVIEW_URL` and returns `{ stop }`. */
+export async function startBuiltPreview() {
+  await build(VITE_OPTIONS);
+  const server = await preview(VITE_OPTIONS);
+  return { stop: () => server.close() };
+}
