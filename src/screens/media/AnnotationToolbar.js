@@ -36,32 +36,41 @@ export function AnnotationToolbar({ tool, canUndo, onToolChange, onUndo }) {
         />
       </View>
       <View role="radiogroup" aria-label={t('annotation.shape')} style={styles.group}>
-        {Object.entries(SHAPE_ICONS).map(([shape, icon]) => {
-          const isSelected = shape === tool.shape;
-          const color = isSelected ? 'onPrimary' : 'text';
-          return (
-            <Touchable
-              key={shape}
-              role="radio"
-              aria-checked={isSelected}
-              style={[styles.shapeButton, isSelected && styles.selectedShapeButton]}
-              onPress={() => onToolChange({ ...tool, shape })}
-            >
-              <Icon name={icon} size={22} color={color} />
-              <Text
-                variant="caption"
-                weight="semiBold"
-                color={color}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.15}
-              >
-                {t(`annotation.shapes.${shape}`)}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {Object.keys(SHAPE_ICONS).map(shape => (
+          <ShapeButton
+            key={shape}
+            shape={shape}
+            isSelected={shape === tool.shape}
+            onPress={() => onToolChange({ ...tool, shape })}
+          />
+        ))}
       </View>
     </>
+  );
+}
+
+function ShapeButton({ shape, isSelected, onPress }) {
+  const styles = useStyles();
+  const { t } = useTranslation('media');
+  const color = isSelected ? 'onPrimary' : 'text';
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      style={[styles.shapeButton, isSelected && styles.selectedShapeButton]}
+      onPress={onPress}
+    >
+      <Icon name={SHAPE_ICONS[shape]} size={22} color={color} />
+      <Text
+        variant="caption"
+        weight="semiBold"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+      >
+        {t(`annotation.shapes.${shape}`)}
+      </Text>
+    </Touchable>
   );
 }
 
