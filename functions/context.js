@@ -2,6 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { readConfig } from './config.js';
+import { getClientNetwork } from './http/clientNetwork.js';
 import { createBlobStore } from './storage/blobStore.js';
 import { createRateLimiter } from './storage/rateLimiter.js';
 
@@ -11,7 +12,7 @@ export function createContext({
   auth,
   config,
   getNow = () => new Date(),
-  getClientKey = request => request.ip ?? 'unknown',
+  getClientKey = getClientNetwork,
   logError = console.error,
 }) {
   return {

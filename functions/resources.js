@@ -4,6 +4,7 @@ import { listResource } from './lists/index.js';
 import { lookupResource } from './lookups/index.js';
 import { mediaResource } from './media/index.js';
 import { pageResource } from './pages/index.js';
+import { linkPageResource } from './publicLinks/index.js';
 import { reportResource } from './reports/index.js';
 import { responseResource } from './responses/index.js';
 import { sessionResource } from './sessions/index.js';
@@ -23,6 +24,7 @@ import { signInResource } from './signIn/index.js';
 export const RESOURCES = [
   instanceResource,
   pageResource,
+  linkPageResource,
   signInResource,
   formResource,
   listResource,

@@ -141,6 +141,14 @@ export async function startTestServer({ settings = {}, ...contextOverrides } = {
       return publishForm(context, { ...defaults, ...properties, fields: fields.map(addLabel) });
     },
 
+    /** Sends `values` as a response of `caller` to `form`, and returns the supertest request. */
+    submitResponse(caller, form, values, { responseId = randomUUID(), sessionId } = {}) {
+      return supertest(baseUrl)
+        .put(`/responses/${responseId}`)
+        .set(caller.headers)
+        .send({ formId: form.id, formVersion: form.version, values, sessionId });
+    },
+
     /** Moves `context.getNow()` forward. The emulators' own clocks are unaffected. */
     advanceClock(durationMs) {
       clockOffsetMs += durationMs;

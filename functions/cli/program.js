@@ -1,8 +1,19 @@
 import { Command, Option } from 'commander';
+import { addFormCommands } from './formCommands.js';
 import { addImportCommands } from './importCommands.js';
+import { addInstanceCommands } from './instanceCommands.js';
+import { addLinkCommands } from './linkCommands.js';
 import { addMemberCommands } from './memberCommands.js';
+import { addResponseCommands } from './responseCommands.js';
 
-const COMMAND_GROUPS = [addMemberCommands, addImportCommands];
+const COMMAND_GROUPS = [
+  addInstanceCommands,
+  addMemberCommands,
+  addImportCommands,
+  addFormCommands,
+  addLinkCommands,
+  addResponseCommands,
+];
 
 /**
  * Returns the operator CLI. Each command group receives the program and `{ getContext, print }`.

@@ -1,5 +1,6 @@
 import { getReferencedListIds } from '@constata/core';
 import { HttpError } from '../http/HttpError.js';
+import { canReadSession, findSession } from '../sessions/sessionAccess.js';
 import { getFormSummary, getFormVersion, listFormSummaries } from './formStore.js';
 
 function hasAnyRole(caller, roles) {
@@ -14,15 +15,15 @@ function isFormVisible(caller, summary) {
 }
 
 /** Returns `{ formId, formVersion }` of the live session that `caller` takes part in, or null. */
-async function findSessionForm({ firestore }, caller, sessionId) {
+async function findSessionForm(context, caller, sessionId) {
   if (caller.type === 'guest') {
     return caller;
   }
   if (caller.type !== 'member' || !sessionId) {
     return null;
   }
-  const session = (await firestore.collection('sessions').doc(sessionId).get()).data();
-  return session?.participantIds.includes(caller.id) ? session : null;
+  const session = await findSession(context, sessionId);
+  return canReadSession(context, session, caller.id) ? session : null;
 }
 
 /** Returns whether `caller` may read other people's responses to the form of `summary`. */

@@ -41,6 +41,14 @@ export async function getFormSummary(context, formId) {
   return (await getFormReference(context, formId).get()).data() ?? null;
 }
 
+export async function getExistingFormSummary(context, formId) {
+  const summary = await getFormSummary(context, formId);
+  if (!summary) {
+    throw new HttpError(404, 'notFound', `Form "${formId}" does not exist`);
+  }
+  return summary;
+}
+
 /** Returns the summaries of all forms, withdrawn ones included. */
 export async function listFormSummaries({ firestore }) {
   return (await firestore.collection('forms').get()).docs.map(document => document.data());
@@ -107,9 +115,7 @@ export async function publishForm(context, definition) {
 
 /** Hides a form and refuses new responses to it. Its versions and responses are kept. */
 export async function withdrawForm(context, formId) {
-  if (!(await getFormSummary(context, formId))) {
-    throw new HttpError(404, 'notFound', `Form "${formId}" does not exist`);
-  }
+  await getExistingFormSummary(context, formId);
   await getFormReference(context, formId).update({ isWithdrawn: true });
   await notifyFormsChanged(context);
 }

@@ -1,5 +1,6 @@
 import { getInstanceSettings } from '../instance/instanceStore.js';
 import { assertPublicLinkActive, getPublicLink } from '../publicLinks/publicLinkStore.js';
+import { findSession, getSessionStatus } from '../sessions/sessionAccess.js';
 import { calculateSha256 } from '../storage/hashing.js';
 import { HttpError } from './HttpError.js';
 
@@ -45,11 +46,11 @@ async function identifyMember(context, claims) {
 }
 
 async function identifyGuest(context, { uid, sessionId }) {
-  const session = (await context.firestore.collection('sessions').doc(sessionId).get()).data();
+  const session = await findSession(context, sessionId);
   if (!session?.participantIds.includes(uid)) {
     throw createUnauthenticatedError(`The guest is not a participant of session ${sessionId}`);
   }
-  if (session.status !== 'open' || session.expiresAt.toDate() <= context.getNow()) {
+  if (getSessionStatus(context, session) !== 'open') {
     throw new HttpError(403, 'sessionEnded', `Session ${sessionId} has ended or expired`);
   }
   const { formId, formVersion } = session;

@@ -1,9 +1,15 @@
 export const FOOTER_TEXT = {
   de: 'Keine Werbung. Kein Tracking.',
-  fr: 'Sans publicité. Sans traçage.',
-  it: 'Nessuna pubblicità. Nessun tracciamento.',
+  fr: 'Sans publicité ni pistage.',
+  it: 'Senza pubblicità né tracciamento.',
   en: 'No advertising. No tracking.',
 };
+
+export const LOGO_SVG = `<svg width="44" height="44" viewBox="0 0 96 96" aria-hidden="true">
+  <rect width="96" height="96" rx="24" fill="#ffffff" />
+  <path d="M63 27.5A26 26 0 1 0 68.5 62.6M37 48l10 10 27-25" fill="none" stroke="#085ca7"
+    stroke-width="8.5" stroke-linecap="round" stroke-linejoin="round" />
+</svg>`;
 
 export const LAYOUT_TEMPLATE = `<!doctype html>
 <html lang="<%= it.language %>">
@@ -20,11 +26,7 @@ export const LAYOUT_TEMPLATE = `<!doctype html>
   <body>
     <header>
       <div>
-        <svg width="44" height="44" viewBox="0 0 96 96" aria-hidden="true">
-          <rect width="96" height="96" rx="22" fill="#ffffff" />
-          <path d="M67 28.5A27 27 0 1 0 72 60.5M37 48l10 10 28-28" fill="none" stroke="#085ca7"
-            stroke-width="9" stroke-linecap="round" stroke-linejoin="round" />
-        </svg>
+        ${LOGO_SVG}
         <p><strong><%= it.instanceName %></strong><small>Constata</small></p>
       </div>
     </header>

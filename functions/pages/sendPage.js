@@ -2,16 +2,16 @@ import { createHash } from 'node:crypto';
 import { LANGUAGES } from '@constata/core';
 import { Eta } from 'eta';
 import { getInstanceSettings } from '../instance/instanceStore.js';
+import { FONT_PATHS } from './fonts.js';
 import { FOOTER_TEXT, LAYOUT_TEMPLATE } from './layout.js';
 import { STYLES } from './styles.js';
 
-const FONT_WEIGHTS = [400, 600];
 const eta = new Eta();
 
 // The API's path prefix differs between hosts, so font URLs are relative to the page.
 function buildFontFaces(pagePath) {
   const rootPath = '../'.repeat(pagePath.split('/').length - 2);
-  const fontFaces = FONT_WEIGHTS.map(
+  const fontFaces = Object.keys(FONT_PATHS).map(
     weight => `@font-face {
       font-family: Inter; font-weight: ${weight}; font-display: swap;
       src: url('${rootPath}fonts/inter-${weight}.ttf');

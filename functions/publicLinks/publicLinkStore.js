@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { buildPublicFormLink } from '@constata/core';
 import { getFormSummary } from '../forms/formStore.js';
 import { HttpError } from '../http/HttpError.js';
 import { idSchema } from '../http/validation.js';
@@ -12,7 +13,7 @@ function getLinks({ firestore }) {
 
 function parseLink({ config }, snapshot) {
   const { formId, label, isRevoked, createdAt } = snapshot.data();
-  const url = `${config.baseUrl}/public/${snapshot.id}`;
+  const url = buildPublicFormLink({ baseUrl: config.baseUrl, publicToken: snapshot.id });
   return { token: snapshot.id, url, formId, label, isRevoked, createdAt: createdAt.toDate() };
 }
 
@@ -23,6 +24,14 @@ export async function getPublicLink(context, token) {
   }
   const snapshot = await getLinks(context).doc(token).get();
   return snapshot.exists ? parseLink(context, snapshot) : null;
+}
+
+export async function getExistingPublicLink(context, token) {
+  const link = await getPublicLink(context, token);
+  if (!link) {
+    throw new HttpError(404, 'notFound', `No public link has the token "${token}"`);
+  }
+  return link;
 }
 
 export async function listPublicLinks(context) {
@@ -54,9 +63,7 @@ export async function createPublicLink(
 }
 
 export async function revokePublicLink(context, token) {
-  if (!(await getPublicLink(context, token))) {
-    throw new HttpError(404, 'notFound', `No public link has the token "${token}"`);
-  }
+  await getExistingPublicLink(context, token);
   await getLinks(context).doc(token).update({ isRevoked: true });
 }
 

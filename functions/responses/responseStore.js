@@ -1,8 +1,7 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
 import { canReadAllResponses } from '../forms/formAccess.js';
 import { getFormSummary } from '../forms/formStore.js';
 import { HttpError } from '../http/HttpError.js';
-import { SCHEMA_VERSION } from '../storage/documents.js';
+import { createDocumentOnce } from '../storage/documents.js';
 
 const STREAM_PAGE_SIZE = 50;
 
@@ -40,18 +39,9 @@ export async function canReadResponse(context, caller, { formId, submittedBy }) 
  * Stores a response unless its `id` is taken, and returns whether it did. `values` is stored as
  * JSON text: as a Firestore map, a response within the size limit could exceed a document's 1 MiB.
  */
-export async function createResponse(context, { id, values, ...fields }) {
-  try {
-    await getResponses(context)
-      .doc(id)
-      .create({ schemaVersion: SCHEMA_VERSION, ...fields, valuesJson: JSON.stringify(values) });
-    return true;
-  } catch (error) {
-    if (error.code === GrpcStatus.ALREADY_EXISTS) {
-      return false;
-    }
-    throw error;
-  }
+export function createResponse(context, { id, values, ...fields }) {
+  const reference = getResponses(context).doc(id);
+  return createDocumentOnce(reference, { ...fields, valuesJson: JSON.stringify(values) });
 }
 
 /** Yields the responses to `formId` submitted from `startTime` to before `endTime`, oldest first. */

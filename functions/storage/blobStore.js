@@ -1,4 +1,4 @@
-import { SCHEMA_VERSION } from './documents.js';
+import { createDocumentOnce, SCHEMA_VERSION } from './documents.js';
 
 /** Fits a Firestore document (1 MiB), and is a multiple of 3 so that base64 chunks concatenate. */
 export const BLOB_CHUNK_BYTES = 768 * 1024;
@@ -34,8 +34,9 @@ export function createBlobStore({ firestore, getNow }) {
   const getManifest = blobId => firestore.collection('blobs').doc(encodeURIComponent(blobId));
   const getChunks = blobId => getManifest(blobId).collection('chunks');
 
+  /** The first write of a `chunkIndex` wins, so bytes cannot change after they were verified. */
   async function writeChunk(blobId, chunkIndex, bytes) {
-    await getChunks(blobId).doc(String(chunkIndex)).set({ schemaVersion: SCHEMA_VERSION, bytes });
+    await createDocumentOnce(getChunks(blobId).doc(String(chunkIndex)), { bytes });
   }
 
   async function readChunk(blobId, chunkIndex) {

@@ -1,7 +1,22 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+
 /** The `schemaVersion` of every document that the server writes. */
 export const SCHEMA_VERSION = 1;
 
 const DELETE_BATCH_SIZE = 400;
+
+/** Creates the document `reference` with `fields` unless it exists, and returns whether it did. */
+export async function createDocumentOnce(reference, fields) {
+  try {
+    await reference.create({ schemaVersion: SCHEMA_VERSION, ...fields });
+    return true;
+  } catch (error) {
+    if (error.code === GrpcStatus.ALREADY_EXISTS) {
+      return false;
+    }
+    throw error;
+  }
+}
 
 /** Deletes every document that `query` matches. Subcollections are not deleted. */
 export async function deleteMatchingDocuments(query) {

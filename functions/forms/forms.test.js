@@ -1,0 +1,151 @@
+import { LIMITS } from '@constata/core';
+import { startTestServer } from '../../dev/testing/serverHarness.js';
+import { withdrawForm } from './formStore.js';
+
+let server;
+let member;
+
+beforeEach(async () => {
+  server = await startTestServer();
+  member = await server.createMember({ roles: ['inspector'] });
+});
+afterEach(() => server.stop());
+
+async function listFormVersions(caller) {
+  const { body } = await server.request.get('/forms').set(caller.headers).expect(200);
+  return body.forms.map(({ id, version }) => `${id}@${version}`);
+}
+
+function requestForm(caller, { id, version }, query = {}) {
+  return server.request.get(`/forms/${id}/versions/${version}`).query(query).set(caller.headers);
+}
+
+async function getNotificationTime() {
+  const snapshot = await server.context.firestore.doc('notifications/forms').get();
+  return snapshot.get('changedAt').toMillis();
+}
+
+function buildTextFields(length) {
+  return Array.from({ length }, (_, index) => ({ id: `field${index}`, type: 'text' }));
+}
+
+describe('publishing', () => {
+  test('a changed form creates the next version', async () => {
+    await server.publishForm({ id: 'handover' });
+    await server.publishForm({ id: 'handover', title: 'Changed' });
+
+    expect(await listFormVersions(member)).toEqual(['handover@2']);
+  });
+
+  test('an unchanged form keeps its version', async () => {
+    const form = await server.publishForm({ id: 'handover' });
+
+    expect(await server.publishForm({ id: 'handover' })).toEqual(form);
+  });
+
+  test('keeps the earlier version readable', async () => {
+    const firstVersion = await server.publishForm({ id: 'handover' });
+    await server.publishForm({ id: 'handover', title: 'Changed' });
+
+    expect((await requestForm(member, firstVersion)).body).toEqual(firstVersion);
+  });
+
+  test('a withdrawn form lists it again', async () => {
+    await server.publishForm({ id: 'handover' });
+    await withdrawForm(server.context, 'handover');
+
+    await server.publishForm({ id: 'handover' });
+
+    expect(await listFormVersions(member)).toEqual(['handover@1']);
+  });
+
+  test.each([
+    ['fields', LIMITS.formFieldCount, buildTextFields],
+    [
+      'columns',
+      LIMITS.tableColumnCount,
+      count => [{ id: 'rows', type: 'table', columns: buildTextFields(count) }],
+    ],
+  ])('accepts as many %s as the limit and no more', async (_name, limit, buildFields) => {
+    const form = await server.publishForm({ fields: buildFields(limit) });
+
+    expect((await requestForm(member, form)).body).toEqual(form);
+    await expect(server.publishForm({ fields: buildFields(limit + 1) })).rejects.toMatchObject({
+      code: 'invalidForm',
+    });
+  });
+});
+
+test.each([
+  ['publishing', () => server.publishForm({ id: 'other' })],
+  ['withdrawing', () => withdrawForm(server.context, 'handover')],
+])('%s notifies open apps', async (_name, changeForms) => {
+  await server.publishForm({ id: 'handover' });
+  const previousTime = await getNotificationTime();
+
+  await changeForms();
+
+  expect(await getNotificationTime()).toBeGreaterThan(previousTime);
+});
+
+describe('GET /forms', () => {
+  test("lists the forms that a member's roles allow", async () => {
+    await server.publishForm({ id: 'everyone' });
+    await server.publishForm({ id: 'inspectors', visibleToRoles: ['inspector', 'manager'] });
+    await server.publishForm({ id: 'managers', visibleToRoles: ['manager'] });
+
+    expect(await listFormVersions(member)).toEqual(['everyone@1', 'inspectors@1']);
+  });
+
+  test('applies a role change without a new sign-in', async () => {
+    await server.publishForm({ visibleToRoles: ['inspector'] });
+
+    await server.context.firestore.doc(`members/${member.id}`).update({ roles: [] });
+
+    expect(await listFormVersions(member)).toEqual([]);
+  });
+
+  test('omits a withdrawn form', async () => {
+    await withdrawForm(server.context, (await server.publishForm()).id);
+
+    expect(await listFormVersions(member)).toEqual([]);
+  });
+
+  test('lists only the form of a public token', async () => {
+    await server.publishForm({ id: 'other', isPublic: true });
+    const form = await server.publishForm({ id: 'damage', isPublic: true });
+
+    expect(await listFormVersions(await server.createAnonymousCaller(form))).toEqual(['damage@1']);
+  });
+
+  test("lists only the version that a guest's session pins", async () => {
+    const form = await server.publishForm({ id: 'handover' });
+    const guest = await server.createGuest(await server.createSession({ form, host: member }));
+    await server.publishForm({ id: 'handover', title: 'Changed' });
+    await server.publishForm({ id: 'other' });
+
+    expect(await listFormVersions(guest)).toEqual(['handover@1']);
+  });
+});
+
+describe("a session's form outside the member's roles", () => {
+  let form;
+  let sessionId;
+
+  beforeEach(async () => {
+    form = await server.publishForm({ visibleToRoles: ['manager'] });
+    sessionId = await server.createSession({ form, host: await server.createMember() });
+  });
+
+  test('is readable by a participant', async () => {
+    await server.addParticipant(sessionId, member);
+
+    expect((await requestForm(member, form, { sessionId })).body).toEqual(form);
+  });
+
+  test('is not readable by a member who only knows the session id', async () => {
+    const { body } = await requestForm(member, form, { sessionId });
+
+    expect(body.error.code).toBe('formNotVisible');
+  });
+});
