@@ -3,6 +3,8 @@ const DIGIT_COUNT = 9;
 const SEPARATOR_PATTERN = /[\s\u00ad\u200b-\u2015\u202a-\u202e\u2212.,:/'’()-]/g;
 // An optional label, the number, and any VAT or commercial register suffixes.
 const UID_PATTERN = /^(?:UID|IDE|IDI)?CHE(\d+)(?:MWST|TVA|IVA|TPV|VAT|HR|RC)*$/;
+// The start of a UID, as opposed to "Che", which starts a name.
+const UID_PREFIX_PATTERN = /^\s*(?:CHE-?|[Cc]he-)\s*$/;
 
 function hasValidCheckDigit(digits) {
   const sum = CHECK_WEIGHTS.reduce((total, weight, index) => total + weight * digits[index], 0);
@@ -33,6 +35,9 @@ export function validateCompanyUid(text) {
 
 /** Returns the error code if `text` is a malformed UID, and null for a valid UID or a name. */
 export function findCompanyQueryError(text) {
+  if (UID_PREFIX_PATTERN.test(text)) {
+    return 'uidIncomplete';
+  }
   const { errorCode } = validateCompanyUid(text);
   return errorCode === 'notUid' ? null : errorCode;
 }

@@ -30,3 +30,7 @@ test('no last digit is valid when the computed check digit is 10', () => {
 test('findCompanyQueryError accepts a name that starts like a UID', () => {
   expect(findCompanyQueryError('Che 2000 GmbH')).toBeNull();
 });
+
+test('findCompanyQueryError takes the bare prefix for an incomplete UID', () => {
+  expect(findCompanyQueryError('CHE-')).toBe('uidIncomplete');
+});

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { Button, InlineMessage } from '../../components';
+
+/** Says why `search` in `directory` has no suggestions, if there is a reason to give. */
+export function LookupStatus({ directory, search, isOnline }) {
+  const { t } = useTranslation('swiss');
+
+  if (!isOnline) {
+    return <InlineMessage tone="neutral" icon="cloud-offline-outline" message={t('offline')} />;
+  }
+  if (search.error?.code === 'referenceDataMissing') {
+    return <InlineMessage tone="neutral" message={t('notSetUp')} />;
+  }
+  if (search.error) {
+    return (
+      <>
+        <InlineMessage tone="neutral" icon="cloud-offline-outline" message={t('searchFailed')} />
+        <Button label={t('common:retry')} variant="tinted" isCompact onPress={search.retrySearch} />
+      </>
+    );
+  }
+  if (search.reply?.results.length === 0) {
+    return (
+      <InlineMessage tone="neutral" icon="search-outline" message={t(`${directory}.noMatch`)} />
+    );
+  }
+  return null;
+}

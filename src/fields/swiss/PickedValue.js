@@ -1,0 +1,63 @@
+import { makeStyles } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, IconButton, Text, Touchable } from '../../components';
+
+export function ClearButton({ label, onPress }) {
+  const { t } = useTranslation('swiss');
+  return (
+    <IconButton icon="close-circle" size={20} label={t('clear', { label })} onPress={onPress} />
+  );
+}
+
+/** A picked record in the shape of an input, or `placeholder` while there is no `title`. */
+export function PickedValue({ label, title, subtitle, placeholder, isReadOnly, onPress, onClear }) {
+  const styles = useStyles();
+  const hasValue = title !== undefined;
+  const text = hasValue ? title : placeholder;
+
+  return (
+    <View style={styles.box}>
+      <Touchable
+        aria-label={`${label}: ${[text, subtitle].filter(Boolean).join(', ')}`}
+        isDisabled={isReadOnly}
+        style={[styles.button, hasValue && !isReadOnly && styles.beforeClearButton]}
+        onPress={onPress}
+      >
+        <View style={styles.texts}>
+          <Text
+            weight={hasValue ? 'medium' : 'regular'}
+            color={hasValue && !isReadOnly ? 'text' : 'secondaryText'}
+          >
+            {text}
+          </Text>
+          {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
+        </View>
+        {!hasValue && !isReadOnly && <Icon name="chevron-down" size={18} color="secondaryText" />}
+      </Touchable>
+      {hasValue && !isReadOnly && <ClearButton label={label} onPress={onClear} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.input,
+    backgroundColor: colors.inputBackground,
+  },
+  button: {
+    flex: 1,
+    minHeight: sizes.input,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: 14,
+    paddingRight: 14,
+    paddingVertical: spacing.sm,
+    opacity: 1,
+  },
+  beforeClearButton: { paddingRight: 0 },
+  texts: { flex: 1 },
+}));

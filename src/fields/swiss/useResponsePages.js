@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useDraftEditor } from '../../hooks/useDraftEditor';
+import { useServices } from '../../hooks/useServices';
+import { useDebouncedSearch } from './useDebouncedSearch';
+
+/**
+ * Searches the responses to `formId`. `search` is the state of the first page; `nextPageStatus`
+ * is `idle`, `loading` or `failed`.
+ */
+export function useResponsePages(formId, query) {
+  const { lookups } = useServices();
+  const { principal } = useDraftEditor();
+  const search = useDebouncedSearch(query, (text, signal) =>
+    lookups.searchResponses(principal, { formId, query: text, signal }),
+  );
+
+  // Further pages count only as long as the first page that they continue is shown.
+  const firstPage = search.reply;
+  const [continuation, setContinuation] = useState(null);
+  const { pages, status } =
+    firstPage && continuation?.pages[0] === firstPage
+      ? continuation
+      : { pages: firstPage ? [firstPage] : [], status: 'idle' };
+
+  async function loadNextPage() {
+    const cursor = pages[pages.length - 1]?.nextCursor;
+    if (!cursor || search.isLoading || status === 'loading') {
+      return;
+    }
+    const request = { pages, status: 'loading' };
+    setContinuation(request);
+    const outcome = await lookups.searchResponses(principal, { formId, query, cursor }).then(
+      page => ({ pages: [...pages, page], status: 'idle' }),
+      () => ({ pages, status: 'failed' }),
+    );
+    setContinuation(current => (current === request ? outcome : current));
+  }
+
+  return {
+    search,
+    responses: pages.flatMap(page => page.results),
+    nextPageStatus: status,
+    loadNextPage,
+  };
+}
