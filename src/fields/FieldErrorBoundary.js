@@ -1,0 +1,33 @@
+import { resolveFieldPath } from '@constata/core';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, InlineMessage, Text } from '../components';
+import { useDraftEditor } from '../hooks/useDraftEditor';
+import { useLocalizeText } from '../hooks/useLocalizeText';
+import { useServices } from '../hooks/useServices';
+
+/** Confines a rendering error to the card of `fieldPath`. */
+export function FieldErrorBoundary({ fieldPath, children }) {
+  const { logger } = useServices().adapters;
+  const renderFallback = ({ resetErrorBoundary }) => (
+    <FailedFieldCard fieldPath={fieldPath} onRetry={() => resetErrorBoundary()} />
+  );
+  return (
+    <ErrorBoundary fallbackRender={renderFallback} onError={error => logger.logError(error)}>
+      {children}
+    </ErrorBoundary>
+  );
+}
+
+function FailedFieldCard({ fieldPath, onRetry }) {
+  const { t } = useTranslation('fields');
+  const localizeText = useLocalizeText();
+  const { field } = resolveFieldPath(useDraftEditor().form, fieldPath);
+  return (
+    <Card>
+      <Text variant="label">{localizeText(field.label)}</Text>
+      <InlineMessage tone="warning" message={t('renderFailure')} />
+      <Button label={t('common:retry')} variant="tinted" isCompact onPress={onRetry} />
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import { convertToDateString, formatDate, parseDate } from '@constata/core';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Button, IconButton, Sheet } from '../../components';
+import { ParsedInput } from '../text/ParsedInput';
+import { usePickerSheet } from '../usePickerSheet';
+import { DateCalendar } from './DateCalendar';
+import { useDateNames } from './useDateNames';
+
+const KEYBOARD_TYPE = Platform.select({ ios: 'numbers-and-punctuation', default: 'numeric' });
+
+export function DateEditor({ label, value, isReadOnly, hasError, onChange, onFocus, onBlur }) {
+  const { t } = useTranslation('fields');
+  const { formatLongDate } = useDateNames();
+  const { sheetProps, openSheet, pickValue } = usePickerSheet({ onChange, onFocus, onBlur });
+
+  const shortcuts = (
+    <View style={styles.shortcuts}>
+      {value === null && (
+        <Button
+          label={t('date.today')}
+          variant="text"
+          isCompact
+          onPress={() => onChange(convertToDateString(new Date()))}
+        />
+      )}
+      <IconButton
+        icon="calendar-outline"
+        color="primary"
+        label={t('date.openCalendar')}
+        onPress={openSheet}
+      />
+    </View>
+  );
+
+  return (
+    <>
+      <ParsedInput
+        aria-label={label}
+        placeholder={isReadOnly ? undefined : t('date.placeholder')}
+        value={value}
+        parseText={parseDate}
+        formatValue={formatDate}
+        formatCandidate={formatLongDate}
+        keyboardType={KEYBOARD_TYPE}
+        trailing={!isReadOnly && shortcuts}
+        isReadOnly={isReadOnly}
+        hasError={hasError}
+        onChange={onChange}
+        onFocus={onFocus}
+        onBlur={onBlur}
+      />
+      <Sheet title={label} isPadded={false} {...sheetProps}>
+        <DateCalendar
+          selectedDate={typeof value === 'string' ? value : null}
+          onSelect={pickValue}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortcuts: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,61 @@
+import { formatNumber, parseNumber } from '@constata/core';
+import { makeStyles } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { Text } from '../../components';
+import { useLocalizeText } from '../../hooks/useLocalizeText';
+import { ParsedInput } from '../text/ParsedInput';
+
+// The decimal pad has no minus sign.
+const SIGNED_KEYBOARD_TYPE = Platform.select({
+  ios: 'numbers-and-punctuation',
+  default: 'numeric',
+});
+
+export function NumberEditor({
+  field,
+  label,
+  value,
+  isReadOnly,
+  hasError,
+  onChange,
+  onFocus,
+  onBlur,
+}) {
+  const styles = useStyles();
+  const { t } = useTranslation('fields');
+  const localizeText = useLocalizeText();
+  const canBeNegative = (field.minValue ?? -Infinity) < 0;
+
+  function formatCandidate(number) {
+    const key = Math.abs(number) < 1000 ? 'number.asDecimal' : 'number.asThousands';
+    return t(key, { number: formatNumber(number) });
+  }
+
+  return (
+    <ParsedInput
+      aria-label={label}
+      value={value}
+      parseText={parseNumber}
+      formatValue={formatNumber}
+      formatCandidate={formatCandidate}
+      keyboardType={canBeNegative ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
+      trailing={
+        field.unit && (
+          <Text color="secondaryText" style={styles.unit}>
+            {localizeText(field.unit)}
+          </Text>
+        )
+      }
+      isReadOnly={isReadOnly}
+      hasError={hasError}
+      onChange={onChange}
+      onFocus={onFocus}
+      onBlur={onBlur}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  unit: { paddingHorizontal: spacing.md },
+}));

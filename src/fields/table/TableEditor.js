@@ -1,0 +1,58 @@
+import { getMaxItemCount } from '@constata/core';
+import { useNavigation } from '@react-navigation/native';
+import { makeStyles } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, InlineMessage, Text } from '../../components';
+import { useDraftEditor } from '../../hooks/useDraftEditor';
+import { useRowActions } from './useRowActions';
+
+/** The head of a table. Its rows follow as separate items of the virtualised field list. */
+export function TableEditor({ field, value, isReadOnly }) {
+  const styles = useStyles();
+  const { t } = useTranslation('fields');
+  const navigation = useNavigation();
+  const { draftId } = useDraftEditor();
+  const { addRow } = useRowActions(field);
+
+  const rowCount = value?.length ?? 0;
+  const isFull = rowCount >= getMaxItemCount(field);
+
+  async function openNewRow() {
+    const fieldPath = await addRow();
+    if (fieldPath) {
+      navigation.navigate('TableRow', { draftId, fieldPath, isNewRow: true });
+    }
+  }
+
+  return (
+    <>
+      <View style={styles.summary}>
+        <Text variant="secondary">
+          {rowCount === 0 ? t('table.noRows') : t('table.rowCount', { count: rowCount })}
+        </Text>
+        {!isReadOnly && (
+          <Button
+            label={t('table.addRow')}
+            icon="add"
+            variant="tinted"
+            isCompact
+            isDisabled={isFull}
+            onPress={openNewRow}
+          />
+        )}
+      </View>
+      {isFull && !isReadOnly && <InlineMessage tone="neutral" message={t('table.full')} />}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+}));

@@ -1,0 +1,101 @@
+import { formatValue, isValueFilled, localizeText, resolveFieldPath } from '@constata/core';
+import { useNavigation } from '@react-navigation/native';
+import { makeStyles } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, Card, IconButton, InlineMessage, Text, Touchable } from '../../components';
+import { useDraftEditor } from '../../hooks/useDraftEditor';
+import { useIsDraftReadOnly } from '../../hooks/useDraftProperty';
+import { useEditorState } from '../../hooks/useEditorState';
+import { useRowActions } from './useRowActions';
+import { useTableRow } from './useTableRow';
+
+/** Returns the first answer of `row` as `title`, and the others with their labels as `details`. */
+function summarizeRow(row, columns, context) {
+  const [titleColumn, ...detailColumns] = columns.filter(({ id }) => isValueFilled(row.cells[id]));
+  const formatCell = column => formatValue(column, row.cells[column.id], context);
+  return {
+    title: titleColumn && formatCell(titleColumn),
+    details: detailColumns
+      .map(column => `${localizeText(column.label, context.language)}: ${formatCell(column)}`)
+      .join(' · '),
+  };
+}
+
+/** The summary of the table row at `fieldPath`. It opens the row editor. */
+export function TableRowCard({ fieldPath }) {
+  const styles = useStyles();
+  const { t, i18n } = useTranslation('fields');
+  const navigation = useNavigation();
+  const { draftId, form, listsById } = useDraftEditor();
+  const isReadOnly = useIsDraftReadOnly();
+  const { tableField, row, rowNumber, columns } = useTableRow(fieldPath);
+  const { duplicateRow, deleteRow } = useRowActions(tableField);
+  const errorPath = useEditorState(editor => editor.getError(fieldPath)?.fieldPath);
+  if (!row) {
+    return null;
+  }
+
+  const { language } = i18n;
+  const { title, details } = summarizeRow(row, columns, { language, listsById });
+  const errorLabel =
+    errorPath && localizeText(resolveFieldPath(form, errorPath).field.label, language);
+  const openRow = () =>
+    navigation.navigate('TableRow', { draftId, fieldPath, focusFieldPath: errorPath });
+
+  return (
+    <Card
+      testID={`row-${tableField.id}-${rowNumber}`}
+      isPadded={false}
+      hasError={Boolean(errorPath)}
+      style={styles.card}
+    >
+      <Touchable style={styles.summary} onPress={openRow}>
+        <View style={[styles.titleRow, !isReadOnly && styles.besideActions]}>
+          <Badge label={String(rowNumber)} />
+          <Text
+            variant="label"
+            color={title ? 'text' : 'secondaryText'}
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title || t('table.emptyRow')}
+          </Text>
+        </View>
+        {Boolean(details) && (
+          <Text variant="secondary" numberOfLines={3}>
+            {details}
+          </Text>
+        )}
+        {Boolean(errorPath) && (
+          <InlineMessage message={t('table.checkCell', { label: errorLabel })} />
+        )}
+      </Touchable>
+      {!isReadOnly && (
+        <View style={styles.actions}>
+          <IconButton
+            icon="copy-outline"
+            size={20}
+            label={t('table.duplicateRow', { rowNumber })}
+            onPress={() => duplicateRow(row.id)}
+          />
+          <IconButton
+            icon="trash-outline"
+            size={20}
+            label={t('table.deleteRow', { rowNumber })}
+            onPress={() => deleteRow(row.id)}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ radii, sizes, spacing }) => ({
+  card: { marginLeft: spacing.md, borderRadius: radii.button },
+  summary: { gap: 6, padding: spacing.md },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  besideActions: { marginRight: 2 * sizes.touchTarget - spacing.md },
+  title: { flex: 1 },
+  actions: { position: 'absolute', top: 2, right: 2, flexDirection: 'row' },
+}));

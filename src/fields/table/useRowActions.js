@@ -1,0 +1,42 @@
+import { convertItemToEdits, joinFieldPath } from '@constata/core';
+import { useTranslation } from 'react-i18next';
+import Toast from 'react-native-toast-message';
+import { showToast } from '../../components';
+import { buildAddRowEdit, buildDuplicateRowEdits } from '../../controllers/formFill/rowEdits';
+import { useApplyEdits } from '../../hooks/useApplyEdits';
+import { useDraftEditor } from '../../hooks/useDraftEditor';
+
+export function useRowActions(tableField) {
+  const { t } = useTranslation('fields');
+  const editor = useDraftEditor();
+  const applyEdits = useApplyEdits();
+
+  /** Resolves to the path of the new row, or to null if it was refused. */
+  async function addRow() {
+    const edit = buildAddRowEdit(tableField, editor.getValue(tableField.id));
+    return (await applyEdits([edit])) ? edit.fieldPath : null;
+  }
+
+  async function duplicateRow(rowId) {
+    const edits = buildDuplicateRowEdits(tableField, editor.getValue(tableField.id), rowId);
+    if (await applyEdits(edits)) {
+      showToast({ message: t('table.rowDuplicated') });
+    }
+  }
+
+  /** Resolves to whether the row was deleted. */
+  async function deleteRow(rowId) {
+    const rowPath = joinFieldPath(tableField.id, rowId);
+    const undoEdits = convertItemToEdits(tableField, tableField.id, editor.getValue(rowPath));
+    const isDeleted = await applyEdits([{ fieldPath: rowPath, value: null }]);
+    if (isDeleted) {
+      const action = { label: t('common:undo'), onPress: () => applyEdits(undoEdits) };
+      showToast({ message: t('table.rowDeleted'), tone: 'neutral', action });
+      // Undo must not reach a closed editor, whose values may be out of date.
+      editor.onClosed(Toast.hide);
+    }
+    return isDeleted;
+  }
+
+  return { addRow, duplicateRow, deleteRow };
+}

@@ -1,0 +1,17 @@
+import { formatNumber } from '@constata/core';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+/** Returns `getErrorText({ code, params }, errorNamespace?)`. `fields` is the fallback namespace. */
+export function useErrorText() {
+  const { t } = useTranslation('fields');
+
+  return useCallback(
+    ({ code, params = {} }, errorNamespace = 'fields') => {
+      const keys = [`${errorNamespace}:errors.${code}`, `errors.${code}`, 'errors.invalidValue'];
+      const limit = typeof params.limit === 'number' ? formatNumber(params.limit) : params.limit;
+      return t(keys, { ...params, limit });
+    },
+    [t],
+  );
+}

@@ -1,0 +1,94 @@
+import { splitFieldPath } from '@constata/core';
+import { makeStyles } from '@rneui/themed';
+import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { List } from '../../components';
+import { FieldCard } from '../../fields/FieldCard';
+import { FieldErrorBoundary } from '../../fields/FieldErrorBoundary';
+import { TableRowCard } from '../../fields/table/TableRowCard';
+
+// Leaves room for suggestions and messages between the focused input and the keyboard.
+const KEYBOARD_CLEARANCE = 120;
+// Cards that grow, appear or vanish above the visible ones must not move what the user is reading.
+const SCROLL_ANCHOR = { disabled: false };
+
+const isRowPath = fieldPath => splitFieldPath(fieldPath).length === 2;
+const getItemKey = fieldPath => fieldPath;
+const getItemType = fieldPath => (isRowPath(fieldPath) ? 'row' : 'field');
+
+function renderScrollView(props) {
+  return <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...props} />;
+}
+
+const FieldListItem = memo(({ fieldPath, isHighlighted }) => {
+  const styles = useStyles();
+  const isRow = isRowPath(fieldPath);
+  return (
+    <View style={[styles.item, isRow && styles.rowItem]}>
+      <FieldErrorBoundary fieldPath={fieldPath}>
+        {isRow ? (
+          <TableRowCard fieldPath={fieldPath} />
+        ) : (
+          <FieldCard fieldPath={fieldPath} isHighlighted={isHighlighted} />
+        )}
+      </FieldErrorBoundary>
+    </View>
+  );
+});
+
+/**
+ * The virtualised cards of `fieldPaths`: fields, table rows or cells. The list scrolls to
+ * `scrollTarget.fieldPath` each time `scrollTarget` is a new object.
+ */
+export function FieldList({ fieldPaths, scrollTarget, header }) {
+  const styles = useStyles();
+  const listRef = useRef(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  const scrollToPath = useEffectEvent(fieldPath => {
+    listRef.current.scrollToIndex({ index: fieldPaths.indexOf(fieldPath), animated: false });
+  });
+  useEffect(() => {
+    if (isLoaded && scrollTarget) {
+      scrollToPath(scrollTarget.fieldPath);
+    }
+  }, [isLoaded, scrollTarget]);
+
+  // The key stops a recycled cell from carrying one field's focus and state over to another.
+  const renderItem = ({ item: fieldPath }) => (
+    <FieldListItem
+      key={fieldPath}
+      fieldPath={fieldPath}
+      isHighlighted={fieldPath === scrollTarget?.fieldPath}
+    />
+  );
+
+  return (
+    <List
+      ref={listRef}
+      testID="field-list"
+      data={fieldPaths}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      renderItem={renderItem}
+      renderScrollComponent={renderScrollView}
+      ListHeaderComponent={header}
+      keyboardDismissMode="interactive"
+      maintainVisibleContentPosition={SCROLL_ANCHOR}
+      contentContainerStyle={styles.content}
+      onLoad={() => setIsLoaded(true)}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ sizes, spacing }) => ({
+  content: { paddingBottom: spacing.lg },
+  item: {
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth,
+    alignSelf: 'center',
+    paddingTop: spacing.md,
+  },
+  rowItem: { paddingTop: 6 },
+}));

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { Header } from '../../components';
+import { useDraftEditor } from '../../hooks/useDraftEditor';
+import { useDraftProperty, useIsDraftReadOnly } from '../../hooks/useDraftProperty';
+import { useEditorState } from '../../hooks/useEditorState';
+import { useLocalizeText } from '../../hooks/useLocalizeText';
+
+export function FormFillHeader({ isSubmitting, onSubmit }) {
+  const { t } = useTranslation('formFill');
+  const localizeText = useLocalizeText();
+  const { form } = useDraftEditor();
+  const title = useDraftProperty('title');
+  const mode = useDraftProperty('mode');
+  const isStored = useDraftProperty('isStored');
+  const isReadOnly = useIsDraftReadOnly();
+  const saveStatus = useEditorState(editor => editor.getSaveStatus());
+
+  const isUntouched = isStored === false && saveStatus === 'saved';
+  const canSubmit = mode !== 'shared' && !isReadOnly;
+  const submitAction = {
+    icon: 'send',
+    label: t('submit'),
+    variant: 'primary',
+    isLoading: isSubmitting,
+    onPress: onSubmit,
+  };
+
+  return (
+    <Header
+      title={title || localizeText(form.title)}
+      subtitle={isUntouched ? t('newDraft') : t(`saveStatus.${saveStatus}`)}
+      actions={[canSubmit && submitAction]}
+    />
+  );
+}

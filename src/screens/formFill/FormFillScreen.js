@@ -1,0 +1,62 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent } from 'react';
+import { useSelector } from 'react-redux';
+import { Screen } from '../../components';
+import { selectSubmission } from '../../store/submissionsSlice';
+import { SaveFailureNotice, SubmissionNotice } from './DraftNotices';
+import { FormFillHeader } from './FormFillHeader';
+import { SectionActions } from './SectionActions';
+import { SectionFields } from './SectionFields';
+import { SectionTabs } from './SectionTabs';
+import { useSectionNavigation } from './useSectionNavigation';
+import { useSubmit } from './useSubmit';
+import { VersionChangeNotice } from './VersionChangeNotice';
+
+/** Route params: `draftId`, and optionally the `focusFieldPath` of a field or cell to show. */
+export function FormFillScreen({ navigation, route }) {
+  const { draftId, focusFieldPath } = route.params;
+  const { sectionId, scrollTarget, showSection, showField } = useSectionNavigation();
+  const { submitDraft, isSubmitting, errorPathsByFieldId } = useSubmit(showField);
+
+  // Clearing the param lets the same field be requested again.
+  const consumeFocusRequest = useEffectEvent(fieldPath => {
+    navigation.setParams({ focusFieldPath: undefined });
+    showField(fieldPath);
+  });
+  useEffect(() => {
+    if (focusFieldPath) {
+      consumeFocusRequest(focusFieldPath);
+    }
+  }, [focusFieldPath]);
+
+  // A queued draft can be delivered while the user is reading it.
+  const isSent = useSelector(state => selectSubmission(state, draftId).phase === 'sent');
+  useFocusEffect(
+    useCallback(() => {
+      if (isSent) {
+        navigation.replace('Confirmation', { draftId });
+      }
+    }, [isSent, navigation, draftId]),
+  );
+
+  const header = (
+    <>
+      <FormFillHeader isSubmitting={isSubmitting} onSubmit={submitDraft} />
+      <SaveFailureNotice />
+      <SubmissionNotice />
+      <VersionChangeNotice />
+    </>
+  );
+
+  return (
+    <Screen header={header} isScrollable={false}>
+      <SectionTabs
+        sectionId={sectionId}
+        errorPathsByFieldId={errorPathsByFieldId}
+        onSelect={showSection}
+      />
+      <SectionFields key={sectionId} sectionId={sectionId} scrollTarget={scrollTarget} />
+      <SectionActions sectionId={sectionId} onSelectSection={showSection} />
+    </Screen>
+  );
+}

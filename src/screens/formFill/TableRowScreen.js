@@ -1,0 +1,102 @@
+import { isValueFilled, joinFieldPath } from '@constata/core';
+import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, EmptyState, Header, Screen } from '../../components';
+import { useRowActions } from '../../fields/table/useRowActions';
+import { useTableRow } from '../../fields/table/useTableRow';
+import { useDraftEditor } from '../../hooks/useDraftEditor';
+import { useIsDraftReadOnly } from '../../hooks/useDraftProperty';
+import { useLocalizeText } from '../../hooks/useLocalizeText';
+import { ActionBar } from './ActionBar';
+import { SaveFailureNotice } from './DraftNotices';
+import { FieldList } from './FieldList';
+
+const isRowEmpty = row => !Object.values(row.cells).some(isValueFilled);
+
+/**
+ * Edits the table row at the route's `fieldPath`. `focusFieldPath` names a cell to scroll to. With
+ * `isNewRow`, leaving without an answer removes the row again.
+ */
+export function TableRowScreen({ navigation, route }) {
+  const { draftId, fieldPath, focusFieldPath, isNewRow } = route.params;
+  const { t } = useTranslation('fields');
+  const localizeText = useLocalizeText();
+  const editor = useDraftEditor();
+  const isReadOnly = useIsDraftReadOnly();
+  const { tableField, row, rowNumber, columns } = useTableRow(fieldPath);
+  const { addRow } = useRowActions(tableField);
+  const scrollTarget = useMemo(
+    () => focusFieldPath && { fieldPath: focusFieldPath },
+    [focusFieldPath],
+  );
+
+  useEffect(() => {
+    return navigation.addListener('beforeRemove', () => {
+      const currentRow = editor.getValue(fieldPath);
+      if (isNewRow && currentRow && isRowEmpty(currentRow)) {
+        editor.applyEdits([{ fieldPath, value: null }]);
+      }
+    });
+  }, [navigation, editor, fieldPath, isNewRow]);
+
+  async function openNewRow() {
+    const rowPath = await addRow();
+    if (rowPath) {
+      navigation.replace('TableRow', { draftId, fieldPath: rowPath, isNewRow: true });
+    }
+  }
+
+  const tableLabel = localizeText(tableField.label);
+  const closeScreen = () => navigation.goBack();
+
+  if (!row) {
+    return (
+      <Screen header={<Header title={tableLabel} />}>
+        {navigation.isFocused() && (
+          <EmptyState
+            icon="trash-outline"
+            tone="neutral"
+            title={t('table.rowDeleted')}
+            hint={t('table.rowDeletedHint')}
+            action={{ label: t('table.backToForm'), onPress: closeScreen }}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  const header = (
+    <>
+      <Header title={t('table.rowTitle', { rowNumber })} subtitle={tableLabel} />
+      <SaveFailureNotice />
+    </>
+  );
+
+  return (
+    <Screen header={header} isScrollable={false}>
+      <FieldList
+        fieldPaths={columns.map(column => joinFieldPath(fieldPath, column.id))}
+        scrollTarget={scrollTarget}
+      />
+      <ActionBar>
+        {!isReadOnly && (
+          <Button
+            label={t('table.addAnotherRow')}
+            icon="add"
+            variant="tinted"
+            isCompact
+            isDisabled={isRowEmpty(row)}
+            style={styles.button}
+            onPress={openNewRow}
+          />
+        )}
+        <Button label={t('common:done')} isCompact style={styles.button} onPress={closeScreen} />
+      </ActionBar>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1, paddingVertical: 2 },
+});
