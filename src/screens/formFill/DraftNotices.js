@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Banner } from '../../components';
+import { useDeliveryStatus } from '../../hooks/useDeliveryStatus';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
-import { useDraftProperty } from '../../hooks/useDraftProperty';
 import { useEditorState } from '../../hooks/useEditorState';
 import { useServices } from '../../hooks/useServices';
-import { selectSubmission } from '../../store/submissionsSlice';
+import { selectDraft } from '../../store/draftsSlice';
 import { useStorageErrorHandler } from './useStorageErrorHandler';
 
 export function SaveFailureNotice() {
@@ -16,37 +16,31 @@ export function SaveFailureNotice() {
 
 /** Says why a submitted draft is still on the phone: it is queued, or the server refused it. */
 export function SubmissionNotice() {
-  const { t } = useTranslation('formFill');
-  const status = useDraftProperty('status');
-  const failureCode = useDraftProperty('failureCode');
-
-  if (status === 'refused') {
-    const reason = t([`refusals.${failureCode}`, 'refusals.other']);
-    return <Banner tone="error" title={t('notSent')} message={reason} />;
-  }
-  return status === 'queued' && <QueuedNotice />;
+  const { draftId } = useDraftEditor();
+  const draft = useSelector(state => selectDraft(state, draftId));
+  return draft && draft.status !== 'editing' && <DeliveryBanner draft={draft} />;
 }
 
-function QueuedNotice() {
+function DeliveryBanner({ draft }) {
   const { t } = useTranslation('formFill');
   const { submissions } = useServices();
   const handleStorageError = useStorageErrorHandler();
-  const { draftId } = useDraftEditor();
-  const isDeliveryUncertain = useDraftProperty('isDeliveryUncertain');
-  const isSending = useSelector(state => selectSubmission(state, draftId).phase === 'sending');
+  const { status, message } = useDeliveryStatus(draft);
 
-  const resumeEditing = () => submissions.cancelSubmission(draftId).catch(handleStorageError);
-  const action = isDeliveryUncertain ? null : { label: t('editAgain'), onPress: resumeEditing };
-  if (isSending) {
-    return <Banner icon="cloud-upload-outline" title={t('sending')} action={action} />;
+  if (status === 'refused') {
+    return <Banner tone="error" title={t('notSent')} message={message} />;
   }
-  return (
-    <Banner
-      tone="warning"
-      icon="time-outline"
-      title={t(isDeliveryUncertain ? 'unconfirmed' : 'notSent')}
-      message={t(isDeliveryUncertain ? 'unconfirmedHint' : 'queuedHint')}
-      action={action}
-    />
-  );
+  const resumeEditing = () => submissions.cancelSubmission(draft.id).catch(handleStorageError);
+  const action = draft.isDeliveryUncertain
+    ? null
+    : { label: t('editAgain'), onPress: resumeEditing };
+  if (status === 'sending') {
+    return (
+      <Banner icon="cloud-upload-outline" title={t('sending')} message={message} action={action} />
+    );
+  }
+  const texts = draft.isDeliveryUncertain
+    ? { title: t('unconfirmed'), message: t('unconfirmedHint') }
+    : { title: t('notSent'), message };
+  return <Banner tone="warning" icon="time-outline" action={action} {...texts} />;
 }
