@@ -2,10 +2,14 @@ import { useLayoutEffect, useRef, useState } from 'react';
 import { TextField } from '../../components';
 import { mapCursorIndex } from './mapCursorIndex';
 
-/** A TextField whose cursor stays at its character when another participant changes `value`. */
-export function AnswerInput({ value, onChangeText, onBlur, ...props }) {
+/**
+ * A TextField whose cursor stays at its character when another participant changes `value`.
+ * `formatText` reformats typed text, again without moving the cursor.
+ */
+export function AnswerInput({ value, formatText, onChangeText, onBlur, ...props }) {
   const shownTextRef = useRef(value);
   const selectionRef = useRef(null);
+  const typedCursorIndexRef = useRef(undefined);
   // The selection is controlled only from an outside change until the user's next input.
   const [restoredSelection, setRestoredSelection] = useState(undefined);
 
@@ -26,9 +30,20 @@ export function AnswerInput({ value, onChangeText, onBlur, ...props }) {
     setRestoredSelection(undefined);
   }
 
-  function handleChangeText(text) {
+  // React Native reports the cursor in the change event; a DOM input holds it on the target.
+  function recordTypedCursor({ nativeEvent, target }) {
+    typedCursorIndexRef.current = nativeEvent.selection?.end ?? target.selectionEnd;
+  }
+
+  function handleChangeText(typedText) {
+    const text = formatText?.(typedText) ?? typedText;
     shownTextRef.current = text;
-    setRestoredSelection(undefined);
+    if (text === typedText) {
+      setRestoredSelection(undefined);
+    } else {
+      const cursorIndex = formatText(typedText.slice(0, typedCursorIndexRef.current)).length;
+      setRestoredSelection({ start: cursorIndex, end: cursorIndex });
+    }
     onChangeText(text);
   }
 
@@ -41,6 +56,7 @@ export function AnswerInput({ value, onChangeText, onBlur, ...props }) {
     <TextField
       value={value}
       selection={restoredSelection}
+      onChange={recordTypedCursor}
       onChangeText={handleChangeText}
       onSelectionChange={event => recordSelection(event.nativeEvent.selection)}
       onBlur={handleBlur}

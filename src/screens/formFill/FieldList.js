@@ -41,7 +41,7 @@ const FieldListItem = memo(({ fieldPath, isHighlighted }) => {
  * The virtualised cards of `fieldPaths`: fields, table rows or cells. The list scrolls to
  * `scrollTarget.fieldPath` each time `scrollTarget` is a new object.
  */
-export function FieldList({ fieldPaths, scrollTarget, header }) {
+export function FieldList({ fieldPaths, scrollTarget }) {
   const styles = useStyles();
   const listRef = useRef(null);
   const [isLoaded, setIsLoaded] = useState(false);
@@ -73,7 +73,6 @@ export function FieldList({ fieldPaths, scrollTarget, header }) {
       getItemType={getItemType}
       renderItem={renderItem}
       renderScrollComponent={renderScrollView}
-      ListHeaderComponent={header}
       keyboardDismissMode="interactive"
       maintainVisibleContentPosition={SCROLL_ANCHOR}
       contentContainerStyle={styles.content}

@@ -2,6 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 import { useSelector } from 'react-redux';
 import { Screen } from '../../components';
+import { RecipientBanner } from '../../components/publicForm/RecipientBanner';
+import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { selectSubmission } from '../../store/submissionsSlice';
 import { SaveFailureNotice, SubmissionNotice } from './DraftNotices';
 import { FormFillHeader } from './FormFillHeader';
@@ -15,6 +17,7 @@ import { VersionChangeNotice } from './VersionChangeNotice';
 /** Route params: `draftId`, and optionally the `focusFieldPath` of a field or cell to show. */
 export function FormFillScreen({ navigation, route }) {
   const { draftId, focusFieldPath } = route.params;
+  const { principal } = useDraftEditor();
   const { sectionId, scrollTarget, showSection, showField } = useSectionNavigation();
   const { submitDraft, isSubmitting, errorPathsByFieldId } = useSubmit(showField);
 
@@ -42,6 +45,7 @@ export function FormFillScreen({ navigation, route }) {
   const header = (
     <>
       <FormFillHeader isSubmitting={isSubmitting} onSubmit={submitDraft} />
+      {principal.type === 'anonymous' && <RecipientBanner instanceHost={principal.instanceHost} />}
       <SaveFailureNotice />
       <SubmissionNotice />
       <VersionChangeNotice />

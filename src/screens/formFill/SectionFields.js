@@ -1,7 +1,6 @@
 import { joinFieldPath } from '@constata/core';
 import { useEditorState } from '../../hooks/useEditorState';
 import { FieldList } from './FieldList';
-import { RecipientNotice } from './RecipientNotice';
 import { getSectionFields } from './useSectionNavigation';
 
 function listCardPaths(editor, sectionId) {
@@ -14,5 +13,5 @@ function listCardPaths(editor, sectionId) {
 /** The visible fields of one section, each table followed by its rows. */
 export function SectionFields({ sectionId, scrollTarget }) {
   const fieldPaths = useEditorState(editor => listCardPaths(editor, sectionId));
-  return <FieldList fieldPaths={fieldPaths} scrollTarget={scrollTarget} header={RecipientNotice} />;
+  return <FieldList fieldPaths={fieldPaths} scrollTarget={scrollTarget} />;
 }
