@@ -19,6 +19,8 @@ export function InstanceEntryScreen({ navigation }) {
     rules: { validate: { missingAddress: text => text.trim() !== '' } },
   });
   const errorCode = fieldState.error?.type;
+  const errorTitle = errorCode && t([`errors.${errorCode}.title`, 'errors.unknown.title']);
+  const hint = errorCode ? t([`errors.${errorCode}.hint`, 'errors.unknown.hint']) : t('hint');
 
   const submitAddress = handleSubmit(async ({ address }) => {
     try {
@@ -30,8 +32,6 @@ export function InstanceEntryScreen({ navigation }) {
       setError('address', { type: error.code ?? 'unknown' });
     }
   });
-
-  const getErrorText = part => t([`errors.${errorCode}.${part}`, `errors.unknown.${part}`]);
 
   return (
     <Screen
@@ -48,7 +48,7 @@ export function InstanceEntryScreen({ navigation }) {
         placeholder={t('placeholder')}
         icon="globe-outline"
         value={field.value}
-        error={errorCode && getErrorText('title')}
+        error={errorTitle}
         inputMode="url"
         enterKeyHint="go"
         autoCapitalize="none"
@@ -58,7 +58,7 @@ export function InstanceEntryScreen({ navigation }) {
         onBlur={field.onBlur}
         onSubmitEditing={submitAddress}
       />
-      <Text variant="secondary">{errorCode ? getErrorText('hint') : t('hint')}</Text>
+      <Text variant="secondary">{hint}</Text>
     </Screen>
   );
 }
