@@ -14,7 +14,7 @@ export function createPublicServices({
   const pushChannel =
     adapters.pushChannel ??
     createFirestorePushChannel({
-      getFirestore: principal => firebaseClients.getFirestore(principal),
+      getFirestore: firebaseClients.getFirestore,
       logger: adapters.logger,
     });
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -15,7 +16,6 @@ const FAILURES = {
 const FAILURE_NAMES_BY_ERROR_CODE = {
   publicLinkRevoked: 'closed',
   formWithdrawn: 'closed',
-  unauthenticated: 'unknownLink',
   instanceNotFound: 'unknownLink',
   networkFailure: 'offline',
 };
@@ -26,10 +26,15 @@ export function PublicFormScreen({ navigation, route }) {
   const { t } = useTranslation('publicForm');
   const { publicForms } = useServices();
   const isOnline = useSelector(selectIsOnline);
+  const isFocused = useIsFocused();
   const [attemptCount, setAttemptCount] = useState(1);
   const [failureName, setFailureName] = useState(null);
 
+  // Runs again when the connection returns. `replace` acts on the top screen, so it needs the focus.
   useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
     let isCurrent = true;
     setFailureName(null);
     publicForms.openLink(link).then(
@@ -40,7 +45,7 @@ export function PublicFormScreen({ navigation, route }) {
     return () => {
       isCurrent = false;
     };
-  }, [attemptCount, isOnline, link, navigation, publicForms]);
+  }, [attemptCount, isFocused, isOnline, link, navigation, publicForms]);
 
   const header = <Header title={t('title')} subtitle={link.instanceHost} />;
   if (!failureName) {

@@ -1,0 +1,70 @@
+import { act, screen } from '@testing-library/react-native';
+import { buildForm } from '../../../dev/testing/formBuilders';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { uploadProgressed } from '../../store/uploadsSlice';
+
+const form = buildForm([{ id: 'note', type: 'text' }]);
+
+const findButton = name => screen.findByRole('button', { name });
+
+async function submitForm({ user }) {
+  await user.press(await findButton('Inspection'));
+  await user.paste(await screen.findByLabelText('note'), 'All in order');
+  await user.press(await findButton('Submit'));
+}
+
+test('Done leads from a sent form to a list without the draft', async () => {
+  const app = await renderApp({ forms: [form] });
+  await submitForm(app);
+  await screen.findByText('Form sent');
+
+  await app.user.press(await findButton('Done'));
+
+  expect(await screen.findByText('No drafts')).toBeOnTheScreen();
+});
+
+test('a running upload shows its progress', async () => {
+  const app = await renderApp({ forms: [form] });
+  const { store, submissions } = app.services;
+  submissions.addPreparationStep(({ draftId }) => {
+    store.dispatch(uploadProgressed({ draftId, uploadedCount: 1, totalCount: 4, fraction: 0.25 }));
+    return new Promise(() => {});
+  });
+
+  await submitForm(app);
+
+  await screen.findByText('Sending…');
+  expect(await screen.findByRole('progressbar')).toHaveAccessibilityValue({ now: 25 });
+});
+
+test('a form queued offline is confirmed when the connection returns', async () => {
+  const app = await renderApp({ forms: [form] });
+  act(() => app.adapters.connectivity.setOnline(false));
+  await submitForm(app);
+  await screen.findByText('Not sent yet');
+
+  act(() => app.adapters.connectivity.setOnline(true));
+
+  expect(await screen.findByText('Form sent')).toBeOnTheScreen();
+});
+
+test('Send now repeats an interrupted submission', async () => {
+  const app = await renderApp({ forms: [form] });
+  app.network.injectFault('unavailable', { route: 'PUT /responses/:id' });
+  await submitForm(app);
+
+  await app.user.press(await findButton('Send now'));
+
+  expect(app.instance.getResponses()).toHaveLength(1);
+});
+
+test('a refusal gives the reason and leads back to the answers', async () => {
+  const app = await renderApp({ forms: [form] });
+  app.instance.withdrawForm(form.id);
+  await submitForm(app);
+  await screen.findByText(/has withdrawn this form/);
+
+  await app.user.press(await findButton('Open draft'));
+
+  expect(await screen.findByDisplayValue('All in order')).toBeOnTheScreen();
+});
