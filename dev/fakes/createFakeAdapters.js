@@ -1,5 +1,6 @@
 import { createFakeKeyValueStorage } from './createFakeKeyValueStorage.js';
 import { createFakeNetwork } from './createFakeNetwork.js';
+import { createFakePushChannel } from './createFakePushChannel.js';
 import {
   createFakeAppState,
   createFakeAuthBrowser,
@@ -28,6 +29,7 @@ function createProcessAdapters({ instance, isOnline, initialUrl }) {
     appState: createFakeAppState(),
     connectivity,
     links: createFakeLinks(initialUrl),
+    pushChannel: createFakePushChannel(),
     fetch: network.fetch,
     network,
   };

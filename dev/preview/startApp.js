@@ -15,14 +15,16 @@ export async function startApp(rootElement) {
   await Promise.all([...document.fonts].map(font => font.load()));
 
   const services = createServices(createBrowserAdapters({ initialUrl: parameters.get('link') }));
-  const startPromise = services.start();
+
+  async function start() {
+    await services.start();
+    // For the browser console, end-to-end fixtures and benchmarks.
+    window.services = services;
+  }
+
   AppRegistry.registerComponent(appName, () => App);
   AppRegistry.runApplication(appName, {
     rootTag: rootElement,
-    initialProps: { services: { ...services, start: () => startPromise } },
+    initialProps: { services: { ...services, start } },
   });
-
-  await startPromise;
-  // For the browser console, end-to-end fixtures and benchmarks.
-  window.services = services;
 }

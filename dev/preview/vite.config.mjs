@@ -39,7 +39,7 @@ export default defineConfig(({ mode }) => ({
     global: 'globalThis',
     __DEV__: mode === 'development',
     'process.env': { NODE_ENV: mode },
-    __EMULATOR_PORTS__: PORTS,
+    __PORTS__: PORTS,
   },
   resolve: { dedupe: ['react-native'], extensions: EXTENSIONS },
   optimizeDeps: {

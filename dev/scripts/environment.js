@@ -25,6 +25,7 @@ export const PORTS = {
   functions: FIREBASE_CONFIG.emulators.functions.port,
   hub: FIREBASE_CONFIG.emulators.hub.port,
   preview: 5173 + PORT_OFFSET,
+  secondPhonePreview: 5175 + PORT_OFFSET,
   builtPreview: 4174 + PORT_OFFSET,
 };
 

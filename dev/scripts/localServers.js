@@ -1,9 +1,11 @@
+import net from 'node:net';
 import path from 'node:path';
+import { pipeline } from 'node:stream';
 import { build, createServer, preview } from 'vite';
 import { seedLocalInstance } from '../seed/seedInstance.js';
 import { createEmulatorContext } from './createEmulatorContext.js';
 import { startEmulators } from './emulators.js';
-import { API_BASE_URL, ROOT_DIRECTORY } from './environment.js';
+import { API_BASE_URL, LOOPBACK_HOST, PORTS, ROOT_DIRECTORY } from './environment.js';
 
 const VITE_OPTIONS = {
   configFile: path.join(ROOT_DIRECTORY, 'dev/preview/vite.config.mjs'),
@@ -22,10 +24,16 @@ export async function startLocalInstance() {
   return { context, stop };
 }
 
+function forwardToPreview(socket) {
+  pipeline(socket, net.connect(PORTS.preview, LOOPBACK_HOST), socket, () => socket.destroy());
+}
+
 /** Serves the preview at `PREVIEW_URL`, and reloads it when a source file changes. */
 export async function startDevelopmentPreview() {
   const server = await createServer(VITE_OPTIONS);
   await server.listen();
+  // A browser keeps storage per origin, so the second phone loads the preview from another port.
+  net.createServer(forwardToPreview).listen(PORTS.secondPhonePreview, LOOPBACK_HOST);
 }
 
 /** Serves a production build of the preview at `BUILT_PREVIEW_URL` and returns `{ stop }`. */

@@ -1,4 +1,4 @@
-/* global __EMULATOR_PORTS__ */
+/* global __PORTS__ */
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createEmulatorConnection } from '../../createEmulatorConnection';
 import { createBrowserAuthSession } from './browserAuthSession';
@@ -46,7 +46,7 @@ export function createBrowserAdapters({ initialUrl }) {
     logger: { logError: error => console.error(error) },
     connection: createEmulatorConnection({
       emulatorHost: '127.0.0.1',
-      ports: __EMULATOR_PORTS__,
+      ports: __PORTS__,
       apiBaseUrl: `${location.origin}/api`,
       // A deployed instance allows no cross-origin requests, so any other host gets a 404.
       getRemoteApiBaseUrl: () => `${location.origin}/unknown-host`,

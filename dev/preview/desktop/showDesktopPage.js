@@ -1,13 +1,11 @@
+/* global __PORTS__ */
 import { useState } from 'react';
 import { createRoot } from 'react-dom/client';
 import { PUBLIC_FORM_LINK, WORKSPACE_HOST } from '../../localInstance';
 import './desktop.css';
 
-// A browser keeps storage per origin, so the second phone uses the other name of this machine.
-function getSecondPhoneUrl(search = '') {
-  const hostname = location.hostname === 'localhost' ? '127.0.0.1' : 'localhost';
-  return `http://${hostname}:${location.port}/${search}`;
-}
+const SECOND_PHONE_URL = `http://${location.hostname}:${__PORTS__.secondPhonePreview}/`;
+const PUBLIC_FORM_URL = `${SECOND_PHONE_URL}?link=${PUBLIC_FORM_LINK}`;
 
 function PhoneFrame({ title, url }) {
   return (
@@ -20,7 +18,6 @@ function PhoneFrame({ title, url }) {
 
 function DesktopPage() {
   const [secondPhoneUrl, setSecondPhoneUrl] = useState(null);
-  const publicFormUrl = getSecondPhoneUrl(`?link=${PUBLIC_FORM_LINK}`);
 
   return (
     <main className="desktop">
@@ -31,10 +28,12 @@ function DesktopPage() {
         <code>{WORKSPACE_HOST}</code>
         <h2>Second phone</h2>
         <p>It has its own storage, so it can join a live session as a guest.</p>
-        <button onClick={() => setSecondPhoneUrl(secondPhoneUrl ? null : getSecondPhoneUrl())}>
+        <button onClick={() => setSecondPhoneUrl(secondPhoneUrl ? null : SECOND_PHONE_URL)}>
           {secondPhoneUrl ? 'Hide the second phone' : 'Show a second phone'}
         </button>
-        <button onClick={() => setSecondPhoneUrl(publicFormUrl)}>Open the public form on it</button>
+        <button onClick={() => setSecondPhoneUrl(PUBLIC_FORM_URL)}>
+          Open the public form on it
+        </button>
       </aside>
       <PhoneFrame title="Phone" url={`/${location.search}`} />
       {secondPhoneUrl && <PhoneFrame title="Second phone" url={secondPhoneUrl} />}
