@@ -2,6 +2,7 @@ import { createMediaStore } from '../api/mediaStore';
 import { createCaptureImporter } from '../controllers/media/captureImporter';
 import { createDownloader } from '../controllers/media/downloader';
 import { createFileCleaner } from '../controllers/media/fileCleaner';
+import { createSessionUploads } from '../controllers/media/sessionUploads';
 import { createUploadStep } from '../controllers/media/submissionUploads';
 import { createUploader } from '../controllers/media/uploader';
 import { createVoiceNotesController } from '../controllers/media/voiceNotesController';
@@ -35,5 +36,6 @@ export function createMediaServices(services) {
     },
     voiceNotes: createVoiceNotesController(adapters),
     fileCleaner,
+    sessionUploads: createSessionUploads({ store, drafts, uploadAttachment, logger }),
   };
 }

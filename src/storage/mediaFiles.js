@@ -18,7 +18,7 @@ function getDirectory({ principal, draftId }) {
 
 /**
  * Returns where the file of an attachment belongs. `scope` is `{ principal, draftId }`; without
- * `draftId` it is the principal's cache. Files are named by hash, so duplicated rows share one.
+ * `draftId` it is the principal's cache. Files are named by hash, so equal attachments share one.
  */
 export function getFilePath(scope, { sha256, mime }) {
   return `${getDirectory(scope)}/${sha256}.${getFileExtension(mime)}`;

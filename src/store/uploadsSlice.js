@@ -18,3 +18,5 @@ export const { uploadProgressed, uploadEnded } = uploadsSlice.actions;
 export const uploadsReducer = uploadsSlice.reducer;
 
 export const selectUploadProgress = (state, draftId) => state.uploads[draftId];
+export const selectIsSessionOpen = (state, draftId) =>
+  Boolean(state.drafts.entities[draftId]?.sessionId);

@@ -7,12 +7,12 @@ import { retryTransfer } from './retryTransfer';
 
 const PARALLEL_UPLOAD_COUNT = 3;
 
-/** Returns a key that is equal for an attachment and its copies in duplicated rows. */
+/** Returns a key that is equal for attachments of the same file and upload. */
 export function getUploadKey({ sha256, remoteKey = '' }) {
   return `${sha256}/${remoteKey}`;
 }
 
-/** Returns the `entries` of listAttachments by upload key, without copies. */
+/** Returns the `entries` of listAttachments by upload key, one per key. */
 export function indexByUploadKey(entries) {
   return new Map(entries.map(entry => [getUploadKey(entry.attachment), entry]));
 }

@@ -1,0 +1,38 @@
+import { makeStyles } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+import { Icon, Spinner, Text, Touchable } from '../../components';
+import { MediaGridCell } from '../../components/media/MediaGrid';
+
+export function AddTile({ icon, label, isLoading, onPress }) {
+  const styles = useStyles();
+  const { t } = useTranslation('media');
+  return (
+    <MediaGridCell>
+      <Touchable
+        aria-label={label}
+        aria-busy={isLoading}
+        isDisabled={isLoading}
+        style={styles.tile}
+        onPress={onPress}
+      >
+        {isLoading ? <Spinner /> : <Icon name={icon} size={24} color="primary" />}
+        <Text variant="caption" weight="semiBold" color="primary" maxFontSizeMultiplier={1.2}>
+          {t('add')}
+        </Text>
+      </Touchable>
+    </MediaGridCell>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radii, spacing }) => ({
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderRadius: radii.input,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.primary,
+  },
+}));

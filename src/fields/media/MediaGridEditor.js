@@ -1,0 +1,100 @@
+import { getMaxItemCount } from '@constata/core';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { ActionMenu, Text } from '../../components';
+import { MediaGrid } from '../../components/media/MediaGrid';
+import { MediaTile } from '../../components/media/MediaTile';
+import { PermissionNotice } from '../../components/media/PermissionNotice';
+import { useDraftEditor } from '../../hooks/useDraftEditor';
+import { usePermission } from '../../hooks/usePermission';
+import { useServices } from '../../hooks/useServices';
+import { AddTile } from './AddTile';
+import { getLimitParams } from './getLimitParams';
+import { UploadNotice } from './UploadNotice';
+import { useAttachmentActions } from './useAttachmentActions';
+
+export const CAMERA_ICONS = { photo: 'camera-outline', video: 'videocam-outline' };
+
+/** The editor of photo and video fields. The gallery needs no permission, so it always works. */
+export function MediaGridEditor({ field, fieldPath, label, value, isReadOnly, ...callbacks }) {
+  const { t } = useTranslation('media');
+  const navigation = useNavigation();
+  const { mediaPicker } = useServices().adapters;
+  const { draftId, principal } = useDraftEditor();
+  const camera = usePermission('camera');
+  const { isAdding, addCaptures, removeAttachment } = useAttachmentActions({
+    field,
+    fieldPath,
+    ...callbacks,
+  });
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  const attachments = value ?? [];
+  const freeCount = getMaxItemCount(field) - attachments.length;
+  const canAdd = !isReadOnly && freeCount > 0;
+  const isCameraDenied = camera.status === 'denied';
+
+  async function pickFiles(source) {
+    const isAllowed = source === 'gallery' || (await camera.requestPermission());
+    return isAllowed
+      ? mediaPicker.pickMedia({ mediaType: field.type, source, maxCount: freeCount })
+      : [];
+  }
+
+  function openMenu() {
+    Keyboard.dismiss();
+    setIsMenuOpen(true);
+  }
+
+  const addFrom = source => addCaptures(() => pickFiles(source));
+  const openViewer = attachmentId =>
+    navigation.navigate('DraftMediaViewer', { draftId, fieldPath, attachmentId });
+  const sourceActions = [
+    !isCameraDenied && {
+      icon: CAMERA_ICONS[field.type],
+      label: t(`${field.type}.capture`),
+      onPress: () => addFrom('camera'),
+    },
+    { icon: 'images-outline', label: t('chooseFromGallery'), onPress: () => addFrom('gallery') },
+  ];
+
+  if (isReadOnly && attachments.length === 0) {
+    return <Text variant="secondary">{t(`${field.type}.empty`)}</Text>;
+  }
+  return (
+    <>
+      <MediaGrid>
+        {attachments.map((attachment, index) => (
+          <MediaTile
+            key={attachment.id}
+            scope={{ draftId, principal }}
+            fieldType={field.type}
+            attachment={attachment}
+            number={index + 1}
+            onPress={() => openViewer(attachment.id)}
+            onRemove={isReadOnly ? null : () => removeAttachment(attachment)}
+          />
+        ))}
+        {canAdd && (
+          <AddTile
+            icon={CAMERA_ICONS[field.type]}
+            label={t(`${field.type}.add`)}
+            isLoading={isAdding}
+            onPress={openMenu}
+          />
+        )}
+      </MediaGrid>
+      {canAdd && isCameraDenied && <PermissionNotice permission="camera" />}
+      <UploadNotice field={field} fieldPath={fieldPath} attachments={attachments} />
+      <ActionMenu
+        isOpen={isMenuOpen}
+        title={label}
+        subtitle={field.type === 'video' && t('video.limits', getLimitParams(field.type))}
+        actions={sourceActions}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </>
+  );
+}
