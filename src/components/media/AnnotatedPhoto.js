@@ -6,11 +6,10 @@ const ASPECT_RATIO_MODES = { contain: 'xMidYMid meet', cover: 'xMidYMid slice' }
 
 /** Fills its parent with the image at `uri` and the annotations of the attachment `photo`. */
 export function AnnotatedPhoto({ uri, photo, label, resizeMode = 'contain' }) {
+  const labelProps = label && { accessible: true, role: 'img', 'aria-label': label };
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View style={StyleSheet.absoluteFill} {...labelProps}>
       <Image
-        accessible={Boolean(label)}
-        aria-label={label}
         source={{ uri }}
         resizeMode={resizeMode}
         // Android otherwise decodes at the view's size, which blurs a zoomed photo.

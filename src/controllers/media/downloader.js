@@ -31,6 +31,9 @@ export function createDownloader({ fileSystem, mediaFiles, getMediaStore, isOnli
     async loadUri(scope, attachment, onProgress) {
       const path = getFilePath(scope, attachment);
       if (!(await fileSystem.hasFile(path))) {
+        if (!attachment.remoteKey) {
+          throw new Error(`No file at path ${path}, and the attachment has no remoteKey`);
+        }
         const download = downloadsByPath.get(path) ?? startDownload(scope, attachment, path);
         if (onProgress) {
           download.onProgress(onProgress);

@@ -1,0 +1,51 @@
+import { expect } from '@playwright/test';
+
+// Each function takes a `phone` of the fixtures; `card` is a field card of FormFillPage.
+
+export function getMediaButton({ page, t }, key, parameters, parent = page) {
+  return parent.getByRole('button', { name: t(`media:${key}`, parameters), exact: true });
+}
+
+/** Returns the tile of the photo or video `number` (1-based), whatever its caption. */
+export function getTile({ t }, card, fieldType, number) {
+  return card.getByRole('button', {
+    name: new RegExp(`^${t(`media:${fieldType}.name`, { number })}(:|$)`),
+  });
+}
+
+/** Picks `files` of sampleMedia.js from the gallery and waits until they are attached. */
+export async function addFromGallery(phone, card, files, fieldType = 'photo') {
+  const tiles = getTile(phone, card, fieldType, '\\d+');
+  const previousCount = await tiles.count();
+  await getMediaButton(phone, `${fieldType}.add`, {}, card).click();
+  const chooserEvent = phone.page.waitForEvent('filechooser');
+  await getMediaButton(phone, 'chooseFromGallery').click();
+  await (await chooserEvent).setFiles(files);
+  await expect(tiles.nth(previousCount + files.length - 1)).toBeVisible();
+}
+
+export async function startRecording(phone, card, minSeconds) {
+  await getMediaButton(phone, 'voice.capture', {}, card).click();
+  const getSeconds = async () =>
+    Number((await phone.page.getByRole('timer').textContent()).split(':')[1]);
+  await expect.poll(getSeconds, { intervals: [200] }).toBeGreaterThanOrEqual(minSeconds);
+}
+
+/** Drags through `points`, each `[x, y]` as fractions of the size of `locator`. */
+export async function dragAcross({ page }, locator, points) {
+  const box = await locator.boundingBox();
+  const moveTo = ([x, y]) =>
+    page.mouse.move(box.x + x * box.width, box.y + y * box.height, { steps: 4 });
+  await moveTo(points[0]);
+  await page.mouse.down();
+  for (const point of points.slice(1)) {
+    await moveTo(point);
+  }
+  await page.mouse.up();
+}
+
+export async function drawAnnotation(phone, shape, points) {
+  const { page, t } = phone;
+  await page.getByRole('radio', { name: t(`media:annotation.shapes.${shape}`) }).click();
+  await dragAcross(phone, page.getByRole('img', { name: t('media:annotation.canvas') }), points);
+}

@@ -1,0 +1,140 @@
+import { FormFillPage } from '../pages/FormFillPage.js';
+import { openDraft, openForm } from '../pages/formListPage.js';
+import { closeConfirmation } from '../pages/confirmationPage.js';
+import {
+  addFromGallery,
+  drawAnnotation,
+  getMediaButton,
+  getTile,
+  startRecording,
+} from '../pages/mediaPage.js';
+import { createSamplePhotos, createSampleVideo } from '../pages/sampleMedia.js';
+import { captureScreenshot, expect, test } from '../support/fixtures.js';
+
+const FORM = {
+  title: {
+    en: 'Damage record',
+    de: 'Schadenaufnahme',
+    fr: 'Constat de dégâts',
+    it: 'Rilievo dei danni',
+  },
+  fields: [
+    {
+      id: 'photos',
+      type: 'photo',
+      label: {
+        en: 'Photos of the defect',
+        de: 'Fotos des Mangels',
+        fr: 'Photos du défaut',
+        it: 'Foto del difetto',
+      },
+    },
+    { id: 'video', type: 'video', label: { en: 'Video', fr: 'Vidéo' } },
+    {
+      id: 'note',
+      type: 'voice',
+      label: { en: 'Voice note', de: 'Sprachnotiz', fr: 'Note vocale', it: 'Nota vocale' },
+    },
+  ],
+};
+
+let phone;
+let formFill;
+
+test.beforeEach(async ({ createMember, openPhone, publishForm }) => {
+  await publishForm(FORM);
+  phone = await openPhone({ member: await createMember() });
+  formFill = new FormFillPage(phone);
+  await openForm(phone, FORM.title[phone.language]);
+});
+
+test('photos', async () => {
+  const { page, t } = phone;
+  const card = await formFill.showCard('photos');
+  await captureScreenshot(phone, 'empty');
+  await addFromGallery(phone, card, await createSamplePhotos(4));
+
+  await getTile(phone, card, 'photo', 1).click();
+  await getMediaButton(phone, 'annotation.title').click();
+  await drawAnnotation(phone, 'circle', [
+    [0.51, 0.17],
+    [0.74, 0.6],
+  ]);
+  await page.getByRole('radio', { name: t('media:annotation.colors.blue') }).click();
+  await drawAnnotation(phone, 'arrow', [
+    [0.28, 0.85],
+    [0.52, 0.57],
+  ]);
+  await page.getByRole('radio', { name: t('media:annotation.colors.yellow') }).click();
+  await drawAnnotation(phone, 'freehand', [
+    [0.6, 0.88],
+    [0.66, 0.82],
+    [0.72, 0.9],
+    [0.8, 0.84],
+  ]);
+  await captureScreenshot(phone, 'annotation');
+  await formFill.getButton('common:done').click();
+  await page.getByRole('textbox').fill('Fissure, 40 cm');
+  await captureScreenshot(phone, 'viewer');
+  await formFill.getButton('common:close').click();
+  await captureScreenshot(phone, 'photos');
+
+  await getMediaButton(phone, 'photo.remove', { number: 4 }).click();
+  await captureScreenshot(phone, 'removed');
+});
+
+test('video and voice note', async () => {
+  const videoCard = await formFill.showCard('video');
+  await addFromGallery(phone, videoCard, [await createSampleVideo(phone)], 'video');
+  await getMediaButton(phone, 'video.add').click();
+  await captureScreenshot(phone, 'source-menu');
+  await formFill.getButton('common:close').click();
+  await getTile(phone, videoCard, 'video', 1).click();
+  await expect(phone.page.locator('video')).toBeVisible();
+  await captureScreenshot(phone, 'video-viewer');
+  await formFill.getButton('common:close').click();
+
+  await startRecording(phone, await formFill.showCard('note'), 4);
+  await captureScreenshot(phone, 'recording');
+  await getMediaButton(phone, 'recorder.save').click();
+  await phone.page.getByRole('slider').click();
+  await formFill.showCard('note');
+  await captureScreenshot(phone, 'voice-note');
+});
+
+test('denied permissions', async () => {
+  await formFill.showCard('photos');
+  await phone.page.evaluate(() =>
+    localStorage.setItem('preview.deniedPermissions', 'camera,microphone'),
+  );
+  await phone.setActive(true);
+  await captureScreenshot(phone, 'denied');
+});
+
+test('uploading', async () => {
+  const { page, t, language } = phone;
+  await addFromGallery(phone, await formFill.showCard('photos'), await createSamplePhotos(3));
+  await page.route('**/api/media/*/chunks/*', () => {}, { times: 1 });
+  await formFill.submit();
+  await expect(
+    page.getByText(t('media:uploadProgress', { uploadedCount: 2, count: 3 })).last(),
+  ).toBeVisible();
+  await captureScreenshot(phone, 'uploading');
+  await closeConfirmation(phone);
+  await openDraft(phone, FORM.title[language]);
+  await captureScreenshot(phone, 'read-only');
+});
+
+test('missing file', async () => {
+  const { page, t, language } = phone;
+  await addFromGallery(phone, await formFill.showCard('photos'), await createSamplePhotos(1));
+  await page.evaluate(() => window.services.adapters.fileSystem.deletePath('media'));
+  await formFill.submit();
+  await expect(page.getByText(t('media:errors.mediaMissing')).last()).toBeVisible();
+  await phone.restart();
+  await openDraft(phone, FORM.title[language]);
+  const card = await formFill.showCard('photos');
+  await captureScreenshot(phone, 'missing-file');
+  await getTile(phone, card, 'photo', 1).click();
+  await captureScreenshot(phone, 'viewer-failed');
+});
