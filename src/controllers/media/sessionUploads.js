@@ -1,4 +1,4 @@
-import { getVisibleValues, isPathShared, listAttachments } from '@constata/core';
+import { getVisibleValues, listAttachments, resolveFieldPath } from '@constata/core';
 import { selectIsSessionOpen } from '../../store/uploadsSlice';
 
 // Bounds the cost of scanning the values while participants type.
@@ -7,7 +7,9 @@ const RETRY_INTERVAL_MS = 5000;
 
 function listSharedEntries({ form, getValues }) {
   const entries = listAttachments(form, getVisibleValues(form, getValues()));
-  return entries.filter(({ fieldPath }) => isPathShared(form, fieldPath));
+  return entries.filter(
+    ({ fieldPath }) => !resolveFieldPath(form, fieldPath).rootField.isSessionHostOnly,
+  );
 }
 
 /** Uploads the shared captures of `editor` as they appear, until the returned function is called. */

@@ -1,4 +1,4 @@
-import { isPathShared } from '@constata/core';
+import { resolveFieldPath } from '@constata/core';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { InlineMessage } from '../../components';
@@ -17,7 +17,7 @@ export function UploadNotice({ field, fieldPath, attachments }) {
 
   if (
     isSessionOpen &&
-    isPathShared(form, fieldPath) &&
+    !resolveFieldPath(form, fieldPath).rootField.isSessionHostOnly &&
     attachments.some(({ remoteKey }) => !remoteKey)
   ) {
     return (
