@@ -81,6 +81,9 @@ function findPropertyDefect(field, { form, table, listIds, formIds }) {
   if (field.type === 'link' && !isKnownId(field.linkedFormId, formIds && [form.id, ...formIds])) {
     return `unknown form "${field.linkedFormId}" in linkedFormId`;
   }
+  if (field.type === 'link' && field.required && form.isPublic) {
+    return 'a link cannot be required in a public form: anonymous respondents cannot list responses';
+  }
   if ((field.minValue ?? -Infinity) > (field.maxValue ?? Infinity)) {
     return `minValue ${field.minValue} exceeds maxValue ${field.maxValue}`;
   }

@@ -88,6 +88,12 @@ test('a section must start at an existing field', () => {
   );
 });
 
+test('a public form cannot require a link', () => {
+  const link = { id: 'a', type: 'link', linkedFormId: 'inspection', required: true };
+
+  expect(describeErrors([link], { isPublic: true })).toContain('a link cannot be required');
+});
+
 test('validateReferenceList reports a duplicate item id', () => {
   const item = { id: 'good', label: 'Good' };
 
