@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { getReferencedListIds, validateFormDefinition } from '@constata/core';
 import { HttpError } from '../http/HttpError.js';
+import { idSchema } from '../http/validation.js';
 import { compressJson, decompressJson } from '../storage/compressedJson.js';
 import { SCHEMA_VERSION } from '../storage/documents.js';
 import { notifyFormsChanged } from './notifications.js';
@@ -42,7 +43,7 @@ export async function getFormSummary(context, formId) {
 }
 
 export async function getExistingFormSummary(context, formId) {
-  const summary = await getFormSummary(context, formId);
+  const summary = idSchema.safeParse(formId).success && (await getFormSummary(context, formId));
   if (!summary) {
     throw new HttpError(404, 'notFound', `Form "${formId}" does not exist`);
   }

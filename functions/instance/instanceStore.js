@@ -7,7 +7,7 @@ import { SCHEMA_VERSION } from '../storage/documents.js';
 const SETTINGS_PATH = 'instance/settings';
 
 const settingsSchema = z.object({
-  name: z.string().trim().min(1).max(100),
+  name: z.string('is required').trim().min(1).max(100),
   languages: z.array(z.enum(LANGUAGES)).min(1).default(LANGUAGES),
   requires2fa: z.boolean().default(false),
   isDemo: z.boolean().default(false),
