@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { TOTP } from 'otpauth';
 import { WORKSPACE_HOST } from '../../dev/localInstance.js';
 
 /** The instance's sign-in pages, inside the preview's stand-in for the system browser. */
@@ -34,5 +35,20 @@ export async function signInWithPassword(page, credentials) {
 export async function signInAsDemoMember(page, displayName = 'Anna Keller') {
   await enterWorkspaceAddress(page);
   await page.getByRole('button', { name: displayName }).click();
+  await expect(getFormListHeading(page)).toBeVisible();
+}
+
+export async function submitCode(page, code) {
+  const browserSession = getBrowserSession(page);
+  await browserSession.getByRole('textbox', { name: 'code' }).fill(code);
+  await browserSession.getByRole('button', { name: 'Confirm' }).click();
+}
+
+/** Leads from the enrolment page, which follows the password, to Form List. */
+export async function enrolSecondFactor(page) {
+  const browserSession = getBrowserSession(page);
+  const key = await browserSession.locator('#totp-key').innerText();
+  await submitCode(page, new TOTP({ secret: key.replaceAll(' ', '') }).generate());
+  await browserSession.getByRole('button', { name: 'I have saved the codes' }).click();
   await expect(getFormListHeading(page)).toBeVisible();
 }
