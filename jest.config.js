@@ -44,10 +44,20 @@ module.exports = {
       testPathIgnorePatterns: ['/node_modules/', ...SERVER_TEST_PATTERNS],
     },
     {
+      ...reactNativeOptions,
+      displayName: 'android',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+      testMatch: ['<rootDir>/src/registerApp.test.js'],
+    },
+    {
       ...nodeOptions,
       displayName: 'server',
       testRegex: SERVER_TEST_PATTERNS,
       setupFiles: ['<rootDir>/dev/testing/jest/setUpServer.js'],
+      // This dependency of pdfmake has only an `import` export, which `require` cannot resolve.
+      moduleNameMapper: {
+        '^@pdfmake/svg-to-pdfkit$': '<rootDir>/node_modules/@pdfmake/svg-to-pdfkit/src/index.js',
+      },
     },
   ],
 };

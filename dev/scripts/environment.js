@@ -12,10 +12,17 @@ if (!Number.isInteger(PORT_OFFSET) || PORT_OFFSET < 0) {
 
 export const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache', `offset-${PORT_OFFSET}`);
 
-/** The content of firebase.json with `PORT_OFFSET` added to each port. */
+function applyAddressSettings(key, value) {
+  if (key === 'host') {
+    return process.env.EMULATOR_BIND_ADDRESS ?? value;
+  }
+  return key === 'port' || key === 'websocketPort' ? value + PORT_OFFSET : value;
+}
+
+/** The content of firebase.json, with `PORT_OFFSET` and `EMULATOR_BIND_ADDRESS` applied. */
 export const FIREBASE_CONFIG = JSON.parse(
   readFileSync(path.join(ROOT_DIRECTORY, 'firebase.json'), 'utf8'),
-  (key, value) => (key === 'port' || key === 'websocketPort' ? value + PORT_OFFSET : value),
+  applyAddressSettings,
 );
 
 export const LOOPBACK_HOST = '127.0.0.1';
