@@ -20,7 +20,7 @@ export function EmptyState({ icon, tone, title, hint, action, style }) {
           </Text>
         )}
       </View>
-      {action && <Button variant="tinted" style={styles.action} {...action} />}
+      {action && <Button variant="outline" style={styles.action} {...action} />}
     </View>
   );
 }

@@ -28,8 +28,20 @@ export function Header({ title, subtitle, variant = 'back', onBack, actions = []
   const maxActionWidth = width - RESERVED_TITLE_WIDTH - otherControlCount * ICON_ACTION_WIDTH;
   const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
 
+  const subtitleText = Boolean(subtitle) && (
+    <Text
+      variant="caption"
+      color="onHeaderSecondary"
+      style={isRoot && styles.overline}
+      {...SINGLE_LINE_PROPS}
+    >
+      {subtitle}
+    </Text>
+  );
+
   return (
     <View style={[styles.header, safeArea, style]}>
+      {isRoot && subtitleText}
       <View style={styles.bar}>
         {!isRoot && (
           <HeaderAction
@@ -38,21 +50,18 @@ export function Header({ title, subtitle, variant = 'back', onBack, actions = []
             onPress={onBack ?? (() => navigation.goBack())}
           />
         )}
-        <View style={[styles.titles, isRoot && styles.rootTitles]}>
+        <View style={styles.titles}>
           <Text
             role="heading"
             variant={isRoot ? 'heading' : 'header'}
             color="onHeader"
+            adjustsFontSizeToFit={isRoot}
             style={isRoot && styles.rootTitle}
             {...SINGLE_LINE_PROPS}
           >
             {title}
           </Text>
-          {Boolean(subtitle) && (
-            <Text variant="caption" color="onHeaderSecondary" {...SINGLE_LINE_PROPS}>
-              {subtitle}
-            </Text>
-          )}
+          {!isRoot && subtitleText}
         </View>
         {shownActions.map(action => (
           <HeaderAction key={action.label} maxWidth={maxActionWidth} {...action} />
@@ -74,6 +83,6 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
     paddingRight: spacing.md,
   },
   titles: { flex: 1 },
-  rootTitles: { flexDirection: 'column-reverse', paddingLeft: spacing.md },
-  rootTitle: { fontSize: 22, lineHeight: 28 },
+  overline: { marginBottom: -spacing.sm, paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
+  rootTitle: { paddingLeft: spacing.md, fontSize: 24, lineHeight: 30 },
 }));

@@ -1,12 +1,14 @@
 import { makeStyles } from '@rneui/themed';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Modal, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 const MAX_HEIGHT_RATIO = 0.84;
+const ORIENTATIONS = ['portrait', 'landscape'];
 // The close button offers the same action to screen readers and keyboards.
 const BACKDROP_PROPS = { accessible: false, 'aria-hidden': true, tabIndex: -1 };
 
@@ -32,9 +34,10 @@ export function SheetPanel({
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
 
   // ActionSheet keeps the callbacks of an earlier render, and also calls them for `hide()`.
-  const onDismissRef = useRef(null);
+  const onCloseRef = useRef(null);
+  const requestClose = () => onCloseRef.current?.();
   useEffect(() => {
-    onDismissRef.current = isOpen ? onClose : null;
+    onCloseRef.current = isOpen ? onClose : null;
   });
 
   useEffect(() => {
@@ -45,46 +48,66 @@ export function SheetPanel({
     }
   }, [isOpen]);
 
+  // ActionSheet's own Modal cannot be given an accessible name.
   return (
-    <ActionSheet
-      ref={sheetRef}
-      gestureEnabled={!hasList}
-      defaultOverlayOpacity={0.5}
-      backdropProps={BACKDROP_PROPS}
-      containerStyle={styles.container}
-      indicatorStyle={styles.indicator}
-      onBeforeClose={() => onDismissRef.current?.()}
-      onClose={onHidden}
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
+      onRequestClose={requestClose}
     >
-      <View
-        role="group"
-        aria-label={title}
-        onAccessibilityEscape={onClose}
-        style={[styles.panel, hasList ? [styles.listPanel, { height: maxHeight }] : { maxHeight }]}
-      >
-        <View style={styles.titleRow}>
-          <View style={styles.fill}>
-            <Text role="heading" variant="heading" numberOfLines={4} maxFontSizeMultiplier={1.4}>
-              {title}
-            </Text>
-            {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
-          </View>
-          <IconButton icon="close" label={t('close')} onPress={() => onClose()} />
-        </View>
-        {Boolean(header) && <View style={styles.header}>{header}</View>}
-        {hasList ? (
-          <View style={styles.fill}>{children}</View>
-        ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={isPadded ? styles.paddedContent : styles.rowContent}
+      <GestureHandlerRootView>
+        <ActionSheet
+          ref={sheetRef}
+          isModal={false}
+          closeOnPressBack={false}
+          gestureEnabled={!hasList}
+          defaultOverlayOpacity={0.5}
+          backdropProps={BACKDROP_PROPS}
+          containerStyle={styles.container}
+          indicatorStyle={styles.indicator}
+          onBeforeClose={requestClose}
+          onClose={onHidden}
+        >
+          <View
+            onAccessibilityEscape={requestClose}
+            style={[
+              styles.panel,
+              hasList ? [styles.listPanel, { height: maxHeight }] : { maxHeight },
+            ]}
           >
-            {children}
-          </ScrollView>
-        )}
-        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
-      </View>
-    </ActionSheet>
+            <View style={styles.titleRow}>
+              <View style={styles.fill}>
+                <Text
+                  role="heading"
+                  variant="heading"
+                  numberOfLines={4}
+                  maxFontSizeMultiplier={1.4}
+                >
+                  {title}
+                </Text>
+                {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
+              </View>
+              <IconButton icon="close" label={t('close')} onPress={requestClose} />
+            </View>
+            {Boolean(header) && <View style={styles.header}>{header}</View>}
+            {hasList ? (
+              <View style={styles.fill}>{children}</View>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={isPadded ? styles.paddedContent : styles.rowContent}
+              >
+                {children}
+              </ScrollView>
+            )}
+            {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+          </View>
+        </ActionSheet>
+      </GestureHandlerRootView>
+    </Modal>
   );
 }
 
@@ -100,7 +123,7 @@ const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
     height: 5,
     marginTop: spacing.sm,
     marginBottom: 0,
-    backgroundColor: colors.border,
+    backgroundColor: colors.strongBorder,
   },
   panel: { flexShrink: 1 },
   listPanel: { paddingTop: spacing.sm },

@@ -15,15 +15,17 @@ const STAGGER_MS = 90;
 /** Two discs and an icon that grow into view one after another. Without `icon` it shows a spinner. */
 export function StatusMark({ tone, icon }) {
   const { colors } = useTheme().theme;
+  // The warning colour is a brown for text, too dull as a large surface.
+  const [discColor, iconColor] = tone === 'warning' ? ['amber', 'black'] : [tone, 'onPrimary'];
   return (
     <View aria-hidden style={styles.mark}>
       <GrowingLayer index={1} style={[styles.halo, { backgroundColor: colors[`${tone}Tint`] }]} />
-      <GrowingLayer index={0} style={[styles.disc, { backgroundColor: colors[tone] }]} />
+      <GrowingLayer index={0} style={[styles.disc, { backgroundColor: colors[discColor] }]} />
       <GrowingLayer index={2}>
         {icon ? (
-          <Icon name={icon} size={44} color="onPrimary" />
+          <Icon name={icon} size={44} color={iconColor} />
         ) : (
-          <Spinner size="large" color="onPrimary" />
+          <Spinner size="large" color={iconColor} />
         )}
       </GrowingLayer>
     </View>

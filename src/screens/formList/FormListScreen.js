@@ -54,7 +54,7 @@ export function FormListScreen() {
       case 'draftsToggle':
         return (
           <Button
-            variant="tinted"
+            variant="text"
             isCompact
             icon={isExpanded ? 'chevron-up' : 'chevron-down'}
             label={isExpanded ? t('showFewerDrafts') : t('showAllDrafts', { total: drafts.length })}

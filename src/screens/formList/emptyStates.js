@@ -66,6 +66,6 @@ const useStyles = makeStyles(({ colors, radii }) => ({
     borderRadius: radii.card,
     borderWidth: 1.5,
     borderStyle: 'dashed',
-    borderColor: colors.border,
+    borderColor: colors.strongBorder,
   },
 }));

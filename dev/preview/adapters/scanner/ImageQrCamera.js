@@ -40,6 +40,7 @@ export function ImageQrCamera({ onScan, onReady, onError }) {
           onError={() => onError(new Error('The chosen file is not an image'))}
         />
       )}
+      {!imageUrl && <span style={styles.prompt}>Choose a QR image</span>}
       <input
         type="file"
         accept="image/*"
@@ -61,5 +62,6 @@ const styles = {
   },
   litScene: { background: '#8D949E' },
   image: { width: '52%' },
-  input: { position: 'absolute', zIndex: 1, top: 8, left: 8, color: 'white', fontSize: 12 },
+  prompt: { color: 'white', font: '14px Inter-Medium', textDecoration: 'underline' },
+  input: { position: 'absolute', width: '70%', height: '40%', opacity: 0, cursor: 'pointer' },
 };
