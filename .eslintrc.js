@@ -28,7 +28,7 @@ module.exports = {
   plugins: ['import', 'i18next'],
   env: { es2022: true },
   globals: { TextEncoder: 'readonly' },
-  ignorePatterns: ['dist/', '.cache/', 'android/', 'ios/', 'test-results/', 'screenshots/'],
+  ignorePatterns: ['dist/', '.cache/', 'android/', 'ios/', 'test-results/', '/screenshots/'],
   rules: {
     curly: 'error',
     'no-empty': 'error',
