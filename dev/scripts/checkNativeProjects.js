@@ -36,9 +36,11 @@ async function checkCodegen(libraries) {
   await runCommand`react-native codegen --platform all --outputPath ${CODEGEN_DIRECTORY}`;
   const generatedPaths = readdirSync(CODEGEN_DIRECTORY, { recursive: true });
   for (const { name, root } of libraries) {
-    const specName = JSON.parse(readText(root, 'package.json')).codegenConfig?.name;
-    const hasOutput = generatedPaths.some(generatedPath => generatedPath.includes(specName));
-    assert(!specName || hasOutput, `Codegen wrote no file for ${specName} of ${name}`);
+    const { codegenConfig } = JSON.parse(readText(root, 'package.json'));
+    if (codegenConfig && !codegenConfig.includesGeneratedCode) {
+      const hasOutput = generatedPaths.some(filePath => filePath.includes(codegenConfig.name));
+      assert(hasOutput, `Codegen wrote no file for ${codegenConfig.name} of ${name}`);
+    }
   }
 }
 

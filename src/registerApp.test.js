@@ -1,0 +1,55 @@
+// Runs in the Jest projects `app` (iOS) and `android`.
+import { render, screen, userEvent } from '@testing-library/react-native';
+import { AppRegistry, Platform } from 'react-native';
+import { installNativeModuleStubs } from '../dev/testing/installNativeModuleStubs';
+
+// Nitro's objects are created in C++.
+jest.mock('react-native-nitro-modules', () => ({
+  NitroModules: {
+    createHybridObject: () => ({ createDeviceFactory: () => new Promise(() => {}) }),
+  },
+  getHostComponent: name => name,
+}));
+
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+
+function renderRegisteredRoot() {
+  const [, getRoot] = registerComponent.mock.lastCall;
+  const Root = getRoot();
+  render(<Root />);
+}
+
+beforeAll(() => {
+  installNativeModuleStubs();
+  require('../index');
+}, 300_000);
+
+beforeEach(() => {
+  global.fetch = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
+});
+
+describe(`index.js on ${Platform.OS}`, () => {
+  test('registers the component that the native projects start', () => {
+    expect(registerComponent).toHaveBeenLastCalledWith('Constata', expect.any(Function));
+  });
+
+  test('starts on Welcome without a network request', async () => {
+    renderRegisteredRoot();
+
+    await screen.findByRole('button', { name: 'Connect to my workspace' });
+
+    expect(fetch).not.toHaveBeenCalled();
+  });
+
+  test('uses HTTPS even for an address typed with http://', async () => {
+    const user = userEvent.setup();
+    renderRegisteredRoot();
+
+    await user.press(await screen.findByRole('button', { name: 'Connect to my workspace' }));
+    await user.paste(await screen.findByLabelText('Workspace address'), 'http://forms.example.ch');
+    await user.press(screen.getByRole('button', { name: 'Continue' }));
+    await screen.findByText('Workspace not found');
+
+    expect(fetch).toHaveBeenCalledWith('https://forms.example.ch/api/instance', expect.anything());
+  });
+});
