@@ -14,6 +14,7 @@ service cloud.firestore {
       let member = get(/databases/$(database)/documents/members/$(request.auth.uid)).data;
       let settings = get(/databases/$(database)/documents/instance/settings).data;
       return !member.isDisabled
+        && (!member.get('isDemoAccount', false) || settings.isDemo)
         && request.auth.token.auth_time >= member.get('signInValidAfterSeconds', 0)
         && (request.auth.token.get('hasSecondFactor', false) || !settings.requires2fa);
     }

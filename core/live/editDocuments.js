@@ -42,11 +42,15 @@ export function decodeEditDocument(form, document) {
   if (!isPathShared(form, fieldPath) || !isEditWellFormed(form, { fieldPath, value })) {
     return null;
   }
+  const isAttachment = Boolean(value?.sha256);
+  if (isAttachment && !value.remoteKey) {
+    return null;
+  }
   return {
     editorId,
     deviceId,
     fieldPath,
-    value: value?.sha256 ? omitLocalProperties(value) : value,
+    value: isAttachment ? omitLocalProperties(value) : value,
     logicalTimestamp: document.logicalTimestamp,
     storedAtMs: document.storedAtMs,
   };

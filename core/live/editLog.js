@@ -16,12 +16,14 @@ export function listEnclosingPaths(fieldPath) {
   return segments.map((_, index) => joinFieldPath(...segments.slice(0, index + 1)));
 }
 
+function isForged({ editorId, value }) {
+  return isGuestId(editorId) && value !== null && value.signing.signerId !== editorId;
+}
+
 // A signature belongs to the signer named in its first stored version; a client cannot forge that
 // order. A guest may only sign under their own id, and only change their own signature.
 function filterSignatureEdits(edits) {
-  const authenticEdits = edits.filter(
-    ({ editorId, value }) => !isGuestId(editorId) || !value || value.signing.signerId === editorId,
-  );
+  const authenticEdits = edits.map(edit => (isForged(edit) ? { ...edit, value: null } : edit));
   const [firstVersion] = authenticEdits
     .filter(edit => edit.value)
     .sort(
@@ -79,9 +81,9 @@ export function createEditLog(form) {
 
     /** Returns the winning edits of `fieldPath` and of its rows, cells and attachments. */
     listWinningEditsWithin(fieldPath) {
-      return [...(editedPathsByEnclosingPath.get(fieldPath) ?? [])]
-        .map(editedPath => winningEditsByPath.get(editedPath))
-        .filter(Boolean);
+      return [...(editedPathsByEnclosingPath.get(fieldPath) ?? [])].map(editedPath =>
+        winningEditsByPath.get(editedPath),
+      );
     },
   };
 }

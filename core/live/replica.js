@@ -1,5 +1,5 @@
 import { getNextSortIndex, resolveFieldPath } from '../forms/index.js';
-import { areValuesEqual, createDraftProjection, getEnclosingRowPath } from './draftProjection.js';
+import { areValuesEqual, getDraftEdits, getEnclosingRowPath } from './draftEdits.js';
 import { compareEdits, createEditLog, listEnclosingPaths } from './editLog.js';
 import { getSharedValue, isPathShared, isPathVisible, listSharedPaths } from './sharedValues.js';
 
@@ -26,20 +26,26 @@ export function createReplica({ form, editorId, deviceId, clock, outbox = [] }) 
     return edit.editorId === editorId && edit.deviceId === deviceId;
   }
 
-  function isOutranked(edit) {
-    return !areValuesEqual(editLog.getWinningEdit(edit.fieldPath)?.value, edit.value);
-  }
-
-  function isInRemotelyDeletedRow(edit) {
-    const rowPath = getEnclosingRowPath(form, edit.fieldPath);
+  function isOverridden({ fieldPath, value }) {
+    const rowPath = getEnclosingRowPath(form, fieldPath);
     const rowEdit = rowPath && editLog.getWinningEdit(rowPath);
-    return edit.value !== null && rowEdit?.value === null && !isOwnEdit(rowEdit);
+    return rowEdit?.value === null
+      ? value !== null && !isOwnEdit(rowEdit)
+      : !areValuesEqual(editLog.getWinningEdit(fieldPath).value, value);
   }
 
-  function isStaleDeletion(edit) {
-    const isNewerAnswer = other =>
-      other.fieldPath !== edit.fieldPath && other.value !== null && compareEdits(other, edit) > 0;
-    return edit.value === null && editLog.listWinningEditsWithin(edit.fieldPath).some(isNewerAnswer);
+  // A row's deletion is stale if a newer answer in that row reached the server before it.
+  function isStaleDeletion({ fieldPath, value }) {
+    const deletion = editLog.getWinningEdit(fieldPath);
+    const isNewerAnswer = edit =>
+      edit.value !== null &&
+      compareEdits(edit, deletion) > 0 &&
+      edit.storedAtMs < (deletion.storedAtMs ?? Infinity);
+    return (
+      value === null &&
+      deletion.value === null &&
+      editLog.listWinningEditsWithin(fieldPath).some(isNewerAnswer)
+    );
   }
 
   function restoreRow(values, fieldPath) {
@@ -56,7 +62,7 @@ export function createReplica({ form, editorId, deviceId, clock, outbox = [] }) 
   outbox.forEach(addOwnEdit);
 
   return {
-    getDraftEdits: createDraftProjection(form, editLog),
+    getDraftEdits: (values, fieldPaths) => getDraftEdits({ form, editLog, values, fieldPaths }),
 
     /** Queues what changed at `fieldPaths` from `previousValues` to `values` on this device. */
     recordLocalChanges({ previousValues, values, fieldPaths }) {
@@ -95,19 +101,12 @@ export function createReplica({ form, editorId, deviceId, clock, outbox = [] }) 
         clock.observeTimestamp(edit.logicalTimestamp);
         editLog.addEdit(edit);
       }
-      const overriddenEdits = [];
-      for (const edit of [...unconfirmedEditsByPath.values()]) {
-        if (isOutranked(edit)) {
-          unconfirmedEditsByPath.delete(edit.fieldPath);
-          overriddenEdits.push(edit);
-        } else if (isStaleDeletion(edit)) {
-          restoreRow(values, edit.fieldPath);
-          overriddenEdits.push(edit);
-        }
-      }
+      const staleDeletions = [...unconfirmedEditsByPath.values()].filter(isStaleDeletion);
+      staleDeletions.forEach(edit => restoreRow(values, edit.fieldPath));
+
       const confirmedEdits = edits.filter(isConfirmation);
       confirmedEdits.forEach(edit => unconfirmedEditsByPath.delete(edit.fieldPath));
-      return [...overriddenEdits, ...confirmedEdits.filter(isInRemotelyDeletedRow)];
+      return [...staleDeletions, ...confirmedEdits.filter(isOverridden)];
     },
 
     /** Returns the newest unacknowledged edit of each path. */

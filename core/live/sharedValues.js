@@ -11,10 +11,10 @@ import {
 } from '../forms/index.js';
 import { omitLocalProperties } from '../media/localProperties.js';
 
-/** Returns whether `fieldPath` addresses a part of `form` outside its host-only fields and columns. */
+/** Returns whether `fieldPath` addresses a part of `form` outside its host-only fields. */
 export function isPathShared(form, fieldPath) {
   const target = resolveFieldPath(form, fieldPath);
-  return target !== null && !target.rootField.isSessionHostOnly && !target.field.isSessionHostOnly;
+  return target !== null && !target.rootField.isSessionHostOnly;
 }
 
 export function isPathVisible(form, values, fieldPath) {
