@@ -28,6 +28,12 @@ export async function callAuthEmulator(methodName, body) {
   return reply.body;
 }
 
+export async function clearFirestoreEmulator(projectId) {
+  await supertest(`http://${EMULATOR_ENVIRONMENT.FIRESTORE_EMULATOR_HOST}`).delete(
+    `/emulator/v1/projects/${projectId}/databases/(default)/documents`,
+  );
+}
+
 function createCallerFactories(context) {
   const { auth, firestore, getNow } = context;
 
@@ -158,9 +164,7 @@ export async function startTestServer({ settings = {}, ...contextOverrides } = {
       httpServer.close();
       httpServer.closeAllConnections();
       await Promise.all([deleteApp(firestoreApp), deleteApp(authApp)]);
-      await supertest(`http://${EMULATOR_ENVIRONMENT.FIRESTORE_EMULATOR_HOST}`).delete(
-        `/emulator/v1/projects/${projectId}/databases/(default)/documents`,
-      );
+      await clearFirestoreEmulator(projectId);
     },
   };
 }
