@@ -21,7 +21,10 @@ export function Screen({
   const { colors, spacing } = useTheme().theme;
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
 
+  const isOverflowing = Math.floor(contentHeight) > Math.ceil(viewportHeight);
   const surface = { backgroundColor: colors[background] };
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   const bottomPadding = { paddingBottom: spacing.lg + (footer ? 0 : insets.bottom) };
@@ -34,6 +37,9 @@ export function Screen({
           <KeyboardAwareScrollView
             bottomOffset={(footer ? footerHeight : 0) + spacing.xxl}
             keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
             contentContainerStyle={[styles.column, styles.content, bottomPadding, contentStyle]}
           >
             {children}
@@ -44,7 +50,7 @@ export function Screen({
         {Boolean(footer) && (
           <KeyboardStickyView
             offset={{ opened: insets.bottom }}
-            style={[surface, { paddingBottom: insets.bottom }]}
+            style={[surface, isOverflowing && styles.footerEdge, { paddingBottom: insets.bottom }]}
           >
             <View
               style={[styles.column, styles.footer]}
@@ -59,9 +65,10 @@ export function Screen({
   );
 }
 
-const useStyles = makeStyles(({ sizes, spacing }) => ({
+const useStyles = makeStyles(({ colors, sizes, spacing }) => ({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+  footerEdge: { borderTopWidth: 1, borderTopColor: colors.border },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }));

@@ -98,6 +98,7 @@ export function SheetPanel({
             ) : (
               <ScrollView
                 keyboardShouldPersistTaps="handled"
+                tabIndex={0}
                 contentContainerStyle={isPadded ? styles.paddedContent : styles.rowContent}
               >
                 {children}

@@ -97,7 +97,7 @@ export function Viewfinder() {
 
 const useStyles = makeStyles(({ colors, spacing }) => ({
   viewfinder: { flex: 1, justifyContent: 'space-between', backgroundColor: colors.black },
-  notice: { marginTop: 2 * spacing.xl, paddingHorizontal: spacing.xl },
+  notice: { minHeight: '27%', justifyContent: 'center', paddingHorizontal: spacing.xl },
   controls: { alignItems: 'center', paddingBottom: spacing.xxl },
   torch: { width: 64, height: 64, backgroundColor: colors.headerControl },
   torchOn: { backgroundColor: colors.white },
