@@ -1,7 +1,12 @@
 import { getNextSortIndex, resolveFieldPath } from '../forms/index.js';
 import { areValuesEqual, getDraftEdits, getEnclosingRowPath } from './draftEdits.js';
 import { compareEdits, createEditLog, listEnclosingPaths } from './editLog.js';
-import { getSharedValue, isPathShared, isPathVisible, listSharedPaths } from './sharedValues.js';
+import {
+  getSharedValue,
+  isPathVisible,
+  listSharedEdits,
+  listVisiblePaths,
+} from './sharedValues.js';
 
 /**
  * Returns one device's copy of a session's edits. It does no I/O: the caller passes in the draft's
@@ -20,6 +25,11 @@ export function createReplica({ form, editorId, deviceId, clock, outbox = [] }) 
     clock.observeTimestamp(logicalTimestamp);
     editLog.addEdit(edit);
     unconfirmedEditsByPath.set(fieldPath, edit);
+  }
+
+  function queueEdits(edits, logicalTimestamp) {
+    edits.forEach(edit => addOwnEdit({ ...edit, logicalTimestamp }));
+    return edits.map(edit => edit.fieldPath);
   }
 
   function isOwnEdit(edit) {
@@ -64,22 +74,16 @@ export function createReplica({ form, editorId, deviceId, clock, outbox = [] }) 
   return {
     getDraftEdits: (values, fieldPaths) => getDraftEdits({ form, editLog, values, fieldPaths }),
 
-    /** Queues what changed at `fieldPaths` from `previousValues` to `values` on this device. */
+    /** Queues what changed at `fieldPaths` since `previousValues`. Returns the queued paths. */
     recordLocalChanges({ previousValues, values, fieldPaths }) {
-      const logicalTimestamp = clock.createTimestamp();
-      for (const fieldPath of fieldPaths.filter(path => isPathShared(form, path))) {
-        const value = getSharedValue(form, values, fieldPath);
-        const hasChanged =
-          value !== undefined &&
-          !areValuesEqual(value, getSharedValue(form, previousValues, fieldPath));
-        const isWithheld =
-          value !== null &&
-          !editLog.getWinningEdit(fieldPath) &&
-          !isPathVisible(form, values, fieldPath);
-        if (hasChanged && !isWithheld) {
-          addOwnEdit({ fieldPath, value, logicalTimestamp });
-        }
-      }
+      const hasChanged = ({ fieldPath, value }) =>
+        !areValuesEqual(value, getSharedValue(form, previousValues, fieldPath));
+      const isWithheld = ({ fieldPath }) =>
+        !editLog.getWinningEdit(fieldPath) && !isPathVisible(form, values, fieldPath);
+      const edits = listSharedEdits(form, values, fieldPaths).filter(
+        edit => hasChanged(edit) && !isWithheld(edit),
+      );
+      return queueEdits(edits, clock.createTimestamp());
     },
 
     /**
@@ -87,12 +91,10 @@ export function createReplica({ form, editorId, deviceId, clock, outbox = [] }) 
      * that were hidden until now. Returns their paths. Call it only after receiving all edits.
      */
     recordUnsharedValues(values, logicalTimestamp) {
-      const edits = listSharedPaths(form, values)
-        .filter(fieldPath => !editLog.getWinningEdit(fieldPath))
-        .map(fieldPath => ({ fieldPath, value: getSharedValue(form, values, fieldPath) }))
-        .filter(edit => edit.value !== undefined);
-      edits.forEach(edit => addOwnEdit({ ...edit, logicalTimestamp }));
-      return edits.map(edit => edit.fieldPath);
+      const fieldPaths = listVisiblePaths(form, values).filter(
+        path => !editLog.getWinningEdit(path),
+      );
+      return queueEdits(listSharedEdits(form, values, fieldPaths), logicalTimestamp);
     },
 
     /** Merges stored `edits`. Returns this device's edits that lost before anyone saw them. */

@@ -26,11 +26,9 @@ export function isPathVisible(form, values, fieldPath) {
   );
 }
 
-/** Returns the path of each answer, row and attachment that is neither hidden nor host-only. */
-export function listSharedPaths(form, values) {
-  return convertValuesToEdits(form, getVisibleValues(form, values))
-    .map(edit => edit.fieldPath)
-    .filter(fieldPath => isPathShared(form, fieldPath));
+/** Returns the path of each answer, row and attachment that no condition hides. */
+export function listVisiblePaths(form, values) {
+  return convertValuesToEdits(form, getVisibleValues(form, values)).map(edit => edit.fieldPath);
 }
 
 /**
@@ -48,6 +46,14 @@ export function getSharedValue(form, values, fieldPath) {
     return itemValue;
   }
   return itemValue.remoteKey ? omitLocalProperties(itemValue) : undefined;
+}
+
+/** Returns an edit for each of `fieldPaths` that is neither host-only nor waiting for an upload. */
+export function listSharedEdits(form, values, fieldPaths) {
+  return fieldPaths
+    .filter(fieldPath => isPathShared(form, fieldPath))
+    .map(fieldPath => ({ fieldPath, value: getSharedValue(form, values, fieldPath) }))
+    .filter(edit => edit.value !== undefined);
 }
 
 /** Returns the edit for the draft: `edit` with the device-local properties that `values` has. */

@@ -1,4 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
+import isEqual from 'fast-deep-equal';
+import { selectMemberPrincipal } from './accountSlice';
 
 /**
  * `sessionsByDraftId` has an entry while this phone takes part in the draft's session.
@@ -48,4 +50,11 @@ export const selectLiveSession = (state, draftId) => state.liveSessions.sessions
 
 export const selectIsSessionOpen = (state, draftId) => Boolean(selectLiveSession(state, draftId));
 
-export const selectEndNotices = state => state.liveSessions.endNoticesByDraftId;
+/** Returns whether `principal` is a guest or the signed-in member. */
+export const selectCanActAs = (state, principal) =>
+  principal.type === 'guest' || isEqual(principal, selectMemberPrincipal(state));
+
+export const selectNextEndNotice = state =>
+  Object.values(state.liveSessions.endNoticesByDraftId).find(notice =>
+    selectCanActAs(state, notice.principal),
+  );

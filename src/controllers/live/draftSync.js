@@ -1,0 +1,160 @@
+import {
+  createLogicalClock,
+  createReplica,
+  decodeEditDocument,
+  listFieldsAndColumns,
+  MAX_CLOCK_LEAD_MS,
+  splitFieldPath,
+} from '@constata/core';
+import { createAutosave } from '../drafts/autosave';
+
+const getFieldPaths = edits => edits.map(edit => edit.fieldPath);
+
+/**
+ * Keeps the draft in `editor` and the replica of its session equal, and stores the outbox with
+ * `writeOutbox`. `storedOutbox` is what was last written. A conflict is `{ fieldPath, value }`: an
+ * edit of this phone that lost to a newer one.
+ */
+export function createDraftSync({
+  editor,
+  deviceId,
+  storedOutbox,
+  getServerTimeMs,
+  joinedAtMs,
+  writeOutbox,
+  listeners,
+  logger,
+}) {
+  const { form, principal } = editor;
+  const controllingIds = new Set(listFieldsAndColumns(form).map(field => field.condition?.fieldId));
+  let { conflicts } = storedOutbox;
+  let lastValues = editor.getValues();
+  let clock;
+  let replica;
+  let hasAllEdits;
+
+  const autosave = createAutosave({
+    writeValues: () =>
+      writeOutbox({
+        edits: replica.getOutbox(),
+        conflicts,
+        lastTimestamp: clock.createTimestamp(),
+      }),
+    onStatusChange() {},
+    logger,
+  });
+
+  // Without a delay: an edit in the stored draft but not in the stored outbox would be reverted.
+  function saveOutbox() {
+    autosave.recordChange();
+    autosave.saveChanges().catch(logger.logError);
+  }
+
+  function loadReplica({ edits, lastTimestamp }) {
+    clock = createLogicalClock(getServerTimeMs);
+    clock.observeTimestamp(lastTimestamp);
+    replica = createReplica({ form, editorId: principal.userId, deviceId, clock, outbox: edits });
+    hasAllEdits = false;
+  }
+
+  function replaceConflicts(fieldPaths, addedConflicts = []) {
+    const otherConflicts = conflicts.filter(conflict => !fieldPaths.includes(conflict.fieldPath));
+    if (otherConflicts.length < conflicts.length || addedConflicts.length > 0) {
+      conflicts = [...otherConflicts, ...addedConflicts];
+      saveOutbox();
+      listeners.onConflictsChange(conflicts);
+    }
+  }
+
+  function updateDraft(fieldPaths) {
+    const edits = replica.getDraftEdits(editor.getValues(), fieldPaths);
+    if (edits.length > 0) {
+      listeners.onRemoteChange();
+      editor.applyEdits(edits, 'remote');
+    }
+    listeners.onLastEditorsChange(replica.getLastEditorIds(fieldPaths));
+  }
+
+  function publishEdits(fieldPaths) {
+    if (fieldPaths.length > 0) {
+      listeners.onEditsQueued();
+      saveOutbox();
+      updateDraft(fieldPaths);
+    }
+  }
+
+  // These answers are older than the session, so any edit made in it outranks them.
+  function shareUnsharedValues() {
+    publishEdits(replica.recordUnsharedValues(editor.getValues(), joinedAtMs));
+  }
+
+  function canRevealField(fieldPath) {
+    return splitFieldPath(fieldPath).some(id => controllingIds.has(id));
+  }
+
+  function handleDraftEdits({ edits, origin }) {
+    const previousValues = lastValues;
+    const fieldPaths = getFieldPaths(edits);
+    lastValues = editor.getValues();
+    if (origin !== 'remote') {
+      publishEdits(replica.recordLocalChanges({ previousValues, values: lastValues, fieldPaths }));
+    }
+    if (origin === 'user') {
+      replaceConflicts(fieldPaths);
+    }
+    if (hasAllEdits && fieldPaths.some(canRevealField)) {
+      shareUnsharedValues();
+    }
+  }
+
+  loadReplica(storedOutbox);
+  const unsubscribe = editor.onEdits(handleDraftEdits);
+  updateDraft(getFieldPaths(storedOutbox.edits));
+
+  return {
+    getOutbox: () => replica.getOutbox(),
+    dismissConflicts: fieldPaths => replaceConflicts(fieldPaths),
+
+    acknowledgeEdits(edits) {
+      replica.acknowledgeEdits(edits);
+      saveOutbox();
+    },
+
+    receiveDocuments(documents, { isSynced }) {
+      const edits = documents.map(document => decodeEditDocument(form, document)).filter(Boolean);
+      const overriddenEdits = replica.receiveEdits(editor.getValues(), edits);
+      const overriddenPaths = getFieldPaths(overriddenEdits);
+      updateDraft(getFieldPaths(edits));
+      // The replica answers a stale row deletion with an edit that restores the row.
+      publishEdits(overriddenPaths);
+      replaceConflicts(
+        overriddenPaths,
+        overriddenEdits.map(({ fieldPath, value }) => ({ fieldPath, value })),
+      );
+      if (isSynced && !hasAllEdits) {
+        hasAllEdits = true;
+        shareUnsharedValues();
+      }
+    },
+
+    /**
+     * Forgets the received edits before a new subscription. Timestamps that a wrong clock put in
+     * the future, which the server refuses, are moved back to the present.
+     */
+    resetReplica() {
+      const nowMs = Math.floor(getServerTimeMs());
+      const correctTimestamp = timestamp =>
+        timestamp > nowMs + MAX_CLOCK_LEAD_MS ? nowMs : timestamp;
+      const edits = replica
+        .getOutbox()
+        .map(edit => ({ ...edit, logicalTimestamp: correctTimestamp(edit.logicalTimestamp) }));
+      loadReplica({ edits, lastTimestamp: correctTimestamp(clock.createTimestamp()) });
+      saveOutbox();
+    },
+
+    stop() {
+      unsubscribe();
+      autosave.cancelScheduledSave();
+    },
+  };
+}

@@ -1,0 +1,112 @@
+import { listPendingUploadPaths } from '@constata/core';
+import { setLastEditorIds } from '../../store/liveSessionsSlice';
+import { createDraftSync } from './draftSync';
+import { createMembership } from './membership';
+import { openSessionConnection } from './sessionConnection';
+import { createSessionSupervisor } from './sessionSupervisor';
+
+/**
+ * Runs the session of the membership `record` and holds its draft open until `stop`.
+ * `onClosed({ reason, editor, unsentEdits })` runs once the session is over for this phone.
+ */
+export async function openLiveSession(dependencies, record, onClosed) {
+  const { adapters, store, drafts, liveStorage, getSessionsApi, openSessionChannel } = dependencies;
+  const { draftId, principal, isHost, deviceId, joinedAtMs } = record;
+  const { logger } = adapters;
+  const storedOutbox = await liveStorage.readOutbox(draftId);
+  const editor = await drafts.openDraft(draftId);
+  const membership = createMembership(dependencies, record);
+  const openChannel = () => openSessionChannel(principal, record.session.id);
+  let focusedPath = null;
+  let isStopped = false;
+
+  const api = getSessionsApi(principal);
+  const supervisor = createSessionSupervisor({
+    api,
+    membership,
+    openChannel,
+    connect,
+    close,
+    logger,
+  });
+  const draftSync = createDraftSync({
+    editor,
+    deviceId,
+    storedOutbox,
+    getServerTimeMs: membership.getServerTimeMs,
+    joinedAtMs,
+    writeOutbox: outbox => liveStorage.writeOutbox(draftId, outbox),
+    listeners: {
+      onEditsQueued: () => supervisor.getConnection()?.sendEdits(),
+      onRemoteChange: returnQueuedDraft,
+      onConflictsChange: membership.setConflicts,
+      onLastEditorsChange: editorIdsByPath =>
+        store.dispatch(setLastEditorIds({ draftId, editorIdsByPath })),
+    },
+    logger,
+  });
+
+  // The host submits only values that they could see when they confirmed.
+  function returnQueuedDraft() {
+    if (drafts.getDraft(draftId)?.status === 'queued') {
+      const refusal = { status: 'refused', failureCode: 'changedInSession' };
+      drafts.updateDraft(draftId, refusal).catch(logger.logError);
+    }
+  }
+
+  function connect(channel, listeners) {
+    const getFocusedPath = () => focusedPath;
+    draftSync.resetReplica();
+    return openSessionConnection({
+      channel,
+      editor,
+      draftSync,
+      membership,
+      getFocusedPath,
+      listeners,
+      adapters,
+    });
+  }
+
+  async function close({ reason, hasAccess }) {
+    const documents = isHost && hasAccess ? await (await openChannel()).fetchEditDocuments() : [];
+    if (isStopped) {
+      return;
+    }
+    if (isHost) {
+      draftSync.receiveDocuments(documents, { isSynced: false });
+      await editor.save();
+    }
+    const pendingUploads = listPendingUploadPaths(editor.form, editor.getValues()).map(
+      fieldPath => ({ fieldPath, value: editor.getValue(fieldPath) }),
+    );
+    await onClosed({ reason, editor, unsentEdits: [...draftSync.getOutbox(), ...pendingUploads] });
+  }
+
+  function setFocusedPath(fieldPath) {
+    focusedPath = fieldPath;
+    supervisor.getConnection()?.sendPresence();
+  }
+
+  membership.setConflicts(storedOutbox.conflicts);
+  supervisor.start();
+
+  return {
+    endSession: supervisor.endSession,
+    dismissConflicts: draftSync.dismissConflicts,
+    focusField: setFocusedPath,
+
+    blurField(fieldPath) {
+      if (focusedPath === fieldPath) {
+        setFocusedPath(null);
+      }
+    },
+
+    stop() {
+      isStopped = true;
+      supervisor.stop();
+      draftSync.stop();
+      editor.release();
+    },
+  };
+}

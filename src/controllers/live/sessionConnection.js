@@ -1,0 +1,99 @@
+import { isEditOversized, listPendingUploadPaths } from '@constata/core';
+import { createCoalescingWriter } from './coalescingWriter';
+import { createConnectionMonitor } from './connectionMonitor';
+import { createPresenceReader, createPresenceReporter } from './presence';
+
+const MAX_BATCH_EDIT_COUNT = 100;
+// Every write is delivered to every participant, so larger sessions write less often.
+const WRITE_INTERVAL_PER_PARTICIPANT_MS = 50;
+const BACKLOG_AGE_MS = 2000;
+
+/**
+ * Exchanges edits and presence over `channel` until `stop`. It outlasts network outages;
+ * `listeners.onRefusal` reports that the server refused a request, after which it is unusable.
+ */
+export function openSessionConnection({
+  channel,
+  editor,
+  draftSync,
+  membership,
+  getFocusedPath,
+  listeners,
+  adapters,
+}) {
+  const { appState, connectivity, logger } = adapters;
+  const readPresence = createPresenceReader();
+  let isStopped = false;
+
+  const monitor = createConnectionMonitor({
+    connectivity,
+    reconnect: () => channel.reconnect().catch(logger.logError),
+    onStatusChange(status) {
+      membership.setConnectionStatus(status);
+      editWriter.requestWrite();
+    },
+  });
+
+  async function writeEdits(edits) {
+    await monitor.trackRequest(channel.writeEdits(edits));
+    if (!isStopped) {
+      draftSync.acknowledgeEdits(edits);
+      editWriter.requestWrite();
+    }
+  }
+
+  function writeNextBatch() {
+    if (monitor.getStatus() !== 'connected') {
+      return null;
+    }
+    // One oversized edit would fail its whole batch. It stays in the outbox, as an unsent edit.
+    const edits = draftSync.getOutbox().filter(edit => !isEditOversized(edit));
+    return edits.length > 0 ? writeEdits(edits.slice(0, MAX_BATCH_EDIT_COUNT)) : null;
+  }
+
+  function hasBacklog() {
+    const backlogTimestamp = membership.getServerTimeMs() - BACKLOG_AGE_MS;
+    return (
+      draftSync.getOutbox().some(edit => edit.logicalTimestamp < backlogTimestamp) ||
+      listPendingUploadPaths(editor.form, editor.getValues()).length > 0
+    );
+  }
+
+  const editWriter = createCoalescingWriter({
+    write: writeNextBatch,
+    getIntervalMs: () =>
+      WRITE_INTERVAL_PER_PARTICIPANT_MS * membership.getSession().participants.length,
+    onError: listeners.onRefusal,
+  });
+  const presenceReporter = createPresenceReporter({
+    getPresence: () => ({ fieldPath: getFocusedPath(), isSending: hasBacklog() }),
+    writePresence: presence =>
+      monitor.trackRequest(channel.writePresence(editor.principal.userId, presence)),
+    onError: listeners.onRefusal,
+  });
+
+  monitor.start();
+  presenceReporter.sendHeartbeat();
+  const unsubscribers = [
+    appState.subscribe(isActive => isActive && presenceReporter.sendHeartbeat()),
+    channel.subscribe({
+      onSession: listeners.onSession,
+      onPresenceDocuments: documents => membership.setPresence(readPresence(documents)),
+      onEditDocuments(documents, { isSynced }) {
+        draftSync.receiveDocuments(documents, { isSynced });
+        monitor.setIsSynced(isSynced);
+      },
+      onError: listeners.onRefusal,
+    }),
+  ];
+
+  return {
+    sendEdits: editWriter.requestWrite,
+    sendPresence: presenceReporter.reportChange,
+    stop() {
+      isStopped = true;
+      unsubscribers.forEach(unsubscribe => unsubscribe());
+      [editWriter, presenceReporter, monitor].forEach(part => part.stop());
+    },
+  };
+}

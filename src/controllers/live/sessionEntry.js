@@ -1,0 +1,118 @@
+import { hex } from '@scure/base';
+import uuid from 'react-native-uuid';
+import { createUnauthenticatedClient } from '../../api/apiClients';
+import { createSessionsApi } from '../../api/sessionsApi';
+import { selectMemberPrincipal } from '../../store/accountSlice';
+import { selectCanActAs } from '../../store/liveSessionsSlice';
+import { createListenerSet } from '../createListenerSet';
+
+const GUEST_KEY_BYTES = 32;
+
+/** Starts and joins sessions. */
+export function createSessionEntry(dependencies, registry) {
+  const { adapters, store, drafts, forms, firebaseClients, liveStorage, getSessionsApi } =
+    dependencies;
+  const guestJoinedListeners = createListenerSet();
+
+  async function addMembership({ draftId, principal, isHost, session, clockOffsetMs }) {
+    const joinedAtMs = Date.now() + clockOffsetMs;
+    const deviceId = uuid.v4();
+    const record = { draftId, principal, isHost, deviceId, session, clockOffsetMs, joinedAtMs };
+    await liveStorage.memberships.writeItem(record);
+    await drafts.updateDraft(draftId, { sessionId: session.id });
+    registry.addRecord(record);
+    await registry.getLiveSession(draftId);
+  }
+
+  // One key per instance, so that no instance learns a key that is valid at another.
+  async function getGuestKey(instanceHost) {
+    const storageKey = `guestKey:${instanceHost}`;
+    let guestKey = await adapters.secureStorage.getItem(storageKey);
+    if (!guestKey) {
+      guestKey = hex.encode(adapters.random.getRandomBytes(GUEST_KEY_BYTES));
+      await adapters.secureStorage.setItem(storageKey, guestKey);
+    }
+    return guestKey;
+  }
+
+  function findRecord(instanceHost, isExpectedSession) {
+    return registry
+      .listRecords()
+      .filter(({ principal }) => selectCanActAs(store.getState(), principal))
+      .find(record => record.principal.instanceHost === instanceHost && isExpectedSession(record));
+  }
+
+  // This phone may have missed the end of an earlier session on the same draft.
+  async function deleteOutdatedCopy(instanceHost, { id }) {
+    const record = findRecord(instanceHost, ({ session, isHost }) => session.id === id && !isHost);
+    if (record) {
+      await registry.removeRecord(record.draftId);
+      await drafts.deleteDraft(record.draftId);
+      await liveStorage.removeMembership(record.draftId);
+    }
+  }
+
+  async function joinAsMember(principal, code) {
+    const reply = await getSessionsApi(principal).joinSession({ code });
+    await deleteOutdatedCopy(principal.instanceHost, reply.session);
+    return { ...reply, principal };
+  }
+
+  async function joinAsGuest({ instanceHost, code, displayName }) {
+    const api = createSessionsApi(createUnauthenticatedClient(adapters, instanceHost));
+    const guestKey = await getGuestKey(instanceHost);
+    const { customToken, ...reply } = await api.joinSession({ code, displayName, guestKey });
+    await deleteOutdatedCopy(instanceHost, reply.session);
+    const sessionId = reply.session.id;
+    const principal = await firebaseClients.signInGuest({ instanceHost, sessionId, customToken });
+    return { ...reply, principal };
+  }
+
+  return {
+    /** `listener({ principal, receiptToken, form, draftId })` may return a promise. */
+    onGuestJoined: guestJoinedListeners.addListener,
+
+    async startSession(draftId) {
+      if (!registry.getRecord(draftId)) {
+        const { principal, formId, formVersion } = drafts.getDraft(draftId);
+        const reply = await getSessionsApi(principal).startSession({
+          draftId,
+          formId,
+          formVersion,
+        });
+        await addMembership({ ...reply, draftId, principal, isHost: true });
+      }
+    },
+
+    /**
+     * Joins as the signed-in member on their own instance, and elsewhere as the guest
+     * `displayName`. Resolves to the id of the shared draft.
+     */
+    async joinSession({ instanceHost, code, displayName }) {
+      const joinedRecord = findRecord(instanceHost, ({ session }) => session.code === code);
+      if (joinedRecord) {
+        return joinedRecord.draftId;
+      }
+      const member = selectMemberPrincipal(store.getState());
+      const { receiptToken, ...membership } =
+        member?.instanceHost === instanceHost
+          ? await joinAsMember(member, code)
+          : await joinAsGuest({ instanceHost, code, displayName });
+
+      const { principal, session } = membership;
+      const source = {
+        formId: session.formId,
+        formVersion: session.formVersion,
+        sessionId: session.id,
+      };
+      const form = await forms.cacheForm(principal, source);
+      const { id: draftId } = await drafts.createDraft({ ...source, principal, mode: 'shared' });
+      if (receiptToken) {
+        const event = { principal, receiptToken, form, draftId };
+        await Promise.all(guestJoinedListeners.notifyListeners(event));
+      }
+      await addMembership({ ...membership, draftId, isHost: false });
+      return draftId;
+    },
+  };
+}

@@ -1,0 +1,115 @@
+import { ApiError } from '../../api/ApiError';
+
+const RETRY_DELAY_MS = 5000;
+
+/**
+ * Keeps a connection open until the server confirms that the session is over for this phone.
+ * `connect(channel, listeners)` returns a session connection. `close({ reason, hasAccess })` gets
+ * the reason 'ended', 'expired' or 'removed', and is called again later if it rejects.
+ */
+export function createSessionSupervisor({ api, membership, openChannel, connect, close, logger }) {
+  const { id: sessionId, code, expiresAt } = membership.getSession();
+  let connection = null;
+  let retryTimer;
+  let lastRefusalTimeMs = 0;
+  // Each disconnect increments it, which cancels the step that is waiting for the network.
+  let stepNumber = 0;
+
+  function disconnect() {
+    stepNumber += 1;
+    clearTimeout(retryTimer);
+    connection?.stop();
+    connection = null;
+  }
+
+  function scheduleVerification(delayMs) {
+    disconnect();
+    membership.setConnectionStatus('reconnecting');
+    retryTimer = setTimeout(() => runInBackground(verifySession), delayMs);
+  }
+
+  /** Disconnects and runs `step(isCurrent)`. If it fails, the session is verified later. */
+  async function runStep(step) {
+    disconnect();
+    const currentNumber = stepNumber;
+    const isCurrent = () => currentNumber === stepNumber;
+    try {
+      await step(isCurrent);
+    } catch (error) {
+      if (isCurrent()) {
+        scheduleVerification(RETRY_DELAY_MS);
+      }
+      throw error;
+    }
+  }
+
+  function runInBackground(step) {
+    runStep(step).catch(error => error instanceof ApiError || logger.logError(error));
+  }
+
+  // A restarted session keeps its id, so a new code also means that the joined one has ended.
+  const getStatus = session => (session.code === code ? session.status : 'ended');
+
+  function handleSession(session) {
+    if (getStatus(session) === 'open') {
+      membership.update({ session });
+    } else {
+      runInBackground(() => close({ reason: 'ended', hasAccess: true }));
+    }
+  }
+
+  function handleRefusal() {
+    const isRepeated = Math.abs(Date.now() - lastRefusalTimeMs) < 2 * RETRY_DELAY_MS;
+    lastRefusalTimeMs = Date.now();
+    scheduleVerification(isRepeated ? RETRY_DELAY_MS : 0);
+  }
+
+  async function openConnection(isCurrent) {
+    const channel = await openChannel();
+    if (isCurrent()) {
+      connection = connect(channel, { onSession: handleSession, onRefusal: handleRefusal });
+    }
+  }
+
+  function getCloseReason(error) {
+    const isGuestRefused = membership.isGuest && error.code === 'unauthenticated';
+    if (!isGuestRefused && !['sessionEnded', 'sessionNotFound'].includes(error.code)) {
+      throw error;
+    }
+    if (membership.getServerTimeMs() >= Date.parse(expiresAt)) {
+      return 'expired';
+    }
+    return error.code === 'sessionEnded' ? 'ended' : 'removed';
+  }
+
+  // The rules refuse alike after the end, a removal, a lost sign-in and a change of the clock.
+  async function verifySession(isCurrent) {
+    const { closeReason, session, clockOffsetMs } = await api
+      .fetchSession(sessionId)
+      .catch(error => ({ closeReason: getCloseReason(error) }));
+    if (!isCurrent()) {
+      return;
+    }
+    const status = closeReason ?? getStatus(session);
+    if (status === 'open') {
+      membership.update({ session, clockOffsetMs });
+      await openConnection(isCurrent);
+    } else {
+      await close({ reason: status, hasAccess: !closeReason });
+    }
+  }
+
+  async function endSession() {
+    const { closeReason } = await api
+      .endSession(sessionId)
+      .catch(error => ({ closeReason: getCloseReason(error) }));
+    await close({ reason: 'ended', hasAccess: !closeReason });
+  }
+
+  return {
+    getConnection: () => connection,
+    endSession: () => runStep(endSession),
+    start: () => runInBackground(openConnection),
+    stop: disconnect,
+  };
+}

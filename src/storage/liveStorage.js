@@ -1,0 +1,45 @@
+import pLimit from 'p-limit';
+
+const SCHEMA_VERSION = 1;
+const EMPTY_OUTBOX = { edits: [], conflicts: [], lastTimestamp: 0 };
+
+/** Stores what a live session needs after a restart, keyed by draft id. */
+export function createLiveStorage(storage, logger) {
+  // Writes run one at a time, so that a late outbox write cannot undo a removal.
+  const enqueueWrite = pLimit(1);
+  const getOutboxKey = draftId => `liveOutboxes/${draftId}`;
+  const addSchemaVersion = item => ({ schemaVersion: SCHEMA_VERSION, ...item });
+
+  function createCollection(prefix) {
+    return {
+      async listItems() {
+        const { items, errors } = await storage.listItems(prefix);
+        errors.forEach(error => logger.logError(error));
+        return items.filter(item => item?.draftId);
+      },
+      writeItem: item =>
+        enqueueWrite(() => storage.setItem(prefix + item.draftId, addSchemaVersion(item))),
+      removeItem: draftId => enqueueWrite(() => storage.removeItems([prefix + draftId])),
+    };
+  }
+
+  const memberships = createCollection('liveMemberships/');
+
+  return {
+    memberships,
+    endNotices: createCollection('liveEndNotices/'),
+    pendingDiscards: createCollection('livePendingDiscards/'),
+
+    async readOutbox(draftId) {
+      const outbox = await storage.getLargeItem(getOutboxKey(draftId)).catch(logger.logError);
+      return outbox?.edits ? outbox : EMPTY_OUTBOX;
+    },
+    writeOutbox: (draftId, outbox) =>
+      enqueueWrite(() => storage.setLargeItem(getOutboxKey(draftId), addSchemaVersion(outbox))),
+
+    async removeMembership(draftId) {
+      await enqueueWrite(() => storage.removeByPrefix(getOutboxKey(draftId)));
+      await memberships.removeItem(draftId);
+    },
+  };
+}
