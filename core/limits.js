@@ -12,6 +12,7 @@ export const LIMITS = {
   tableRowCount: 500,
   tableColumnCount: 30,
   textLength: 10000,
+  polygonVertexCount: 200,
   responseBytes: 900 * KB,
   attachmentCount: 500,
   photoBytes: 25 * MB,

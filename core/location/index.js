@@ -1,1 +1,3 @@
-export {};
+export * from './locationValueTypes.js';
+export * from './polygon.js';
+export * from './region.js';

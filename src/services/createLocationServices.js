@@ -1,3 +1,5 @@
-export function createLocationServices() {
-  return {};
+import { createLocationController } from '../controllers/location/locationController';
+
+export function createLocationServices({ adapters }) {
+  return { location: createLocationController(adapters) };
 }

@@ -26,9 +26,14 @@ export function createDraftEditor({
     onStatusChange: stateListeners.notifyListeners,
     logger,
   });
+  let isClosed = false;
 
   // Limits refuse only the user's edits: refusing a remote one would lose another person's work.
   function findRefusal(edits, origin) {
+    // A closed editor's autosave would overwrite what a newer editor of the draft has stored.
+    if (isClosed) {
+      return { code: 'formClosed' };
+    }
     const shapeError = findMalformedEditError(form, edits);
     if (shapeError || origin !== 'user') {
       return shapeError;
@@ -80,6 +85,7 @@ export function createDraftEditor({
   };
 
   function closeEditor() {
+    isClosed = true;
     autosave.cancelScheduledSave();
     closeListeners.notifyListeners();
   }

@@ -1,0 +1,14 @@
+import { formatAccuracy } from '@constata/core';
+import { useTranslation } from 'react-i18next';
+import { GOOD_ACCURACY_M } from '../../controllers/location/locationController';
+import { Badge } from '../Badge';
+
+export function AccuracyBadge({ accuracyM }) {
+  const { t } = useTranslation('location');
+  const accuracy = formatAccuracy(accuracyM);
+  return accuracyM <= GOOD_ACCURACY_M ? (
+    <Badge tone="success" icon="checkmark-circle" label={t('position.precise', { accuracy })} />
+  ) : (
+    <Badge tone="warning" icon="warning" label={t('position.approximate', { accuracy })} />
+  );
+}

@@ -1,0 +1,49 @@
+import { act, screen } from '@testing-library/react-native';
+import { renderFormFill } from '../../../dev/testing/formFillHarness';
+
+const POSITION = { lat: 47.3769, lon: 8.5417, accuracyM: 4 };
+
+const renderPositionField = () => renderFormFill([{ id: 'site', type: 'gps' }]);
+const pressButton = async ({ user }, name) =>
+  user.press(await screen.findByRole('button', { name }));
+
+async function recordPosition(app) {
+  await pressButton(app, 'Use my position');
+  await screen.findByText('Finding your position…');
+  app.adapters.geolocation.emitFix(POSITION);
+}
+
+test('the permission is not requested before the field is used', async () => {
+  const { adapters } = await renderPositionField();
+
+  expect(adapters.permissions.getRequestedNames()).toEqual([]);
+});
+
+test('a recorded position is shown with its accuracy', async () => {
+  await recordPosition(await renderPositionField());
+
+  expect(await screen.findByText('47.376900, 8.541700')).toBeVisible();
+  expect(screen.getByText('Precise, ±4 m')).toBeVisible();
+});
+
+test('Undo restores a removed position', async () => {
+  const app = await renderPositionField();
+  await recordPosition(app);
+
+  await pressButton(app, 'Remove position');
+  await pressButton(app, 'Undo');
+
+  expect(app.editor.getValue('site')).toEqual(POSITION);
+});
+
+test('the field is enabled again once the permission is granted in Settings', async () => {
+  const app = await renderPositionField();
+  app.adapters.permissions.setStatus('location', 'denied');
+  await pressButton(app, 'Use my position');
+  await pressButton(app, 'Open Settings');
+
+  app.adapters.permissions.setStatus('location', 'granted');
+  await act(async () => app.adapters.appState.setActive(true));
+
+  expect(await screen.findByRole('button', { name: 'Use my position' })).toBeEnabled();
+});

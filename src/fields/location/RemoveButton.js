@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { IconButton, showToast } from '../../components';
+
+/** Clears the answer and offers Undo. `type` is 'position' or 'area'. */
+export function RemoveButton({ type, value, onChange }) {
+  const { t } = useTranslation('location');
+
+  async function removeValue() {
+    if (await onChange(null)) {
+      const action = { label: t('common:undo'), onPress: () => onChange(value) };
+      showToast({ message: t(`${type}.removed`), action });
+    }
+  }
+
+  return (
+    <IconButton icon="close-circle" size={20} label={t(`${type}.remove`)} onPress={removeValue} />
+  );
+}

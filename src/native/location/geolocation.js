@@ -1,0 +1,34 @@
+import Geolocation from '@react-native-community/geolocation';
+
+const ERROR_CODES = { 1: 'permissionDenied', 2: 'unavailable', 3: 'timeout' };
+
+export function createGeolocation() {
+  Geolocation.setRNConfiguration({
+    skipPermissionRequests: true,
+    enableBackgroundLocationUpdates: false,
+    locationProvider: 'android',
+  });
+
+  return {
+    /** Calls `onFix({ lat, lon, accuracyM, timestampMs })` until the returned function is called. */
+    watchPosition({ isHighAccuracy, onFix, onError }) {
+      function handlePosition({ coords, timestamp }) {
+        // iOS marks an invalid coordinate with a negative accuracy.
+        if (coords.accuracy >= 0) {
+          const { latitude: lat, longitude: lon, accuracy: accuracyM } = coords;
+          onFix({ lat, lon, accuracyM, timestampMs: timestamp });
+        }
+      }
+      // The default distanceFilter of 100 m would suppress every refinement of the first fix.
+      const watchId = Geolocation.watchPosition(
+        handlePosition,
+        ({ code }) => onError(ERROR_CODES[code] ?? 'unavailable'),
+        {
+          enableHighAccuracy: isHighAccuracy,
+          distanceFilter: 0,
+        },
+      );
+      return () => Geolocation.clearWatch(watchId);
+    },
+  };
+}
