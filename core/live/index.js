@@ -1,3 +1,4 @@
+export { getEnclosingRowPath } from './draftEdits.js';
 export * from './editDocuments.js';
 export * from './logicalClock.js';
 export * from './participants.js';

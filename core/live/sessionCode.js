@@ -1,3 +1,5 @@
+import { parseLink } from '../links/index.js';
+
 /** Leaves out 0, O, 1, I and L, which are easily confused. */
 export const SESSION_CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 export const SESSION_CODE_LENGTH = 6;
@@ -24,4 +26,11 @@ export function isSessionCode(code) {
 /** Splits `code` into two groups for reading aloud: `K7M 4QX`. */
 export function formatSessionCode(code) {
   return `${code.slice(0, 3)} ${code.slice(3)}`;
+}
+
+/** Reads `{ code, instanceHost? }` from a typed code or from text that contains a join link. */
+export function parseSessionCodeInput(text) {
+  const target = parseLink(text.match(/(https?|constata):\/\/\S+/i)?.[0] ?? '');
+  const { code = text, instanceHost } = target?.type === 'session' ? target : {};
+  return { code: normalizeSessionCode(code).slice(0, SESSION_CODE_LENGTH), instanceHost };
 }

@@ -1,4 +1,9 @@
-import { generateSessionCode, isSessionCode, normalizeSessionCode } from './sessionCode.js';
+import {
+  generateSessionCode,
+  isSessionCode,
+  normalizeSessionCode,
+  parseSessionCodeInput,
+} from './sessionCode.js';
 
 test('generateSessionCode draws each of the six characters from the random source', () => {
   const randomIntegers = [0, 30, 8, 9, 10, 23];
@@ -23,3 +28,15 @@ test.each(['K7M4Q', 'K7M4QXA', 'K7M4Q0', 'K7M4QO', 'K7M4Q1', 'K7M4QI', 'K7M4QL']
     expect(isSessionCode(code)).toBe(false);
   },
 );
+
+test.each([
+  'https://forms.example.ch/api/join/k7m4qx',
+  'constata://open/forms.example.ch/join/K7M4QX',
+  'Join my session:\nhttps://forms.example.ch/api/join/K7M4QX',
+])('parseSessionCodeInput reads the code and the host from %j', text => {
+  expect(parseSessionCodeInput(text)).toEqual({ code: 'K7M4QX', instanceHost: 'forms.example.ch' });
+});
+
+test('parseSessionCodeInput keeps the first six characters of a typed code', () => {
+  expect(parseSessionCodeInput('k7m 4qxz')).toEqual({ code: 'K7M4QX' });
+});

@@ -73,14 +73,17 @@ export function createSessionEntry(dependencies, registry) {
     onGuestJoined: guestJoinedListeners.addListener,
 
     async startSession(draftId) {
-      if (!registry.getRecord(draftId)) {
-        const { principal, formId, formVersion } = drafts.getDraft(draftId);
-        const reply = await getSessionsApi(principal).startSession({
-          draftId,
-          formId,
-          formVersion,
-        });
+      if (registry.getRecord(draftId)) {
+        return;
+      }
+      const { principal, formId, formVersion } = drafts.getDraft(draftId);
+      const api = getSessionsApi(principal);
+      const reply = await api.startSession({ draftId, formId, formVersion });
+      // The draft can be submitted or deleted during the request.
+      if (['editing', 'refused'].includes(drafts.getDraft(draftId)?.status)) {
         await addMembership({ ...reply, draftId, principal, isHost: true });
+      } else {
+        await api.endSession(reply.session.id);
       }
     },
 

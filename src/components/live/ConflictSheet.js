@@ -1,0 +1,82 @@
+import { getEnclosingRowPath } from '@constata/core';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeEdit } from '../../controllers/live/describeEdit';
+import { useApplyEdits } from '../../hooks/useApplyEdits';
+import { useDraftEditor } from '../../hooks/useDraftEditor';
+import { useEditorState } from '../../hooks/useEditorState';
+import { useServices } from '../../hooks/useServices';
+import { Button } from '../Button';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+import { EditSummary } from './EditSummary';
+
+export function ConflictSheet({ conflicts, isOpen, onClose }) {
+  const { t } = useTranslation('live', { keyPrefix: 'conflicts' });
+  const { liveSessions } = useServices();
+  const { draftId } = useDraftEditor();
+  const applyEdits = useApplyEdits();
+  const restoredEditsRef = useRef([]);
+
+  // An edit can ask a question, and iOS shows that only once this sheet is gone.
+  function restoreEdit(edit) {
+    restoredEditsRef.current = [edit];
+    onClose();
+  }
+
+  function applyRestoredEdits() {
+    applyEdits(restoredEditsRef.current);
+    restoredEditsRef.current = [];
+  }
+
+  function dismissConflicts() {
+    const fieldPaths = conflicts.map(conflict => conflict.fieldPath);
+    liveSessions.dismissConflicts(draftId, fieldPaths);
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      title={t('title')}
+      footer={<Button label={t('keep')} onPress={dismissConflicts} />}
+      onClose={onClose}
+      onHidden={applyRestoredEdits}
+    >
+      <Text color="secondaryText">{t('hint')}</Text>
+      {conflicts.map(edit => (
+        <Conflict key={edit.fieldPath} edit={edit} onRestore={() => restoreEdit(edit)} />
+      ))}
+    </Sheet>
+  );
+}
+
+function Conflict({ edit, onRestore }) {
+  const { t, i18n } = useTranslation('live', { keyPrefix: 'conflicts' });
+  const editor = useDraftEditor();
+  const { fieldPath } = edit;
+  const rowPath = getEnclosingRowPath(editor.form, fieldPath);
+  const isRowDeleted = useEditorState(() => rowPath !== null && !editor.getValue(rowPath));
+  const value = useEditorState(() => editor.getValue(fieldPath));
+  const { text } = describeEdit(editor, { fieldPath, value }, i18n.language);
+
+  return (
+    <EditSummary description={describeEdit(editor, edit, i18n.language)}>
+      {Boolean(text) && (
+        <Text variant="secondary" numberOfLines={3}>
+          {t('currentValue', { text })}
+        </Text>
+      )}
+      {isRowDeleted ? (
+        <Text variant="secondary">{t('rowDeleted')}</Text>
+      ) : (
+        <Button
+          label={t('restore')}
+          icon="arrow-undo"
+          variant="tinted"
+          isCompact
+          onPress={onRestore}
+        />
+      )}
+    </EditSummary>
+  );
+}

@@ -1,0 +1,118 @@
+import { MAX_GUEST_NAME_LENGTH } from '@constata/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import {
+  Avatar,
+  Banner,
+  Button,
+  Card,
+  Header,
+  InlineMessage,
+  ListRow,
+  Screen,
+  Text,
+  TextField,
+} from '../../components';
+import { selectAccount } from '../../store/accountSlice';
+import { Introduction } from '../account/Introduction';
+import { CodeInput } from './CodeInput';
+import { useJoinForm } from './useJoinForm';
+
+/** Route params: optionally the `instanceHost` and `code` of a scanned or opened link. */
+export function JoinSessionScreen({ navigation, route: { params = {} } }) {
+  const { t } = useTranslation('live', { keyPrefix: 'join' });
+  const { instance, member } = useSelector(selectAccount);
+  const { fields, errors, isSubmitting, isMember, submitForm } = useJoinForm(params);
+  const getErrorText = error => error && t([`errors.${error.type}`, 'errors.unknown']);
+  const getErrorHint = error => t([`hints.${error.type}`, 'hints.unknown']);
+
+  function changeCode({ code, instanceHost }) {
+    fields.code.onChange(code);
+    if (instanceHost) {
+      fields.address.onChange(instanceHost);
+    }
+  }
+
+  return (
+    <Screen
+      background="card"
+      header={<Header title={t('header')} />}
+      footer={<Button label={t('submit')} isLoading={isSubmitting} onPress={submitForm} />}
+    >
+      <Introduction icon="people-outline" title={t('title')} lead={t('lead')} />
+      <CodeInput
+        ref={fields.code.ref}
+        aria-label={t('code')}
+        code={fields.code.value}
+        hasError={Boolean(errors.code)}
+        enterKeyHint="go"
+        onChange={changeCode}
+        onSubmitEditing={submitForm}
+      />
+      {errors.code && <InlineMessage message={getErrorText(errors.code)} />}
+      {errors.code && errors.code.type !== 'incompleteCode' && (
+        <Text variant="secondary">{getErrorHint(errors.code)}</Text>
+      )}
+      {errors.root && (
+        <Banner
+          isInset
+          tone="error"
+          title={getErrorText(errors.root)}
+          message={getErrorHint(errors.root)}
+        />
+      )}
+      {isMember ? (
+        <Card isPadded={false}>
+          <ListRow
+            title={member.displayName}
+            subtitle={t('asMember', { name: instance.name })}
+            leading={<Avatar name={member.displayName} />}
+          />
+        </Card>
+      ) : (
+        <>
+          <TextField
+            ref={fields.displayName.ref}
+            label={t('name')}
+            hint={t('nameHint')}
+            value={fields.displayName.value}
+            error={getErrorText(errors.displayName)}
+            maxLength={MAX_GUEST_NAME_LENGTH}
+            autoCapitalize="words"
+            autoComplete="name"
+            autoCorrect={false}
+            enterKeyHint="go"
+            onChangeText={fields.displayName.onChange}
+            onSubmitEditing={submitForm}
+          />
+          <TextField
+            ref={fields.address.ref}
+            label={t('address')}
+            hint={t('addressHint')}
+            value={fields.address.value}
+            error={getErrorText(errors.address)}
+            inputMode="url"
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="go"
+            onChangeText={fields.address.onChange}
+            onSubmitEditing={submitForm}
+          />
+        </>
+      )}
+      <Button
+        label={t('scan')}
+        icon="scan-outline"
+        variant="outline"
+        style={styles.scanButton}
+        onPress={() => navigation.replace('Scanner')}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  scanButton: { marginTop: 'auto' },
+});
