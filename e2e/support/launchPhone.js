@@ -99,6 +99,8 @@ export async function launchPhone(browser, options = {}) {
       await page.evaluate(() =>
         window.addEventListener('visibilitychange', event => event.stopPropagation(), true),
       );
+      // Chromium treats a fulfilled document as remote, and would block it from the emulators.
+      await context.grantPermissions(['local-network-access']);
       await page.route(isAppFile, serveWhileOffline);
       await loadApp();
       await page.unroute(isAppFile);
