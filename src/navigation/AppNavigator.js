@@ -10,6 +10,7 @@ import { useSelector } from 'react-redux';
 import { selectIsSignInExpired, selectMemberPrincipal } from '../store/accountSlice';
 import { getRoutes, INITIAL_STATES } from './routes';
 import { useIncomingLinks } from './useIncomingLinks';
+import { useSessionEndRedirect } from './useSessionEndRedirect';
 import { useSubmissionToasts } from './useSubmissionToasts';
 
 const Stack = createStackNavigator();
@@ -28,6 +29,7 @@ export function AppNavigator() {
   const navigationRef = useNavigationContainerRef();
   useIncomingLinks(navigationRef);
   useSubmissionToasts(navigationRef);
+  useSessionEndRedirect(navigationRef);
 
   const navigationTheme = {
     ...DefaultTheme,
