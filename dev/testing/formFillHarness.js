@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { convertValuesToEdits } from '@constata/core';
+import { act, screen } from '@testing-library/react-native';
 import { seedReferenceLists } from '../seed/forms/index.js';
 import { buildForm } from './formBuilders.js';
 import { renderApp } from './renderApp.js';
@@ -23,4 +24,18 @@ export async function renderFormFill(fields, { formProperties, ...appOptions } =
   const form = buildForm(fields, formProperties);
   const app = await renderApp({ forms: [form], lists: seedReferenceLists, ...appOptions });
   return { ...app, form, editor: await openFromFormList(app, /^Inspection/) };
+}
+
+/** Changes a value as another participant of a live session does. */
+export function applyRemoteEdit(editor, fieldPath, value) {
+  act(() => {
+    editor.applyEdits([{ fieldPath, value }], 'remote');
+  });
+}
+
+/** Puts `values` into the open draft without going through its editors. */
+export function loadValues(editor, values) {
+  act(() => {
+    editor.applyEdits(convertValuesToEdits(editor.form, values));
+  });
 }

@@ -1,0 +1,123 @@
+import { LIMITS } from '@constata/core';
+import { screen } from '@testing-library/react-native';
+import { buildRows } from '../../../dev/testing/formBuilders';
+import { applyRemoteEdit, loadValues, renderFormFill } from '../../../dev/testing/formFillHarness';
+
+const COLUMNS = [
+  { id: 'door', type: 'text' },
+  { id: 'quantity', type: 'number' },
+  { id: 'holder', type: 'text', condition: { fieldId: 'quantity', op: 'filled' } },
+];
+const CELLAR = { door: 'Cellar', quantity: 2 };
+const ATTIC = { door: 'Attic', quantity: 1 };
+
+async function renderTable(cellsOfRows = [], properties) {
+  const app = await renderFormFill([
+    { id: 'keys', type: 'table', columns: COLUMNS, ...properties },
+  ]);
+  loadValues(app.editor, { keys: buildRows(cellsOfRows) });
+  return {
+    ...app,
+    getCellsOfRows: () => app.editor.getValue('keys').map(row => row.cells),
+    pressButton: async name => app.user.press(await screen.findByRole('button', { name })),
+    typeInCell: async (label, text) => app.user.type(await screen.findByLabelText(label), text),
+  };
+}
+
+test('a new row is summarised on its card', async () => {
+  const { pressButton, typeInCell } = await renderTable();
+
+  await pressButton('Add row');
+  await typeInCell('door', 'Cellar');
+  await typeInCell('quantity', '2');
+  await pressButton('Done');
+
+  expect(await screen.findByText('Cellar')).toBeOnTheScreen();
+  expect(screen.getByText('quantity: 2')).toBeOnTheScreen();
+});
+
+test('a new row that is left empty is removed', async () => {
+  const { pressButton, getCellsOfRows } = await renderTable([CELLAR]);
+
+  await pressButton('Add row');
+  await pressButton('Done');
+
+  expect(getCellsOfRows()).toEqual([CELLAR]);
+});
+
+test('Add another continues with the next row', async () => {
+  const { pressButton, typeInCell, getCellsOfRows } = await renderTable([CELLAR]);
+  await pressButton(/Cellar/);
+
+  await pressButton('Add another');
+  await screen.findByRole('heading', { name: 'Row 2' });
+  await typeInCell('door', 'Attic');
+
+  expect(getCellsOfRows()).toEqual([CELLAR, { door: 'Attic' }]);
+});
+
+test('a column is hidden in a row that does not meet its condition', async () => {
+  const { pressButton } = await renderTable([CELLAR, { door: 'Garage' }]);
+
+  await pressButton(/Garage/);
+
+  expect(await screen.findByLabelText('quantity')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('holder')).toBeNull();
+});
+
+test('deleting a row keeps the others', async () => {
+  const { pressButton, getCellsOfRows } = await renderTable([CELLAR, ATTIC]);
+
+  await pressButton('Delete row 1');
+
+  expect(getCellsOfRows()).toEqual([ATTIC]);
+});
+
+test('Undo restores a deleted row at its index', async () => {
+  const { pressButton, getCellsOfRows } = await renderTable([CELLAR, ATTIC]);
+  await pressButton('Delete row 1');
+
+  await pressButton('Undo');
+
+  expect(getCellsOfRows()).toEqual([CELLAR, ATTIC]);
+});
+
+test('a duplicate follows its original', async () => {
+  const { pressButton, getCellsOfRows } = await renderTable([CELLAR, ATTIC]);
+
+  await pressButton('Duplicate row 1');
+
+  expect(getCellsOfRows()).toEqual([CELLAR, CELLAR, ATTIC]);
+});
+
+test('a full table disables Add row and says why', async () => {
+  await renderTable([CELLAR, ATTIC], { maxCount: 2 });
+
+  expect(screen.getByRole('button', { name: 'Add row' })).toBeDisabled();
+  expect(screen.getByText(/This table is full/)).toBeOnTheScreen();
+});
+
+test('a full table refuses a duplicate and names the limit', async () => {
+  const { pressButton, getCellsOfRows } = await renderTable([CELLAR, ATTIC], { maxCount: 2 });
+
+  await pressButton('Duplicate row 1');
+
+  expect(await screen.findByText(/maximum: 2/)).toBeOnTheScreen();
+  expect(getCellsOfRows()).toHaveLength(2);
+});
+
+test('a table with 500 rows mounts only the rows near the viewport', async () => {
+  await renderTable(Array(LIMITS.tableRowCount).fill(CELLAR));
+
+  expect(screen.getAllByTestId(/^row-keys/).length).toBeLessThan(30);
+});
+
+test('the row editor says when another participant deletes its row', async () => {
+  const { editor, pressButton } = await renderTable([CELLAR]);
+  await pressButton(/Cellar/);
+  await screen.findByLabelText('door');
+
+  applyRemoteEdit(editor, 'keys.row0', null);
+
+  expect(screen.getByText('Another participant has deleted this row.')).toBeOnTheScreen();
+});

@@ -1,0 +1,120 @@
+import { screen } from '@testing-library/react-native';
+import { applyRemoteEdit, loadValues, renderFormFill } from '../../../dev/testing/formFillHarness';
+
+const buildConditionField = id => ({ id, type: 'reflist', listId: 'condition', required: true });
+const getButton = name => screen.getByRole('button', { name });
+
+function renderRooms() {
+  const fields = [
+    buildConditionField('floor'),
+    buildConditionField('walls'),
+    { id: 'hasCellar', type: 'reflist', listId: 'yes-no' },
+    buildConditionField('worktop'),
+    { ...buildConditionField('lock'), condition: { fieldId: 'hasCellar', op: 'eq', value: 'yes' } },
+  ];
+  const sections = [
+    { id: 'hall', title: 'Hall', firstFieldId: 'floor' },
+    { id: 'kitchen', title: 'Kitchen', firstFieldId: 'worktop' },
+    { id: 'cellar', title: 'Cellar', firstFieldId: 'lock' },
+  ];
+  return renderFormFill(fields, { formProperties: { sections } });
+}
+
+describe('section tabs', () => {
+  test('a tab shows only the fields of its section', async () => {
+    const { user } = await renderRooms();
+
+    await user.press(screen.getByRole('tab', { name: /^Kitchen/ }));
+
+    expect(screen.getByTestId('field-worktop')).toBeOnTheScreen();
+    expect(screen.queryByTestId('field-floor')).toBeNull();
+  });
+
+  test('Next selects the following section', async () => {
+    const { user } = await renderRooms();
+
+    await user.press(getButton('Next: Kitchen'));
+
+    expect(screen.getByRole('tab', { name: /^Kitchen/ })).toBeSelected();
+  });
+
+  test('the selected tab counts its answers', async () => {
+    const { editor } = await renderRooms();
+
+    loadValues(editor, { floor: 'ok' });
+
+    expect(screen.getByText('Hall 1/3')).toBeOnTheScreen();
+  });
+
+  test('a section is complete once its required fields are answered', async () => {
+    const { editor } = await renderRooms();
+
+    loadValues(editor, { floor: 'ok', walls: 'wear' });
+
+    expect(screen.getByRole('tab', { name: 'Hall, 2 of 3 answered, complete' })).toBeOnTheScreen();
+  });
+
+  test('Submit marks the sections that have errors', async () => {
+    const { user, editor } = await renderRooms();
+    loadValues(editor, { floor: 'ok', walls: 'ok' });
+
+    await user.press(getButton('Submit'));
+
+    expect(screen.getByRole('tab', { name: /needs attention/ })).toHaveTextContent(/Kitchen/);
+  });
+
+  test('a section whose fields are all hidden has no tab', async () => {
+    await renderRooms();
+
+    expect(screen.queryByRole('tab', { name: /^Cellar/ })).toBeNull();
+  });
+
+  test('hiding the shown section selects the one before it', async () => {
+    const { user, editor } = await renderRooms();
+    loadValues(editor, { hasCellar: 'yes' });
+    await user.press(screen.getByRole('tab', { name: /^Cellar/ }));
+
+    applyRemoteEdit(editor, 'hasCellar', 'no');
+
+    expect(screen.getByRole('tab', { name: /^Kitchen/ })).toBeSelected();
+  });
+});
+
+describe('Mark the rest as in order', () => {
+  test('answers only the unanswered condition choices of the shown section', async () => {
+    const { user, editor } = await renderRooms();
+    loadValues(editor, { floor: 'defect' });
+
+    await user.press(getButton('Mark the rest as in order'));
+
+    expect(editor.getValues()).toEqual({ floor: 'defect', walls: 'ok' });
+  });
+
+  test('is not offered when every condition choice is answered', async () => {
+    const { editor } = await renderRooms();
+
+    loadValues(editor, { floor: 'ok', walls: 'wear' });
+
+    expect(screen.queryByRole('button', { name: 'Mark the rest as in order' })).toBeNull();
+  });
+
+  test('Undo clears only the answers that it gave', async () => {
+    const { user, editor } = await renderRooms();
+    loadValues(editor, { floor: 'ok' });
+    await user.press(getButton('Mark the rest as in order'));
+
+    await user.press(getButton('Undo'));
+
+    expect(editor.getValues()).toEqual({ floor: 'ok', walls: null });
+  });
+
+  test('Undo keeps an answer that was changed afterwards', async () => {
+    const { user, editor } = await renderRooms();
+    await user.press(getButton('Mark the rest as in order'));
+    applyRemoteEdit(editor, 'walls', 'defect');
+
+    await user.press(getButton('Undo'));
+
+    expect(editor.getValues()).toEqual({ floor: null, walls: 'defect' });
+  });
+});
