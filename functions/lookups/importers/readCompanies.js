@@ -18,7 +18,7 @@ function parseCompany(row) {
   return {
     uid,
     name: requireCell(row, 'company_legal_name'),
-    legalForm: { de: row.company_type_de, fr: row.company_type_fr },
+    legalForm: { de: row.company_type_de || row.company_type_fr, fr: row.company_type_fr },
     city: row.locality,
   };
 }

@@ -7,8 +7,8 @@ export const TOKEN_ROLES = { phrase: 0, phraseEnd: 1, keyword: 2 };
 
 // The file is a header with the byte length of each section, then the sections. The 32-bit
 // sections come first, so that they stay aligned and can be used in place.
-const UINT32_SECTIONS = ['wordOffsets', 'recordOffsets', 'tokenOffsets', 'tokens'];
-const BYTE_SECTIONS = ['tokenRoles', 'wordBytes', 'recordBytes'];
+const UINT32_SECTIONS = ['wordLengths', 'recordLengths', 'tokenCounts', 'tokens'];
+const BYTE_SECTIONS = ['tokenRoles', 'wordBytes', 'recordBytes', 'metadata'];
 const SECTION_NAMES = [...UINT32_SECTIONS, ...BYTE_SECTIONS];
 const HEADER_BYTES = SECTION_NAMES.length * Uint32Array.BYTES_PER_ELEMENT;
 
@@ -36,23 +36,24 @@ function viewAsUint32(bytes) {
 /**
  * Returns the compressed index of `documents`, each `{ record, phrases, keywords }`.
  * `phrases` (arrays of words) are the document's names; `keywords` match too, but score lower.
- * The order of `documents` breaks ties between equal scores.
+ * The order of `documents` breaks ties between equal scores. `metadata` is any JSON value.
  */
-export function encodeIndexFile(documents) {
+export function encodeIndexFile(documents, metadata = {}) {
   const documentWords = documents.map(listWords);
   const allWords = documentWords.flat();
   const vocabulary = [...new Set(allWords)].sort();
   const tokensByWord = new Map(vocabulary.map((word, token) => [word, token]));
-  const [wordOffsets, wordBytes] = packStrings(vocabulary);
-  const [recordOffsets, recordBytes] = packStrings(
+  const [wordLengths, wordBytes] = packStrings(vocabulary);
+  const [recordLengths, recordBytes] = packStrings(
     documents.map(({ record }) => JSON.stringify(record)),
   );
   const sectionsByName = {
-    wordOffsets,
+    wordLengths,
     wordBytes,
-    recordOffsets,
+    recordLengths,
     recordBytes,
-    tokenOffsets: calculateOffsets(documentWords, words => words.length),
+    metadata: Buffer.from(JSON.stringify(metadata)),
+    tokenCounts: Uint32Array.from(documentWords, words => words.length),
     tokens: Uint32Array.from(allWords, word => tokensByWord.get(word)),
     tokenRoles: Uint8Array.from(documents.flatMap(listRoles)),
   };
@@ -68,7 +69,7 @@ export async function decodeIndexFile(file) {
   const chunkSize = file.readUInt32LE(file.length - 4) + HEADER_BYTES;
   const bytes = await promisify(gunzip)(file, { chunkSize });
   const sectionLengths = viewAsUint32(bytes.subarray(0, HEADER_BYTES));
-  const offsets = calculateOffsets(sectionLengths, length => length);
+  const offsets = calculateOffsets(sectionLengths);
   const sections = Object.fromEntries(
     SECTION_NAMES.map((name, index) => [
       name,
@@ -76,9 +77,10 @@ export async function decodeIndexFile(file) {
     ]),
   );
   return {
-    vocabulary: createStringTable(viewAsUint32(sections.wordOffsets), sections.wordBytes),
-    records: createStringTable(viewAsUint32(sections.recordOffsets), sections.recordBytes),
-    tokenOffsets: viewAsUint32(sections.tokenOffsets),
+    vocabulary: createStringTable(viewAsUint32(sections.wordLengths), sections.wordBytes),
+    records: createStringTable(viewAsUint32(sections.recordLengths), sections.recordBytes),
+    metadata: JSON.parse(sections.metadata),
+    tokenOffsets: calculateOffsets(viewAsUint32(sections.tokenCounts)),
     tokens: viewAsUint32(sections.tokens),
     tokenRoles: sections.tokenRoles,
   };

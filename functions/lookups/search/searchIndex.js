@@ -17,7 +17,7 @@ function buildPostings({ vocabulary, records, tokenOffsets, tokens }) {
   for (let position = 0; position < tokens.length; position++) {
     counts[tokens[position]]++;
   }
-  const postingOffsets = calculateOffsets(counts, count => count);
+  const postingOffsets = calculateOffsets(counts);
   const writeOffsets = postingOffsets.slice();
   const postings = new Uint32Array(tokens.length);
   for (let id = 0; id < records.count; id++) {
@@ -133,5 +133,5 @@ export async function openSearchIndex(file) {
     }));
   }
 
-  return { findMatches };
+  return { findMatches, metadata: index.metadata };
 }

@@ -1,22 +1,21 @@
-/** Returns the start offset of each of `items` when concatenated, followed by the total length. */
-export function calculateOffsets(items, getLength) {
-  const offsets = new Uint32Array(items.length + 1);
-  items.forEach((item, index) => {
-    offsets[index + 1] = offsets[index] + getLength(item);
-  });
+/** Returns the start offset of each of `lengths` when concatenated, followed by their total. */
+export function calculateOffsets(lengths) {
+  const offsets = new Uint32Array(lengths.length + 1);
+  for (let index = 0; index < lengths.length; index++) {
+    offsets[index + 1] = offsets[index] + lengths[index];
+  }
   return offsets;
 }
 
-/** Packs `strings` into `[offsets, bytes]`, which can be read without creating every string. */
+/** Packs `strings` into `[lengths, bytes]`, which can be read without creating every string. */
 export function packStrings(strings) {
-  const offsets = calculateOffsets(strings, string => Buffer.byteLength(string));
-  const bytes = Buffer.alloc(offsets.at(-1));
-  strings.forEach((string, index) => bytes.write(string, offsets[index]));
-  return [offsets, bytes];
+  const lengths = Uint32Array.from(strings, string => Buffer.byteLength(string));
+  return [lengths, Buffer.from(strings.join(''))];
 }
 
-export function createStringTable(offsets, bytes) {
-  const count = offsets.length - 1;
+export function createStringTable(lengths, bytes) {
+  const count = lengths.length;
+  const offsets = calculateOffsets(lengths);
 
   function getString(index) {
     return bytes.toString('utf8', offsets[index], offsets[index + 1]);
