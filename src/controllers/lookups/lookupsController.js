@@ -55,8 +55,13 @@ export function createLookupsController({ store, storage, forms, logger, getApiC
     return lookupStorage.removeEntries(principal);
   });
 
-  /** Resolves to the cached `{ [iid]: { name, bic } }`, which is empty before the first sync. */
+  /** Resolves to `{ [iid]: { name, bic } }`; it is empty if it is not cached and cannot be fetched. */
   async function getBanks(principal) {
+    const cachedTable = await lookupStorage.readBankTable(principal);
+    if (cachedTable) {
+      return cachedTable.banksByIid;
+    }
+    await syncBankTable(principal).catch(logger.logError);
     return (await lookupStorage.readBankTable(principal))?.banksByIid ?? {};
   }
 

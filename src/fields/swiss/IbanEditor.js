@@ -1,5 +1,5 @@
 import { createIbanValue, formatIban, normalizeIban, validateIban } from '@constata/core';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { InlineMessage, Text } from '../../components';
@@ -11,14 +11,34 @@ function formatTypedIban(text) {
   return formatIban(normalizeIban(text));
 }
 
-function useBanks() {
+/** Returns the input's change handler, which stores the IBAN together with its bank. */
+function useIbanChangeHandler(value, onChange) {
   const { lookups } = useServices();
   const { principal } = useDraftEditor();
-  const [banksByIid, setBanksByIid] = useState({});
+  const banksRef = useRef({});
+  const hasTypedRef = useRef(false);
+
+  // An IBAN that was entered before the table arrived gets its bank now.
+  const receiveBanks = useEffectEvent(banksByIid => {
+    banksRef.current = banksByIid;
+    const completedValue = createIbanValue(value?.iban ?? '', banksByIid);
+    if (hasTypedRef.current && completedValue?.bankName) {
+      onChange(completedValue);
+    }
+  });
+
   useEffect(() => {
-    lookups.getBanks(principal).then(setBanksByIid);
+    let isMounted = true;
+    lookups.getBanks(principal).then(banksByIid => isMounted && receiveBanks(banksByIid));
+    return () => {
+      isMounted = false;
+    };
   }, [lookups, principal]);
-  return banksByIid;
+
+  return function changeText(text) {
+    hasTypedRef.current = true;
+    onChange(createIbanValue(text, banksRef.current));
+  };
 }
 
 function IbanStatus({ value, validation }) {
@@ -52,7 +72,7 @@ function IbanStatus({ value, validation }) {
 
 export function IbanEditor({ label, value, isReadOnly, hasError, onChange, onFocus, onBlur }) {
   const { t } = useTranslation('swiss');
-  const banksByIid = useBanks();
+  const changeText = useIbanChangeHandler(value, onChange);
   const validation = validateIban(value?.iban ?? '');
   const isInvalid = !validation.isValid && validation.errorCode !== 'ibanIncomplete';
 
@@ -71,7 +91,7 @@ export function IbanEditor({ label, value, isReadOnly, hasError, onChange, onFoc
         inputStyle={styles.input}
         isReadOnly={isReadOnly}
         hasError={hasError || isInvalid}
-        onChangeText={text => onChange(createIbanValue(text, banksByIid))}
+        onChangeText={changeText}
         onFocus={onFocus}
         onBlur={onBlur}
       />

@@ -1,5 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { BANKS_BY_IID, createLookupInstance } from '../../../dev/fakes/createLookupInstance';
+import { buildForm } from '../../../dev/testing/formBuilders';
+import { openFromFormList } from '../../../dev/testing/formFillHarness';
+import { renderApp } from '../../../dev/testing/renderApp';
 import { renderSwissField } from '../../../dev/testing/renderSwissField';
+import { getCacheKey } from '../../storage/cacheKeys';
 
 const getInput = () => screen.getByLabelText('iban');
 
@@ -54,4 +59,21 @@ test('the cursor follows a digit that regrouping moves into the next group', asy
     value: 'CH93 0076 2011',
     selection: { start: 6, end: 6 },
   });
+});
+
+test('an IBAN entered before the bank table has arrived gets its bank', async () => {
+  const instance = createLookupInstance(buildForm([{ id: 'iban', type: 'iban' }]));
+  const app = await renderApp({ instance });
+  await app.services.storage.removeByPrefix(getCacheKey(app.principal, 'lookups'));
+  let sendTable;
+  const delayedTable = new Promise(resolve => {
+    sendTable = resolve;
+  });
+  instance.addRoute('GET /lookups/banks', () => delayedTable);
+  await openFromFormList(app, /^Inspection/);
+  await app.user.paste(getInput(), 'CH9300762011623852957');
+
+  sendTable({ version: 'v1', banksByIid: BANKS_BY_IID });
+
+  expect(await screen.findByText('Valid · Demo Bank AG')).toBeVisible();
 });
