@@ -1,0 +1,104 @@
+import { LIMITS } from '@constata/core';
+import { act, screen } from '@testing-library/react-native';
+import { renderFormFill } from '../../../dev/testing/formFillHarness';
+
+const PHOTOS = { id: 'photos', type: 'photo' };
+
+let app;
+
+const findButton = name => screen.findByRole('button', { name });
+const pressButton = async name => app.user.press(await findButton(name));
+
+async function takePhoto() {
+  await pressButton('Add a photo');
+  await pressButton('Take a photo');
+}
+
+test('the camera permission is requested at first use', async () => {
+  app = await renderFormFill([PHOTOS]);
+  expect(app.adapters.permissions.getRequestedNames()).toEqual([]);
+
+  await takePhoto();
+
+  await findButton('Photo 1');
+  expect(app.adapters.permissions.getRequestedNames()).toEqual(['camera']);
+});
+
+test('a denied camera is offered again after it was allowed in Settings', async () => {
+  app = await renderFormFill([PHOTOS]);
+  const { permissions, appState } = app.adapters;
+  permissions.setStatus('camera', 'denied');
+  await takePhoto();
+  await pressButton('Open Settings');
+  expect(permissions.getSettingsOpenCount()).toBe(1);
+
+  permissions.setStatus('camera', 'granted');
+  await act(async () => appState.setActive(true));
+
+  expect(screen.queryByText('The camera is turned off')).toBeNull();
+});
+
+test('a gallery selection stops at maxCount', async () => {
+  app = await renderFormFill([{ ...PHOTOS, maxCount: 2 }]);
+  app.adapters.mediaPicker.setNextResult([{}, {}, {}]);
+
+  await pressButton('Add a photo');
+  await pressButton('Choose from the gallery');
+
+  await screen.findByText(/The maximum for this field is 2/);
+  expect(app.editor.getValue('photos')).toHaveLength(2);
+  expect(screen.queryByRole('button', { name: 'Add a photo' })).toBeNull();
+});
+
+test('a gallery video over the duration limit is refused with the limit', async () => {
+  app = await renderFormFill([{ id: 'videos', type: 'video' }]);
+  app.adapters.mediaPicker.setNextResult([{ durationMs: LIMITS.videoDurationMs + 1000 }]);
+
+  await pressButton('Add a video');
+  await pressButton('Choose from the gallery');
+
+  expect(await screen.findByText(/longer than 2 minutes/)).toBeOnTheScreen();
+});
+
+test('a missing camera is explained', async () => {
+  app = await renderFormFill([PHOTOS]);
+  app.adapters.mediaPicker.setNextResult({ code: 'cameraUnavailable' });
+
+  await takePhoto();
+
+  expect(await screen.findByText(/No camera is available/)).toBeOnTheScreen();
+});
+
+test('Undo restores a removed photo', async () => {
+  app = await renderFormFill([PHOTOS]);
+  await takePhoto();
+  await pressButton('Remove photo 1');
+  expect(app.editor.getValue('photos')).toEqual([]);
+
+  await pressButton('Undo');
+
+  expect(await findButton('Photo 1')).toBeOnTheScreen();
+});
+
+test('the viewer edits the caption', async () => {
+  app = await renderFormFill([PHOTOS]);
+  await takePhoto();
+  await pressButton('Photo 1');
+
+  await app.user.type(await screen.findByLabelText('Caption'), 'Crack');
+
+  expect(app.editor.getValue('photos')[0].caption).toBe('Crack');
+});
+
+test('the viewer says when another participant removes the shown photo', async () => {
+  app = await renderFormFill([PHOTOS]);
+  await takePhoto();
+  await pressButton('Photo 1');
+  const [{ id }] = app.editor.getValue('photos');
+
+  await act(async () =>
+    app.editor.applyEdits([{ fieldPath: `photos.${id}`, value: null }], 'remote'),
+  );
+
+  expect(await screen.findByText('Photo removed')).toBeOnTheScreen();
+});
