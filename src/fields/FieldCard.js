@@ -1,6 +1,7 @@
 import { isValueFilled, resolveFieldPath } from '@constata/core';
 import { makeStyles } from '@rneui/themed';
 import { Card, InlineMessage } from '../components';
+import { useLiveFocus } from '../components/live';
 import { useApplyEdits } from '../hooks/useApplyEdits';
 import { useDraftEditor } from '../hooks/useDraftEditor';
 import { useIsDraftReadOnly } from '../hooks/useDraftProperty';
@@ -18,12 +19,18 @@ export function FieldCard({ fieldPath, isHighlighted }) {
   const getErrorText = useErrorText();
   const localizeText = useLocalizeText();
   const isReadOnly = useIsDraftReadOnly();
+  const liveFocus = useLiveFocus(editor.draftId, fieldPath);
   const value = useEditorState(() => editor.getValue(fieldPath));
   const error = useEditorState(() => editor.getError(fieldPath));
 
   const { field } = resolveFieldPath(editor.form, fieldPath);
   const { icon, Editor, errorNamespace } = FIELD_TYPES[field.type];
   const hasError = Boolean(error);
+
+  function handleBlur() {
+    editor.markTouched(fieldPath);
+    liveFocus.onBlur();
+  }
 
   return (
     <Card
@@ -46,8 +53,8 @@ export function FieldCard({ fieldPath, isHighlighted }) {
         hasError={hasError}
         onChange={nextValue => applyEdits([{ fieldPath, value: nextValue }])}
         onEdits={applyEdits}
-        onFocus={() => {}}
-        onBlur={() => editor.markTouched(fieldPath)}
+        onFocus={liveFocus.onFocus}
+        onBlur={handleBlur}
       />
       {hasError && <InlineMessage message={getErrorText(error, errorNamespace)} />}
     </Card>

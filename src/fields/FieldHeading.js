@@ -3,16 +3,19 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Icon, Text } from '../components';
+import { LiveFieldBadge } from '../components/live';
+import { useDraftEditor } from '../hooks/useDraftEditor';
 import { useLocalizeText } from '../hooks/useLocalizeText';
 
 const REQUIRED_MARK = '\u00a0*';
 const ICON_CIRCLE_SIZE = 30;
 
 /** The top of a field card: the type icon, which fills once answered, the label and the hint. */
-export const FieldHeading = memo(({ field, icon, isAnswered }) => {
+export const FieldHeading = memo(({ field, fieldPath, icon, isAnswered }) => {
   const styles = useStyles();
   const { t } = useTranslation('fields');
   const localizeText = useLocalizeText();
+  const { draftId } = useDraftEditor();
   const label = localizeText(field.label);
 
   return (
@@ -35,6 +38,7 @@ export const FieldHeading = memo(({ field, icon, isAnswered }) => {
             </Text>
           )}
         </Text>
+        <LiveFieldBadge draftId={draftId} fieldPath={fieldPath} />
       </View>
       {Boolean(field.hint) && <Text variant="secondary">{localizeText(field.hint)}</Text>}
       {field.isSessionHostOnly && (

@@ -32,7 +32,6 @@ export function useRowActions(tableField) {
     if (isDeleted) {
       const action = { label: t('common:undo'), onPress: () => applyEdits(undoEdits) };
       showToast({ message: t('table.rowDeleted'), tone: 'neutral', action });
-      // Undo must not reach a closed editor, whose values may be out of date.
       editor.onClosed(Toast.hide);
     }
     return isDeleted;

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Header } from '../../components';
+import { useLiveHeaderAction } from '../../components/live';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useDraftProperty, useIsDraftReadOnly } from '../../hooks/useDraftProperty';
 import { useEditorState } from '../../hooks/useEditorState';
@@ -8,7 +9,8 @@ import { useLocalizeText } from '../../hooks/useLocalizeText';
 export function FormFillHeader({ isSubmitting, onSubmit }) {
   const { t } = useTranslation('formFill');
   const localizeText = useLocalizeText();
-  const { form } = useDraftEditor();
+  const { draftId, form } = useDraftEditor();
+  const liveAction = useLiveHeaderAction(draftId);
   const title = useDraftProperty('title');
   const mode = useDraftProperty('mode');
   const isStored = useDraftProperty('isStored');
@@ -29,7 +31,7 @@ export function FormFillHeader({ isSubmitting, onSubmit }) {
     <Header
       title={title || localizeText(form.title)}
       subtitle={isUntouched ? t('newDraft') : t(`saveStatus.${saveStatus}`)}
-      actions={[canSubmit && submitAction]}
+      actions={[liveAction, canSubmit && submitAction]}
     />
   );
 }

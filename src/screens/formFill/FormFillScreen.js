@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 import { useSelector } from 'react-redux';
 import { Screen } from '../../components';
+import { LiveBar } from '../../components/live';
 import { RecipientBanner } from '../../components/publicForm/RecipientBanner';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { selectSubmission } from '../../store/submissionsSlice';
@@ -46,6 +47,7 @@ export function FormFillScreen({ navigation, route }) {
     <>
       <FormFillHeader isSubmitting={isSubmitting} onSubmit={submitDraft} />
       {principal.type === 'anonymous' && <RecipientBanner instanceHost={principal.instanceHost} />}
+      <LiveBar draftId={draftId} />
       <SaveFailureNotice />
       <SubmissionNotice />
       <VersionChangeNotice />

@@ -3,6 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, EmptyState, Header, Screen } from '../../components';
+import { LiveBar } from '../../components/live';
 import { useRowActions } from '../../fields/table/useRowActions';
 import { useTableRow } from '../../fields/table/useTableRow';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
@@ -69,6 +70,7 @@ export function TableRowScreen({ navigation, route }) {
   const header = (
     <>
       <Header title={t('table.rowTitle', { rowNumber })} subtitle={tableLabel} />
+      <LiveBar draftId={draftId} />
       <SaveFailureNotice />
     </>
   );

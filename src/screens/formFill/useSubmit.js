@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { showToast } from '../../components';
+import { useLiveSubmitConfirmation } from '../../components/live';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useServices } from '../../hooks/useServices';
 import { useStorageErrorHandler } from './useStorageErrorHandler';
@@ -23,6 +24,7 @@ export function useSubmit(showField) {
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [errorPathsByFieldId, setErrorPathsByFieldId] = useState(() => new Map());
   const { draftId } = editor;
+  const confirmLiveSubmit = useLiveSubmitConfirmation(draftId);
 
   async function validateAndQueue() {
     const errors = await editor.validate();
@@ -30,10 +32,10 @@ export function useSubmit(showField) {
     if (errors.length > 0) {
       showField(errors[0].fieldPath);
       showToast({ tone: 'error', message: t('errorCount', { count: errors.length }) });
-      return;
+    } else if (await confirmLiveSubmit()) {
+      await submissions.submitDraft(draftId);
+      navigation.replace('Confirmation', { draftId });
     }
-    await submissions.submitDraft(draftId);
-    navigation.replace('Confirmation', { draftId });
   }
 
   async function submitDraft() {
