@@ -114,7 +114,11 @@ test('denied permissions', async () => {
 test('uploading', async () => {
   const { page, t, language } = phone;
   await addFromGallery(phone, await formFill.showCard('photos'), await createSamplePhotos(3));
-  await page.route('**/api/media/*/chunks/*', () => {}, { times: 1 });
+  let stalledUrl;
+  await page.route('**/api/media/*/chunks/*', (route, request) => {
+    stalledUrl ??= request.url();
+    return request.url() !== stalledUrl && route.continue();
+  });
   await formFill.submit();
   await expect(
     page.getByText(t('media:uploadProgress', { uploadedCount: 2, count: 3 })).last(),
@@ -130,7 +134,7 @@ test('missing file', async () => {
   await addFromGallery(phone, await formFill.showCard('photos'), await createSamplePhotos(1));
   await page.evaluate(() => window.services.adapters.fileSystem.deletePath('media'));
   await formFill.submit();
-  await expect(page.getByText(t('media:errors.mediaMissing')).last()).toBeVisible();
+  await expect(page.getByText(t('formList:refusals.mediaMissing')).last()).toBeVisible();
   await phone.restart();
   await openDraft(phone, FORM.title[language]);
   const card = await formFill.showCard('photos');

@@ -18,5 +18,3 @@ export const { uploadProgressed, uploadEnded } = uploadsSlice.actions;
 export const uploadsReducer = uploadsSlice.reducer;
 
 export const selectUploadProgress = (state, draftId) => state.uploads[draftId];
-export const selectIsSessionOpen = (state, draftId) =>
-  Boolean(state.drafts.entities[draftId]?.sessionId);

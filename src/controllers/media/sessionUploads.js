@@ -1,5 +1,5 @@
 import { getVisibleValues, listAttachments, resolveFieldPath } from '@constata/core';
-import { selectIsSessionOpen } from '../../store/uploadsSlice';
+import { selectIsSessionOpen } from '../../store/liveSessionsSlice';
 
 // Bounds the cost of scanning the values while participants type.
 const SCAN_DELAY_MS = 200;

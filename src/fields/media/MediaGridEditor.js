@@ -15,6 +15,7 @@ import { getLimitParams } from './getLimitParams';
 import { UploadNotice } from './UploadNotice';
 import { useAttachmentActions } from './useAttachmentActions';
 
+const GALLERY_ICON = 'images-outline';
 export const CAMERA_ICONS = { photo: 'camera-outline', video: 'videocam-outline' };
 
 /** The editor of photo and video fields. The gallery needs no permission, so it always works. */
@@ -52,12 +53,12 @@ export function MediaGridEditor({ field, fieldPath, label, value, isReadOnly, ..
   const openViewer = attachmentId =>
     navigation.navigate('DraftMediaViewer', { draftId, fieldPath, attachmentId });
   const sourceActions = [
-    !isCameraDenied && {
+    {
       icon: CAMERA_ICONS[field.type],
       label: t(`${field.type}.capture`),
       onPress: () => addFrom('camera'),
     },
-    { icon: 'images-outline', label: t('chooseFromGallery'), onPress: () => addFrom('gallery') },
+    { icon: GALLERY_ICON, label: t('chooseFromGallery'), onPress: () => addFrom('gallery') },
   ];
 
   if (isReadOnly && attachments.length === 0) {
@@ -79,10 +80,10 @@ export function MediaGridEditor({ field, fieldPath, label, value, isReadOnly, ..
         ))}
         {canAdd && (
           <AddTile
-            icon={CAMERA_ICONS[field.type]}
+            icon={isCameraDenied ? GALLERY_ICON : CAMERA_ICONS[field.type]}
             label={t(`${field.type}.add`)}
             isLoading={isAdding}
-            onPress={openMenu}
+            onPress={isCameraDenied ? () => addFrom('gallery') : openMenu}
           />
         )}
       </MediaGrid>

@@ -35,7 +35,7 @@ test('a denied camera is offered again after it was allowed in Settings', async 
   permissions.setStatus('camera', 'granted');
   await act(async () => appState.setActive(true));
 
-  expect(screen.queryByText('The camera is turned off')).toBeNull();
+  expect(screen.queryByText('No camera access')).toBeNull();
 });
 
 test('a gallery selection stops at maxCount', async () => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { InlineMessage } from '../../components';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
-import { selectIsSessionOpen } from '../../store/uploadsSlice';
+import { selectIsSessionOpen } from '../../store/liveSessionsSlice';
 
 /** Says that `attachments` have not reached the live session yet, or which of them failed. */
 export function UploadNotice({ field, fieldPath, attachments }) {
