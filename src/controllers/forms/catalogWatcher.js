@@ -19,15 +19,29 @@ export function createCatalogWatcher({ adapters, forms, pushChannel }) {
    * the app returns to the foreground or the instance announces a change. Returns the stop function.
    */
   function watchCatalog(principal) {
+    let isWatching = true;
+    let latestRefresh = Promise.resolve();
+
+    function startRefresh() {
+      if (isWatching) {
+        latestRefresh = refreshCatalog(principal);
+      }
+    }
+
     forms.loadCatalog(principal).catch(logger.logError);
     const registration = pushChannel.register(principal).catch(logger.logError);
     const unsubscribers = [
-      connectivity.subscribe(isOnline => isOnline && refreshCatalog(principal)),
-      appState.subscribe(isActive => isActive && refreshCatalog(principal)),
-      pushChannel.onMessage(() => refreshCatalog(principal)),
-      () => registration.then(unregister => unregister?.()),
+      connectivity.subscribe(isOnline => isOnline && startRefresh()),
+      appState.subscribe(isActive => isActive && startRefresh()),
+      // A new sync discards the downloads of a running one, so a message waits for it.
+      pushChannel.onMessage(() => latestRefresh.then(startRefresh)),
     ];
-    return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+
+    return () => {
+      isWatching = false;
+      unsubscribers.forEach(unsubscribe => unsubscribe());
+      registration.then(unregister => unregister?.());
+    };
   }
 
   return { refreshCatalog, watchCatalog };
