@@ -3,19 +3,19 @@ export const DEMO_ACCOUNTS = [
   {
     id: 'demo-anna',
     displayName: 'Anna Keller',
-    email: 'anna.keller@alpina.example',
+    email: 'a.keller@alpina.example',
     roles: ['manager', 'inspector'],
   },
   {
     id: 'demo-luca',
     displayName: 'Luca Rossi',
-    email: 'luca.rossi@alpina.example',
+    email: 'l.rossi@alpina.example',
     roles: ['inspector'],
   },
   {
     id: 'demo-marie',
     displayName: 'Marie Favre',
-    email: 'marie.favre@alpina.example',
+    email: 'm.favre@alpina.example',
     roles: ['caretaker'],
   },
 ];

@@ -13,6 +13,11 @@ async function captureWhenShown(phone, key, name) {
   await captureScreenshot(phone, name);
 }
 
+async function captureDemoAccounts(phone, name) {
+  await expect(phone.page.getByText('Marie Favre')).toBeVisible();
+  await captureScreenshot(phone, name);
+}
+
 async function requireSecondFactor(route) {
   const instance = await (await route.fetch()).json();
   await route.fulfill({ json: { ...instance, isDemo: false, requires2fa: true } });
@@ -38,9 +43,9 @@ test('Instance Entry and Sign-in', async ({ openPhone }) => {
   await addressInput.press('Enter');
   await captureWhenShown(phone, 'account:signIn.demoLead', 'demo-loading');
   await (await heldRoute).abort();
-  await captureWhenShown(phone, 'account:demoAccounts.failedTitle', 'demo-failed');
+  await captureWhenShown(phone, 'account:demoAccounts.failed', 'demo-failed');
   await pressButton(phone, 'retry');
-  await captureWhenShown(phone, 'account:demoAccounts.title', 'demo-accounts');
+  await captureDemoAccounts(phone, 'demo-accounts');
 
   await pressButton(phone, 'back');
   await page.route('**/api/instance', requireSecondFactor);
@@ -53,7 +58,7 @@ test('an ended sign-in', async ({ createMember, openPhone, serverContext }) => {
   const phone = await openPhone({ member });
   await setMemberDisabled(serverContext, member.id, true);
   await phone.restart();
-  await captureWhenShown(phone, 'account:demoAccounts.title', 'sign-in-expired');
+  await captureDemoAccounts(phone, 'sign-in-expired');
 
   await phone.setOffline(true);
   await phone.page.getByRole('button', { name: 'Anna Keller' }).click();

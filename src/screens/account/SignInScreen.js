@@ -1,7 +1,7 @@
 import { offersDemoSignIn } from '@constata/core';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Banner, Button, Header, Screen } from '../../components';
+import { Banner, Button, Header, Screen, SectionHeading } from '../../components';
 import { selectAccount } from '../../store/accountSlice';
 import { DemoAccountList } from './DemoAccountList';
 import { Introduction } from './Introduction';
@@ -45,6 +45,7 @@ export function SignInScreen({ navigation, route }) {
         title={instance.name}
         lead={isDemo ? t('demoLead') : t('lead')}
       />
+      {isDemo && <SectionHeading title={t('chooseDemoAccount')} />}
       {isDemo ? (
         <DemoAccountList
           instanceHost={instance.host}
