@@ -150,7 +150,14 @@ export function LookupEditor({
         </>
       )}
       {Boolean(typingError) && !hasError && <InlineMessage message={typingError} />}
-      {!isReadOnly && <LookupStatus directory={directory} search={search} isOnline={isOnline} />}
+      {!isReadOnly && isSearchable && (
+        <LookupStatus
+          directory={directory}
+          search={search}
+          isOnline={isOnline}
+          hasText={text !== ''}
+        />
+      )}
       {value?.isUnverified && !isInvalid && !isEditing && (
         <InlineMessage tone="warning" icon="help-circle" message={t('unverified')} />
       )}

@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { Button, InlineMessage } from '../../components';
 
 /** Says why `search` in `directory` has no suggestions, if there is a reason to give. */
-export function LookupStatus({ directory, search, isOnline }) {
+export function LookupStatus({ directory, search, isOnline, hasText }) {
   const { t } = useTranslation('swiss');
 
   if (!isOnline) {
-    return <InlineMessage tone="neutral" icon="cloud-offline-outline" message={t('offline')} />;
+    const message = hasText ? t('offline') : t('offlineHint');
+    return <InlineMessage tone="neutral" icon="cloud-offline-outline" message={message} />;
   }
   if (search.error?.code === 'referenceDataMissing') {
     return <InlineMessage tone="neutral" message={t('notSetUp')} />;

@@ -60,6 +60,7 @@ export function ResponseSearch({ formId, selectedResponseId, onSelect }) {
     const title = response.title || t('link.untitled', { submissionTime });
     return (
       <ListRow
+        icon="document-text-outline"
         title={title}
         subtitle={[submissionTime, response.submitterName].filter(Boolean).join(' · ')}
         isSelected={response.id === selectedResponseId}
