@@ -33,11 +33,12 @@ export function createMediaStore({ httpClient, fileSystem }) {
   }
 
   /** Writes the file of an attachment to `localUri`, which must not exist. */
-  async function download({ remoteKey, bytes, sha256 }, localUri, onProgress) {
+  async function download({ remoteKey, bytes, sha256 }, localUri, { signal, onProgress } = {}) {
     for (let offset = 0; offset < bytes; offset += DOWNLOAD_RANGE_BYTES) {
       const endOffset = Math.min(offset + DOWNLOAD_RANGE_BYTES, bytes);
       const blob = await httpClient.requestBlob(`/media/${remoteKey}`, {
         headers: { Range: `bytes=${offset}-${endOffset - 1}` },
+        signal,
         timeoutMs: TRANSFER_TIMEOUT_MS,
       });
       await fileSystem.appendBlob(localUri, blob);

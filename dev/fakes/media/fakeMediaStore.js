@@ -23,7 +23,7 @@ export function createFakeMediaStore({ fileSystem }) {
       return remoteKey;
     },
 
-    async download({ remoteKey }, localUri, onProgress) {
+    async download({ remoteKey }, localUri, { onProgress } = {}) {
       if (!contentsByRemoteKey.has(remoteKey)) {
         throw new ApiError('notFound', { status: 404 });
       }

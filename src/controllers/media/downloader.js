@@ -1,7 +1,6 @@
 import { listAttachments } from '@constata/core';
 import pLimit from 'p-limit';
 import { getFilePath, getThumbnailPath } from '../../storage/mediaFiles';
-import { createListenerSet } from '../createListenerSet';
 import { retryTransfer } from './retryTransfer';
 
 const PARALLEL_DOWNLOAD_COUNT = 3;
@@ -10,35 +9,60 @@ export function createDownloader({ fileSystem, mediaFiles, getMediaStore, isOnli
   const limitDownloads = pLimit(PARALLEL_DOWNLOAD_COUNT);
   const downloadsByPath = new Map();
 
-  function startDownload(scope, attachment, path) {
-    const progressListeners = createListenerSet();
+  /** `requests` holds the `{ signal, onProgress }` of everyone who waits for the file. */
+  function startDownload(scope, attachment) {
+    const requests = [];
+    const abortController = new AbortController();
+    const { signal } = abortController;
+    const onProgress = fraction => requests.forEach(request => request.onProgress?.(fraction));
     const downloadFile = () =>
       mediaFiles.storeFile(scope, async temporaryPath => {
-        const mediaStore = getMediaStore(scope.principal);
-        await mediaStore.download(attachment, temporaryPath, progressListeners.notifyListeners);
+        await getMediaStore(scope.principal).download(attachment, temporaryPath, {
+          signal,
+          onProgress,
+        });
         return attachment;
       });
-    const completion = limitDownloads(() => retryTransfer(downloadFile, isOnline));
-    downloadsByPath.set(path, {
-      onProgress: progressListeners.addListener,
-      completion: completion.finally(() => downloadsByPath.delete(path)),
-    });
-    return downloadsByPath.get(path);
+    const completion = limitDownloads(
+      retryTransfer,
+      downloadFile,
+      () => isOnline() && !signal.aborted,
+    );
+    return { requests, abortController, completion };
+  }
+
+  /** Requests for one file share a download, which stops when all of them are aborted. */
+  async function joinDownload(scope, attachment, request) {
+    const path = getFilePath(scope, attachment);
+    const download = downloadsByPath.get(path) ?? startDownload(scope, attachment);
+    const removeDownload = () =>
+      downloadsByPath.get(path) === download && downloadsByPath.delete(path);
+    function abortIfUnused() {
+      if (download.requests.every(({ signal }) => signal?.aborted)) {
+        removeDownload();
+        download.abortController.abort();
+      }
+    }
+
+    downloadsByPath.set(path, download);
+    download.requests.push(request);
+    request.signal?.addEventListener('abort', abortIfUnused);
+    abortIfUnused();
+    await download.completion.finally(removeDownload);
   }
 
   return {
-    /** Resolves to the file URI of `attachment`, after downloading it if it is not on this phone. */
-    async loadUri(scope, attachment, onProgress) {
+    /**
+     * Resolves to the file URI of `attachment`, after downloading it if it is not on this phone.
+     * `request` is `{ signal?, onProgress? }`.
+     */
+    async loadUri(scope, attachment, request = {}) {
       const path = getFilePath(scope, attachment);
       if (!(await fileSystem.hasFile(path))) {
         if (!attachment.remoteKey) {
           throw new Error(`No file at path ${path}, and the attachment has no remoteKey`);
         }
-        const download = downloadsByPath.get(path) ?? startDownload(scope, attachment, path);
-        if (onProgress) {
-          download.onProgress(onProgress);
-        }
-        await download.completion;
+        await joinDownload(scope, attachment, request);
       }
       return fileSystem.getUri(path);
     },

@@ -153,7 +153,8 @@ describe('the photo of a sent response', () => {
     [photo] = app.instance.getResponses()[0].values.photos;
   });
 
-  const loadUri = () => app.services.media.loadUri({ principal: app.principal }, photo);
+  const loadUri = request =>
+    app.services.media.loadUri({ principal: app.principal }, photo, request);
 
   test('opens without the instance', async () => {
     app.adapters.mediaStore.contentsByRemoteKey.clear();
@@ -182,5 +183,21 @@ describe('the photo of a sent response', () => {
     await Promise.all([loadUri(), loadUri()]);
 
     expect(download).toHaveBeenCalledTimes(1);
+  });
+
+  test('stops downloading when its last view closes', async () => {
+    await fileSystem.deletePath('media');
+    const download = jest
+      .spyOn(app.adapters.mediaStore, 'download')
+      .mockReturnValue(new Promise(() => {}));
+    const views = [new AbortController(), new AbortController()];
+    views.forEach(view => loadUri({ signal: view.signal }));
+    await jest.advanceTimersByTimeAsync(0);
+    const { signal } = download.mock.lastCall[2];
+
+    views[0].abort();
+    expect(signal.aborted).toBe(false);
+    views[1].abort();
+    expect(signal.aborted).toBe(true);
   });
 });
