@@ -10,6 +10,7 @@ import {
   createFakeLogger,
   createFakeSharing,
 } from './deviceFakes.js';
+import { createFakeSessionChannels } from './live/createFakeSessionChannels.js';
 import { createFakeLocationAdapters } from './location/index.js';
 import { createFakeMediaAdapters } from './media/index.js';
 import { createFakeScannerAdapters } from './scanner/index.js';
@@ -30,6 +31,7 @@ function createProcessAdapters({ instance, isOnline, initialUrl }) {
     connectivity,
     links: createFakeLinks(initialUrl),
     pushChannel: createFakePushChannel(),
+    sessionChannels: createFakeSessionChannels({ server: instance.sessions, connectivity }),
     fetch: network.fetch,
     network,
   };

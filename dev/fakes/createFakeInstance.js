@@ -1,6 +1,7 @@
 import { PROJECT_ID, WORKSPACE_HOST } from '../localInstance.js';
 import { AUTH_HOSTS, createFakeAuthServer } from './createFakeAuthServer.js';
 import { createErrorReply, createFakeRouter } from './createFakeRouter.js';
+import { createFakeSessionServer } from './live/createFakeSessionServer.js';
 
 const DEFAULT_SETTINGS = {
   name: 'Test Immobilien AG',
@@ -73,6 +74,7 @@ export function createFakeInstance({
   return {
     host,
     auth,
+    sessions: createFakeSessionServer(router),
     addRoute: router.addRoute,
     getRequests: router.getRequests,
     publishForm,
