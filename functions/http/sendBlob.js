@@ -34,5 +34,12 @@ export async function sendBlob({ blobStore }, request, response, { blobId, mime,
     'Content-Security-Policy': "default-src 'none'; sandbox",
     'Content-Type': mime,
   });
-  await pipeline(blobStore.streamBlob(blobId, range), response);
+  try {
+    await pipeline(blobStore.streamBlob(blobId, range), response);
+  } catch (error) {
+    // A client that cancels its download is not a server error.
+    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
+      throw error;
+    }
+  }
 }

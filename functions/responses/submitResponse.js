@@ -21,6 +21,14 @@ import { createResponse, getResponse } from './responseStore.js';
 
 const MAX_REPORTED_ERROR_COUNT = 50;
 
+function assertWithinSizeLimit(values) {
+  const byteCount = measureJsonBytes(values);
+  if (byteCount > LIMITS.responseBytes) {
+    const message = `values has ${byteCount} bytes; the limit is ${LIMITS.responseBytes}`;
+    throw new HttpError(413, 'responseTooLarge', message);
+  }
+}
+
 function assertNoErrors(errors) {
   if (errors.length > 0) {
     throw new HttpError(422, 'invalidResponse', `The response has ${errors.length} errors`, {
@@ -64,12 +72,6 @@ async function storeNewResponse(context, resources, { caller, clientKey, input, 
   const { rateLimiter } = context;
   const isAnonymous = caller.type === 'anonymous';
   await assertCallerAllowed(context, caller, ['member', 'anonymous']);
-
-  const byteCount = measureJsonBytes(input.values);
-  if (byteCount > LIMITS.responseBytes) {
-    const message = `values has ${byteCount} bytes; the limit is ${LIMITS.responseBytes}`;
-    throw new HttpError(413, 'responseTooLarge', message);
-  }
   if (isAnonymous) {
     await rateLimiter.consume('publicResponsesPerClient', clientKey);
   }
@@ -84,7 +86,7 @@ async function storeNewResponse(context, resources, { caller, clientKey, input, 
   }
 
   if (isAnonymous) {
-    await rateLimiter.consume('publicBytesPerToken', caller.id, byteCount);
+    await rateLimiter.consume('publicBytesPerToken', caller.id, measureJsonBytes(input.values));
   }
   const response = await buildResponse(context, submission, { listsById, requestHash });
   const isCreated = await createResponse(context, response);
@@ -93,12 +95,13 @@ async function storeNewResponse(context, resources, { caller, clientKey, input, 
 
 /**
  * Stores `input` (`{ responseId, formId, formVersion, values, sessionId }`) once and returns the
- * reply. A repeated request gets its reply before any other check, so a lost acknowledgement
+ * reply. A repeated request gets its reply before access is checked, so a lost acknowledgement
  * never turns into a refusal. It must come from the same caller with the same values: knowing a
  * draft id grants nothing, and a later correction is not silently dropped.
  */
 export async function submitResponse(context, resources, { caller, clientKey, input }) {
   const { responseId, formId, formVersion } = input;
+  assertWithinSizeLimit(input.values);
   const requestHash = calculateSha256(
     stringifyCanonically([caller.id, formId, formVersion, input.values]),
   );

@@ -56,6 +56,13 @@ test('a blob is not readable before completeBlob', async () => {
   await expect(blobStore.readBlob('incomplete')).rejects.toThrow('does not exist');
 });
 
+test('the first write of a chunk wins', async () => {
+  await blobStore.writeChunk('rewritten', 0, Buffer.from('ab'));
+  await blobStore.writeChunk('rewritten', 0, Buffer.from('cd'));
+
+  expect(String(await blobStore.readChunk('rewritten', 0))).toBe('ab');
+});
+
 test('listChunkIndexes sorts numerically', async () => {
   await blobStore.writeChunk('sparse', 10, Buffer.from('ab'));
   await blobStore.writeChunk('sparse', 2, Buffer.from('cd'));
