@@ -56,7 +56,9 @@ export function FieldCard({ fieldPath, isHighlighted }) {
         onFocus={liveFocus.onFocus}
         onBlur={handleBlur}
       />
-      {hasError && <InlineMessage message={getErrorText(error, errorNamespace)} />}
+      {hasError && (
+        <InlineMessage message={getErrorText(error, { errorNamespace, fieldType: field.type })} />
+      )}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { makeStyles, useTheme } from '@rneui/themed';
+import { makeStyles } from '@rneui/themed';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Text, Touchable } from '../../components';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
@@ -17,7 +17,6 @@ function canFitInRow(labels, { width, fontScale }) {
 /** One-tap choices. A second tap on the chosen item clears an optional field. */
 export function ListItemSegments({ field, list, label, value, isReadOnly, onChange }) {
   const styles = useStyles();
-  const { colors } = useTheme().theme;
   const localizeText = useLocalizeText();
   const itemLabels = list.items.map(item => localizeText(item.label));
   const isRow = canFitInRow(itemLabels, useWindowDimensions());
@@ -33,33 +32,40 @@ export function ListItemSegments({ field, list, label, value, isReadOnly, onChan
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, isRow && styles.row]}>
-      {list.items.map((item, index) => {
-        const isSelected = item.id === value;
-        return (
-          <Touchable
-            key={item.id}
-            role="radio"
-            aria-checked={isSelected}
-            isDisabled={isReadOnly}
-            style={[
-              styles.segment,
-              isRow && styles.rowSegment,
-              isSelected && [styles.selected, { backgroundColor: colors[getItemTone(item)] }],
-            ]}
-            onPress={() => selectItem(item)}
-          >
-            <Text
-              variant="secondary"
-              weight={isSelected ? 'semiBold' : 'medium'}
-              color={isSelected ? 'onPrimary' : 'text'}
-              isCentered
-            >
-              {itemLabels[index]}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {list.items.map((item, index) => (
+        <Segment
+          key={item.id}
+          label={itemLabels[index]}
+          tone={getItemTone(item)}
+          isSelected={item.id === value}
+          isDisabled={isReadOnly}
+          style={isRow && styles.rowSegment}
+          onPress={() => selectItem(item)}
+        />
+      ))}
     </View>
+  );
+}
+
+function Segment({ label, tone, isSelected, style, ...props }) {
+  const styles = useStyles();
+  const selectedColor = tone === 'warning' ? 'warning' : 'onPrimary';
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      style={[styles.segment, style, isSelected && [styles.selected, styles[tone]]]}
+      {...props}
+    >
+      <Text
+        variant="secondary"
+        weight={isSelected ? 'semiBold' : 'medium'}
+        color={isSelected ? selectedColor : 'text'}
+        isCentered
+      >
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 
@@ -73,9 +79,15 @@ const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
   segment: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    padding: 2,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
     borderRadius: radii.input,
   },
   rowSegment: { flex: 1 },
+  // The answer of a read-only draft keeps its full contrast.
   selected: { opacity: 1 },
+  primary: { backgroundColor: colors.primary },
+  success: { backgroundColor: colors.success },
+  warning: { backgroundColor: colors.warningTint, borderColor: colors.warning },
+  error: { backgroundColor: colors.error },
 }));

@@ -17,7 +17,7 @@ async function searchInSheet(user, query) {
 describe('a short list', () => {
   test.each([
     ['In order', lightColors.success],
-    ['Normal wear', lightColors.warning],
+    ['Normal wear', lightColors.warningTint],
     ['Defect', lightColors.error],
   ])('colours the chosen segment "%s" by its severity', async (name, backgroundColor) => {
     const { user } = await renderListField({ listId: 'condition' });

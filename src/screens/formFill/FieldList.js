@@ -1,12 +1,13 @@
 import { splitFieldPath } from '@constata/core';
 import { makeStyles } from '@rneui/themed';
-import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { List } from '../../components';
 import { FieldCard } from '../../fields/FieldCard';
 import { FieldErrorBoundary } from '../../fields/FieldErrorBoundary';
 import { TableRowCard } from '../../fields/table/TableRowCard';
+import { useScrollToIndex } from './useScrollToIndex';
 
 // Leaves room for suggestions and messages between the focused input and the keyboard.
 const KEYBOARD_CLEARANCE = 120;
@@ -43,17 +44,10 @@ const FieldListItem = memo(({ fieldPath, isHighlighted }) => {
  */
 export function FieldList({ fieldPaths, scrollTarget }) {
   const styles = useStyles();
-  const listRef = useRef(null);
-  const [isLoaded, setIsLoaded] = useState(false);
-
-  const scrollToPath = useEffectEvent(fieldPath => {
-    listRef.current.scrollToIndex({ index: fieldPaths.indexOf(fieldPath), animated: false });
+  const scrollProps = useScrollToIndex(scrollTarget, {
+    index: fieldPaths.indexOf(scrollTarget?.fieldPath),
+    animated: false,
   });
-  useEffect(() => {
-    if (isLoaded && scrollTarget) {
-      scrollToPath(scrollTarget.fieldPath);
-    }
-  }, [isLoaded, scrollTarget]);
 
   // The key stops a recycled cell from carrying one field's focus and state over to another.
   const renderItem = ({ item: fieldPath }) => (
@@ -66,7 +60,6 @@ export function FieldList({ fieldPaths, scrollTarget }) {
 
   return (
     <List
-      ref={listRef}
       testID="field-list"
       data={fieldPaths}
       keyExtractor={getItemKey}
@@ -76,7 +69,7 @@ export function FieldList({ fieldPaths, scrollTarget }) {
       keyboardDismissMode="interactive"
       maintainVisibleContentPosition={SCROLL_ANCHOR}
       contentContainerStyle={styles.content}
-      onLoad={() => setIsLoaded(true)}
+      {...scrollProps}
     />
   );
 }

@@ -56,7 +56,12 @@ export function SectionActions({ sectionId, onSelectSection }) {
         <Button label={t('common:undo')} variant="outline" isCompact onPress={undoMarking} />
       )}
       {!canUndo && nextSection && <IconButton variant="tinted" {...reviewAction} />}
-      <Button isCompact style={styles.mainButton} {...nextAction} />
+      <Button
+        variant={nextSection ? 'primary' : 'tinted'}
+        isCompact
+        style={styles.mainButton}
+        {...nextAction}
+      />
     </ActionBar>
   );
 }

@@ -1,6 +1,6 @@
 import { makeStyles } from '@rneui/themed';
 import { FlashList } from '@shopify/flash-list';
-import { memo, useEffect, useRef, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -8,6 +8,7 @@ import { Chip, ProgressBar } from '../../components';
 import { summarizeSections } from '../../controllers/formFill/summarizeSections';
 import { useEditorState } from '../../hooks/useEditorState';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
+import { useScrollToIndex } from './useScrollToIndex';
 
 const NO_SCROLL_ANCHOR = { disabled: true };
 const STATUS_ICONS = {
@@ -34,22 +35,14 @@ const SectionTab = memo(
 /** One tab per visible section, above the form's progress. */
 export function SectionTabs({ sectionId, errorPathsByFieldId, onSelect }) {
   const styles = useStyles();
-  const listRef = useRef(null);
-  const [isLoaded, setIsLoaded] = useState(false);
   const isMotionReduced = useReducedMotion();
   const sections = useEditorState(editor => summarizeSections(editor, errorPathsByFieldId));
   const progress = useEditorState(editor => editor.getOutline().progress);
-  const selectedIndex = sections.findIndex(({ id }) => id === sectionId);
-
-  useEffect(() => {
-    if (isLoaded) {
-      listRef.current?.scrollToIndex({
-        index: selectedIndex,
-        viewPosition: 0.5,
-        animated: !isMotionReduced,
-      });
-    }
-  }, [isLoaded, selectedIndex, isMotionReduced]);
+  const scrollProps = useScrollToIndex(sectionId, {
+    index: sections.findIndex(({ id }) => id === sectionId),
+    viewPosition: 0.5,
+    animated: !isMotionReduced,
+  });
 
   const renderTab = ({ item }) => (
     <SectionTab {...item} isSelected={item.id === sectionId} onSelect={onSelect} />
@@ -59,7 +52,6 @@ export function SectionTabs({ sectionId, errorPathsByFieldId, onSelect }) {
     <View style={styles.bar}>
       {sections.length > 1 && (
         <FlashList
-          ref={listRef}
           role="tablist"
           horizontal
           data={sections}
@@ -69,7 +61,7 @@ export function SectionTabs({ sectionId, errorPathsByFieldId, onSelect }) {
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
           contentContainerStyle={styles.tabs}
-          onLoad={() => setIsLoaded(true)}
+          {...scrollProps}
         />
       )}
       <ProgressBar percent={progress} style={styles.progress} />
