@@ -9,7 +9,7 @@ export function Badge({ label, tone = 'primary', icon, style }) {
   const { colors } = useTheme().theme;
   return (
     <View style={[styles.badge, { backgroundColor: colors[`${tone}Tint`] }, style]}>
-      {icon && <Icon name={icon} size={14} color={tone} />}
+      {icon && <Icon name={icon} size={14} allowFontScaling color={tone} />}
       <Text variant="caption" weight="semiBold" color={tone} style={styles.label}>
         {label}
       </Text>

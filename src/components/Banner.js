@@ -6,6 +6,9 @@ import { Text } from './Text';
 import { TONE_ICONS } from './toneIcons';
 import { Touchable } from './Touchable';
 
+// A strip does not scroll away, so at the largest text size it would cover the content.
+const STRIP_MAX_FONT_SCALE = 1.4;
+
 /**
  * A full-width strip under the header, or with `isInset` a rounded notice within the content.
  * `tone` may also be `inverse`. `action` is `{ label, onPress }`.
@@ -26,6 +29,8 @@ export function Banner({
   const isInverse = tone === 'inverse';
   const color = isInverse ? 'onInverse' : tone;
   const backgroundColor = isInverse ? colors.inverse : colors[`${tone}Tint`];
+  const maxFontSizeMultiplier = isInset ? undefined : STRIP_MAX_FONT_SCALE;
+  const textProps = { variant: 'secondary', color, maxFontSizeMultiplier };
 
   return (
     <View
@@ -34,15 +39,22 @@ export function Banner({
       style={[styles.banner, isInset && styles.inset, { backgroundColor }, style]}
     >
       <View style={styles.content}>
-        <Icon name={icon} size={18} color={color} style={styles.icon} />
+        <Icon
+          name={icon}
+          size={18}
+          allowFontScaling
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          color={color}
+          style={styles.icon}
+        />
         <View style={styles.texts}>
           {Boolean(title) && (
-            <Text variant="secondary" weight="bold" color={color} style={styles.text}>
+            <Text {...textProps} weight="bold" style={styles.text}>
               {title}
             </Text>
           )}
           {Boolean(message) && (
-            <Text variant="secondary" weight="medium" color={color} style={styles.text}>
+            <Text {...textProps} weight="medium" style={styles.text}>
               {message}
             </Text>
           )}
@@ -50,7 +62,7 @@ export function Banner({
       </View>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="secondary" weight="bold" color={color} style={styles.actionLabel}>
+          <Text {...textProps} weight="bold" style={styles.actionLabel}>
             {action.label}
           </Text>
         </Touchable>
@@ -81,11 +93,6 @@ const useStyles = makeStyles(({ radii, sizes, spacing }) => ({
   texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   text: { flexShrink: 1 },
   // The touch target reaches into the banner's padding.
-  action: {
-    marginVertical: -spacing.md,
-    minHeight: sizes.touchTarget,
-    minWidth: sizes.touchTarget,
-    justifyContent: 'center',
-  },
+  action: { minWidth: sizes.touchTarget, marginVertical: -spacing.md, paddingVertical: spacing.md },
   actionLabel: { textAlign: 'right', textDecorationLine: 'underline' },
 }));

@@ -10,7 +10,7 @@ export function InlineMessage({ message, tone = 'error', icon = TONE_ICONS[tone]
   useAnnouncement(isError ? message : null);
   return (
     <View role={isError ? 'alert' : 'status'} aria-live="polite" style={[styles.row, style]}>
-      <Icon name={icon} size={16} color={tone} style={styles.icon} />
+      <Icon name={icon} size={16} allowFontScaling color={tone} style={styles.icon} />
       <Text variant="secondary" weight="medium" color={tone} style={styles.message}>
         {message}
       </Text>
