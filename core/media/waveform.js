@@ -9,10 +9,10 @@ export function convertDecibelsToLevel(decibels) {
   return Math.round(Math.min(1, Math.max(0, fraction)) * MAX_WAVEFORM_LEVEL);
 }
 
-/** Resamples `levels` to `WAVEFORM_BAR_COUNT` averages, scaled so that the loudest is full height. */
-export function buildWaveform(levels) {
-  const levelsPerBar = levels.length / WAVEFORM_BAR_COUNT;
-  const averages = Array.from({ length: WAVEFORM_BAR_COUNT }, (_, barIndex) => {
+/** Resamples `levels` to `barCount` averages, scaled so that the loudest is full height. */
+export function buildWaveform(levels, barCount = WAVEFORM_BAR_COUNT) {
+  const levelsPerBar = levels.length / barCount;
+  const averages = Array.from({ length: barCount }, (_, barIndex) => {
     const start = Math.floor(barIndex * levelsPerBar);
     const end = Math.max(start + 1, Math.floor((barIndex + 1) * levelsPerBar));
     return levels.slice(start, end).reduce((sum, level) => sum + level, 0) / (end - start);

@@ -29,7 +29,7 @@ const FORM = {
         it: 'Foto del difetto',
       },
     },
-    { id: 'video', type: 'video', label: { en: 'Video', fr: 'Vidéo' } },
+    { id: 'video', type: 'video', label: { en: 'Video', de: 'Video', fr: 'Vidéo', it: 'Video' } },
     {
       id: 'note',
       type: 'voice',
@@ -112,7 +112,7 @@ test('denied permissions', async () => {
 });
 
 test('uploading', async () => {
-  const { page, t, language } = phone;
+  const { page, t } = phone;
   await addFromGallery(phone, await formFill.showCard('photos'), await createSamplePhotos(3));
   let stalledUrl;
   await page.route('**/api/media/*/chunks/*', (route, request) => {
@@ -120,12 +120,12 @@ test('uploading', async () => {
     return request.url() !== stalledUrl && route.continue();
   });
   await formFill.submit();
-  await expect(
-    page.getByText(t('media:uploadProgress', { uploadedCount: 2, count: 3 })).last(),
-  ).toBeVisible();
+  const progressText = t('media:uploadProgress', { uploadedCount: 2, count: 3 });
+  await expect(page.getByText(progressText).last()).toBeVisible();
   await captureScreenshot(phone, 'uploading');
   await closeConfirmation(phone);
-  await openDraft(phone, FORM.title[language]);
+  await openDraft(phone, progressText);
+  await formFill.showCard('photos');
   await captureScreenshot(phone, 'read-only');
 });
 

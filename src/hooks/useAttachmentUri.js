@@ -6,7 +6,7 @@ const RETRY_DELAY_MS = 10000;
 /**
  * Loads the file of `attachment`, and repeats a download that failed for lack of a connection.
  * `scope` is `{ principal, draftId }`, without `draftId` for a sent response. `status` is 'loading'
- * (with the downloaded `fraction`), 'ready' (with `uri`) or 'failed'.
+ * (with the downloaded `fraction`), 'ready' (with `uri`) or 'failed' (with `error`).
  */
 export function useAttachmentUri(scope, attachment) {
   const { media } = useServices();

@@ -22,7 +22,7 @@ export function VideoThumbnail({ attachment: { localUri, durationMs } }) {
     <View style={[StyleSheet.absoluteFill, styles.thumbnail]}>
       {frameUri && <Image source={{ uri: frameUri }} style={StyleSheet.absoluteFill} />}
       <View style={styles.badge}>
-        <Icon name="play" size={16} color="white" />
+        <Icon name="play" size={14} color="white" />
         <Text
           variant="caption"
           weight="semiBold"
@@ -38,13 +38,18 @@ export function VideoThumbnail({ attachment: { localUri, durationMs } }) {
 }
 
 const useStyles = makeStyles(({ colors, radii, spacing }) => ({
-  thumbnail: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.inverse },
+  thumbnail: {
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    padding: spacing.xs,
+    backgroundColor: colors.inverse,
+  },
   badge: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
     borderRadius: radii.round,
     backgroundColor: colors.scrim,
   },

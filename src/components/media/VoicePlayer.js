@@ -1,3 +1,4 @@
+import { buildWaveform } from '@constata/core';
 import { makeStyles } from '@rneui/themed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { Text } from '../Text';
 import { formatDuration } from './formatDuration';
 import { Waveform } from './Waveform';
 
+const WIDTH_PER_BAR = 5.5;
 const SEEK_STEPS_MS = { increment: 5000, decrement: -5000 };
 const SEEK_ACTIONS = Object.keys(SEEK_STEPS_MS).map(name => ({ name }));
 
@@ -62,7 +64,7 @@ export function VoicePlayer({ scope, attachment, number, onRemove }) {
             style={styles.track}
           >
             <Waveform
-              levels={waveform}
+              levels={buildWaveform(waveform, Math.ceil(trackWidth / WIDTH_PER_BAR))}
               height={30}
               activeFraction={positionMs / (durationMs || 1)}
             />

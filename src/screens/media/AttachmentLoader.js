@@ -8,14 +8,14 @@ import { useAttachmentUri } from '../../hooks/useAttachmentUri';
 export function AttachmentLoader({ scope, attachment, children }) {
   const styles = useStyles();
   const { t } = useTranslation('media');
-  const { status, uri, fraction, retry } = useAttachmentUri(scope, attachment);
+  const { status, uri, fraction, error, retry } = useAttachmentUri(scope, attachment);
 
   if (status === 'failed') {
     return (
       <EmptyState
         icon="cloud-offline-outline"
         title={t('viewer.failedTitle')}
-        hint={t('viewer.failedHint')}
+        hint={t(error.isTransient ? 'viewer.failedHint' : 'viewer.missingHint')}
         action={{ label: t('common:retry'), onPress: retry }}
       />
     );
