@@ -1,5 +1,6 @@
 import { useTheme } from '@rneui/themed';
 import { FlashList } from '@shopify/flash-list';
+import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 // FlashList would otherwise keep the old first row in place and hide rows added above it.
@@ -12,7 +13,7 @@ export function List({ contentContainerStyle, ...props }) {
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       contentContainerStyle={{
         paddingHorizontal: spacing.lg,
