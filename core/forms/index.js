@@ -8,6 +8,7 @@ export * from './principal.js';
 export * from './referenceLists.js';
 export * from './responseLimits.js';
 export * from './sharedForm.js';
+export * from './signatures.js';
 export * from './validateFormDefinition.js';
 export * from './validateResponse.js';
 export * from './valueTypes.js';

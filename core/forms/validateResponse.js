@@ -1,6 +1,7 @@
 import { LIMITS } from '../limits.js';
-import { joinFieldPath } from './fieldPaths.js';
+import { joinFieldPath, splitFieldPath } from './fieldPaths.js';
 import { findItemCountError } from './responseLimits.js';
+import { listSignatures } from './signatures.js';
 import { isItemListField, isValueFilled, isValueWellFormed, VALUE_TYPES } from './valueTypes.js';
 import { getVisibleColumns, getVisibleFields } from './visibility.js';
 
@@ -34,10 +35,11 @@ export function validateRow(tableField, row, context) {
 /**
  * Returns `{ fieldId, fieldPath, code, params }` for each visible field and cell that blocks
  * submission, in form order. List items are checked for the lists that `listsById` holds.
+ * Outdated signatures are reported once nothing else is, since any correction outdates them again.
  */
 export function validateResponse(form, values, { listsById } = {}) {
   const context = { form, values, listsById };
-  return getVisibleFields(form, values).flatMap(field => {
+  const errors = getVisibleFields(form, values).flatMap(field => {
     const value = values[field.id];
     const error = findValueError(value, field, { ...context, fieldPath: field.id });
     if (error) {
@@ -46,4 +48,14 @@ export function validateResponse(form, values, { listsById } = {}) {
     const rows = field.type === 'table' && isValueFilled(value) ? value : [];
     return rows.flatMap(row => validateRow(field, row, context));
   });
+  return errors.length > 0 ? errors : validateSignatures(form, values);
+}
+
+function validateSignatures(form, values) {
+  return listSignatures(form, values)
+    .filter(signature => signature.isOutdated)
+    .map(signature => {
+      const ids = splitFieldPath(signature.fieldPath).slice(0, -1);
+      return { fieldId: ids[0], fieldPath: joinFieldPath(...ids), code: 'signatureOutdated' };
+    });
 }

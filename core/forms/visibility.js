@@ -56,7 +56,7 @@ export function getVisibleValues(form, values) {
   return visibleValues;
 }
 
-function pickFilledValues(fields, values) {
+export function pickFilledValues(fields, values) {
   const filledFields = fields.filter(field => isValueFilled(values[field.id]));
   return Object.fromEntries(filledFields.map(field => [field.id, values[field.id]]));
 }

@@ -1,1 +1,2 @@
-export {};
+export * from './answerSections.js';
+export * from './strokes.js';

@@ -1,1 +1,5 @@
-export const signatureFieldTypes = {};
+import { SignatureEditor } from './SignatureEditor';
+
+export const signatureFieldTypes = {
+  signature: { icon: 'pencil-outline', Editor: SignatureEditor },
+};

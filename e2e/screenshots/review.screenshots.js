@@ -1,0 +1,81 @@
+import { seedForms } from '../../dev/seed/forms/index.js';
+import { FormFillPage } from '../pages/FormFillPage.js';
+import { openForm } from '../pages/formListPage.js';
+import { drawSignature, getPad, getReviewButton, saveSignature } from '../pages/signaturePage.js';
+import { captureScreenshot, expect, test } from '../support/fixtures.js';
+
+const HANDOVER = seedForms.find(form => form.id === 'flat-handover');
+const ANSWERS = {
+  address: { text: 'Seefeldstrasse 41, Zürich', isUnverified: true },
+  flat: '3.2',
+  tenantName: 'Luca Rossi',
+  handoverDate: '2027-01-08',
+  handoverType: 'moveOut',
+  'hall-floor': 'ok',
+  'hall-walls': 'wear',
+  'hall-ceiling': 'ok',
+  'kitchen-floor': 'defect',
+  'keys.a': { sortIndex: 0 },
+  'keys.a.keyType': 'flat',
+  'keys.a.keyCount': 3,
+};
+
+/** Applies `valuesByPath` to the open draft, as another participant would. */
+function applyRemoteValues({ page }, valuesByPath) {
+  return page.evaluate(async values => {
+    const { drafts, store } = window.services;
+    const editor = await drafts.openDraft(store.getState().drafts.ids[0]);
+    editor.applyEdits(
+      Object.entries(values).map(([fieldPath, value]) => ({ fieldPath, value })),
+      'remote',
+    );
+    await editor.release();
+  }, valuesByPath);
+}
+
+test('review and signature', async ({ createMember, openPhone }) => {
+  const phone = await openPhone({ member: await createMember() });
+  const { page, t, language } = phone;
+  const formFill = new FormFillPage(phone);
+  await openForm(phone, HANDOVER.title[language]);
+  await formFill.selectSection(HANDOVER.sections.at(-1).title[language]);
+  await getReviewButton(
+    phone,
+    'signature.sign',
+    await formFill.showCard('tenantSignature'),
+  ).click();
+  await expect(getPad(phone)).toBeVisible();
+  await captureScreenshot(phone, 'pad-empty');
+
+  await applyRemoteValues(phone, ANSWERS);
+  await captureScreenshot(phone, 'pad-answers-changed');
+  await page.getByRole('button', { name: t('review:pad.review') }).click();
+  await expect(page.getByTestId('review-list')).toBeVisible();
+  await captureScreenshot(phone, 'covered-answers');
+  await formFill.goBack();
+  await drawSignature(phone);
+  await formFill.getButton('common:save').click();
+  await captureScreenshot(phone, 'pad-name-missing');
+
+  await page.getByLabel(t('review:pad.name')).fill('Luca Rossi');
+  await captureScreenshot(phone, 'pad-signed');
+  const { width, height } = page.viewportSize();
+  await page.setViewportSize({ width: height, height: width });
+  await captureScreenshot(phone, 'pad-landscape');
+  await page.setViewportSize({ width, height });
+  await saveSignature(phone);
+  await formFill.showCard('tenantSignature');
+  await captureScreenshot(phone, 'signed');
+
+  await formFill.fillField('remarks', 'X');
+  await expect(getReviewButton(phone, 'signature.editConfirm')).toBeVisible();
+  await captureScreenshot(phone, 'edit-question');
+  await getReviewButton(phone, 'signature.editConfirm').click();
+  await expect(formFill.getInput('remarks')).toHaveValue('X');
+  await formFill.showCard('tenantSignature');
+  await captureScreenshot(phone, 'changed-since-signing');
+
+  await formFill.getButton('formFill:review').click();
+  await expect(page.getByTestId('review-list')).toBeVisible();
+  await captureScreenshot(phone, 'incomplete');
+});

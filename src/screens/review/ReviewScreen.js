@@ -1,0 +1,52 @@
+import {
+  getCoveredValues,
+  getVisibleValues,
+  listSignatures,
+  validateResponse,
+} from '@constata/core';
+import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Header, Screen } from '../../components';
+import { ReviewList } from '../../components/review/ReviewList';
+import { useDraftEditor } from '../../hooks/useDraftEditor';
+import { useDraftProperty } from '../../hooks/useDraftProperty';
+import { useLocalizeText } from '../../hooks/useLocalizeText';
+
+/** Reviews the draft, or with the route param `signaturePath` only the answers that it covers. */
+export function ReviewScreen({ navigation, route }) {
+  const { draftId, signaturePath } = route.params;
+  const { t } = useTranslation('review');
+  const localizeText = useLocalizeText();
+  const { form, listsById, principal, subscribe, getValues } = useDraftEditor();
+  const values = useSyncExternalStore(subscribe, getValues);
+  const subtitle = useDraftProperty('title') || localizeText(form.title);
+  const listProps = { form, listsById, scope: { principal, draftId } };
+
+  if (signaturePath) {
+    return (
+      <Screen isScrollable={false} header={<Header title={t('signedTitle')} subtitle={subtitle} />}>
+        <ReviewList {...listProps} values={getCoveredValues(form, values, signaturePath)} />
+      </Screen>
+    );
+  }
+
+  const errors = validateResponse(form, values, { listsById });
+  const outdatedSignatures = listSignatures(form, values).filter(signature => signature.isOutdated);
+  const header = (
+    <>
+      <Header title={t('title')} subtitle={subtitle} />
+      {errors.length === 0 && <Banner tone="success" message={t('complete')} />}
+    </>
+  );
+  return (
+    <Screen isScrollable={false} header={header}>
+      <ReviewList
+        {...listProps}
+        values={getVisibleValues(form, values)}
+        errors={errors}
+        outdatedSignaturePaths={outdatedSignatures.map(signature => signature.fieldPath)}
+        onSelectField={focusFieldPath => navigation.popTo('FormFill', { draftId, focusFieldPath })}
+      />
+    </Screen>
+  );
+}
