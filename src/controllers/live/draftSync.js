@@ -138,10 +138,10 @@ export function createDraftSync({
     },
 
     /**
-     * Forgets the received edits before a new subscription. Timestamps that a wrong clock put in
-     * the future, which the server refuses, are moved back to the present.
+     * Moves timestamps that a wrong clock put in the future, which the server refuses, back to the
+     * present. It forgets the received edits, so a new subscription must follow.
      */
-    resetReplica() {
+    correctTimestamps() {
       const nowMs = Math.floor(getServerTimeMs());
       const correctTimestamp = timestamp =>
         timestamp > nowMs + MAX_CLOCK_LEAD_MS ? nowMs : timestamp;

@@ -54,9 +54,11 @@ export async function openLiveSession(dependencies, record, onClosed) {
     }
   }
 
-  function connect(channel, listeners) {
+  function connect({ channel, listeners, isClockVerified }) {
     const getFocusedPath = () => focusedPath;
-    draftSync.resetReplica();
+    if (isClockVerified) {
+      draftSync.correctTimestamps();
+    }
     return openSessionConnection({
       channel,
       editor,

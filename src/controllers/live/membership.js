@@ -11,7 +11,17 @@ export function createMembership({ store, liveStorage, adapters }, initialRecord
 
   const updateState = changes => store.dispatch(updateLiveSession({ draftId, ...changes }));
 
+  function updateRecord({ session, clockOffsetMs = record.clockOffsetMs }) {
+    const nextRecord = { ...record, session: { ...record.session, ...session }, clockOffsetMs };
+    if (!isEqual(nextRecord, record)) {
+      record = nextRecord;
+      liveStorage.memberships.writeItem(record).catch(adapters.logger.logError);
+      updateState({ session: record.session });
+    }
+  }
+
   return {
+    updateRecord,
     isGuest: principal.type === 'guest',
     getSession: () => record.session,
     getServerTimeMs: () => Date.now() + record.clockOffsetMs,
@@ -19,12 +29,10 @@ export function createMembership({ store, liveStorage, adapters }, initialRecord
     setPresence: presenceById => updateState({ presenceById }),
     setConflicts: conflicts => updateState({ conflicts }),
 
-    update({ session, clockOffsetMs = record.clockOffsetMs }) {
-      const nextRecord = { ...record, session: { ...record.session, ...session }, clockOffsetMs };
-      if (!isEqual(nextRecord, record)) {
-        record = nextRecord;
-        liveStorage.memberships.writeItem(record).catch(adapters.logger.logError);
-        updateState({ session: record.session });
+    /** `storedAtMs` of a received document is in the past, so a clock behind it is too slow. */
+    observeServerTime(storedAtMs) {
+      if (storedAtMs - Date.now() > record.clockOffsetMs) {
+        updateRecord({ clockOffsetMs: storedAtMs - Date.now() });
       }
     },
   };

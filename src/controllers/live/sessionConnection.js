@@ -78,7 +78,10 @@ export function openSessionConnection({
     appState.subscribe(isActive => isActive && presenceReporter.sendHeartbeat()),
     channel.subscribe({
       onSession: listeners.onSession,
-      onPresenceDocuments: documents => membership.setPresence(readPresence(documents)),
+      onPresenceDocuments(documents) {
+        documents.forEach(document => membership.observeServerTime(document.storedAtMs));
+        membership.setPresence(readPresence(documents));
+      },
       onEditDocuments(documents, { isSynced }) {
         draftSync.receiveDocuments(documents, { isSynced });
         monitor.setIsSynced(isSynced);

@@ -4,8 +4,8 @@ const RETRY_DELAY_MS = 5000;
 
 /**
  * Keeps a connection open until the server confirms that the session is over for this phone.
- * `connect(channel, listeners)` returns a session connection. `close({ reason, hasAccess })` gets
- * the reason 'ended', 'expired' or 'removed', and is called again later if it rejects.
+ * `connect(options)` returns a session connection. `close({ reason, hasAccess })` gets the reason
+ * 'ended', 'expired' or 'removed', and is called again later if it rejects.
  */
 export function createSessionSupervisor({ api, membership, openChannel, connect, close, logger }) {
   const { id: sessionId, code, expiresAt } = membership.getSession();
@@ -52,7 +52,7 @@ export function createSessionSupervisor({ api, membership, openChannel, connect,
 
   function handleSession(session) {
     if (getStatus(session) === 'open') {
-      membership.update({ session });
+      membership.updateRecord({ session });
     } else {
       runInBackground(() => close({ reason: 'ended', hasAccess: true }));
     }
@@ -64,10 +64,11 @@ export function createSessionSupervisor({ api, membership, openChannel, connect,
     scheduleVerification(isRepeated ? RETRY_DELAY_MS : 0);
   }
 
-  async function openConnection(isCurrent) {
+  async function openConnection(isCurrent, { isClockVerified }) {
     const channel = await openChannel();
     if (isCurrent()) {
-      connection = connect(channel, { onSession: handleSession, onRefusal: handleRefusal });
+      const listeners = { onSession: handleSession, onRefusal: handleRefusal };
+      connection = connect({ channel, listeners, isClockVerified });
     }
   }
 
@@ -92,8 +93,8 @@ export function createSessionSupervisor({ api, membership, openChannel, connect,
     }
     const status = closeReason ?? getStatus(session);
     if (status === 'open') {
-      membership.update({ session, clockOffsetMs });
-      await openConnection(isCurrent);
+      membership.updateRecord({ session, clockOffsetMs });
+      await openConnection(isCurrent, { isClockVerified: true });
     } else {
       await close({ reason: status, hasAccess: !closeReason });
     }
@@ -109,7 +110,8 @@ export function createSessionSupervisor({ api, membership, openChannel, connect,
   return {
     getConnection: () => connection,
     endSession: () => runStep(endSession),
-    start: () => runInBackground(openConnection),
+    start: () =>
+      runInBackground(isCurrent => openConnection(isCurrent, { isClockVerified: false })),
     stop: disconnect,
   };
 }

@@ -1,0 +1,152 @@
+import { getResponse } from '../functions/responses/responseStore.js';
+import { expectSent } from './pages/confirmationPage.js';
+import { FormFillPage } from './pages/FormFillPage.js';
+import { openDraft, openForm } from './pages/formListPage.js';
+import {
+  endSession,
+  getButton,
+  getLiveBar,
+  getText,
+  joinAsGuest,
+  returnToForm,
+  startSession,
+  waitUntilLive,
+} from './pages/liveSessionPage.js';
+import { scanImage } from './pages/scannerPage.js';
+import { test as baseTest, expect } from './support/fixtures.js';
+
+const FIELDS = [
+  { id: 'tenant', type: 'text' },
+  { id: 'remarks', type: 'text', isMultiline: true },
+  { id: 'details', type: 'text', condition: { fieldId: 'remarks', op: 'filled' } },
+  { id: 'internal', type: 'text', isSessionHostOnly: true },
+  ...Array.from({ length: 20 }, (_, index) => ({ id: `item${index}`, type: 'text' })),
+];
+
+const test = baseTest.extend({
+  /** A phone that shows Session Host, with the session's `code`. */
+  host: async ({ createMember, publishForm, openPhone }, provide) => {
+    await publishForm({ title: { en: 'Walk-through' }, fields: FIELDS });
+    const phone = await openPhone({ member: await createMember() });
+    await openForm(phone, 'Walk-through');
+    await provide({ ...phone, form: new FormFillPage(phone), code: await startSession(phone) });
+  },
+
+  /** A guest who has typed the code. Both phones show the form. */
+  guest: async ({ host, openPhone }, provide) => {
+    const phone = await openPhone();
+    await joinAsGuest(phone, host.code.toLowerCase());
+    await waitUntilLive(phone);
+    await returnToForm(host);
+    await provide({ ...phone, form: new FormFillPage(phone) });
+  },
+});
+
+test('acceptance 7: a text typed by the guest appears on the host within 2 s', async ({
+  host,
+  guest,
+}) => {
+  await guest.form.getInput('tenant').pressSequentially('Rossi');
+
+  await expect(host.form.getInput('tenant')).toHaveValue('Rossi', { timeout: 2000 });
+});
+
+test('acceptance 8: joining with the code of an ended session shows "Session ended"', async ({
+  host,
+  openPhone,
+}) => {
+  await endSession(host);
+  const guest = await openPhone();
+
+  await joinAsGuest(guest, host.code);
+
+  await expect(guest.page.getByRole('alert')).toContainText('Session ended');
+});
+
+test("a member joins by scanning the host's QR code", async ({ host, openPhone, createMember }) => {
+  const buffer = await host.page.getByLabel(host.t('live:invitation.qrCode')).screenshot();
+  const colleague = await openPhone({ member: await createMember({ displayName: 'Marie Favre' }) });
+  await colleague.page.getByRole('button', { name: 'Join session' }).click();
+  await getButton(colleague, 'live:join.scan').click();
+
+  await scanImage(colleague, { name: 'code.png', mimeType: 'image/png', buffer });
+  await getButton(colleague, 'live:join.submit').click();
+
+  await expect(host.page.getByText('Member · connected')).toBeVisible();
+});
+
+test('a remote edit keeps the focus, the cursor and the scroll position', async ({
+  host,
+  guest,
+}) => {
+  const input = host.form.getInput('item6');
+  const getInputState = () =>
+    input.evaluate(element => ({
+      isFocused: document.activeElement === element,
+      cursorIndex: element.selectionStart,
+      top: Math.round(element.getBoundingClientRect().top),
+    }));
+  await host.form.showCard('item10');
+  await host.form.fillField('item6', 'Window');
+  await input.press('ArrowLeft');
+  const expectedState = await getInputState();
+
+  await guest.form.fillField('remarks', 'Scratch');
+  await guest.form.fillField('item6', 'Window frame');
+  await expect(input).toHaveValue('Window frame');
+
+  await expect.poll(getInputState).toEqual(expectedState);
+});
+
+test("a guest's offline edit survives a kill and is replayed", async ({ host, guest }) => {
+  await guest.setOffline(true);
+  await expect(getLiveBar(guest)).toContainText('Reconnecting…');
+  await guest.form.fillField('remarks', 'Scratch');
+  await guest.restart();
+
+  await guest.setOffline(false);
+
+  await expect(host.form.getInput('remarks')).toHaveValue('Scratch');
+});
+
+test('the host resumes after a restart', async ({ host, guest }) => {
+  await host.restart();
+  await guest.form.fillField('remarks', 'Scratch');
+
+  await openDraft(host, 'Walk-through');
+
+  await expect(host.form.getInput('remarks')).toHaveValue('Scratch');
+});
+
+test('a guest can restore an entry that a newer one replaced', async ({ host, guest }) => {
+  await guest.setOffline(true);
+  await guest.form.fillField('tenant', 'Guest');
+  // Longer than the error of the phones' clock offsets.
+  await host.page.waitForTimeout(2000);
+  await host.form.fillField('tenant', 'Host');
+  await guest.setOffline(false);
+  await expect(guest.form.getInput('tenant')).toHaveValue('Host');
+
+  await getButton(guest, 'live:conflicts.show').click();
+  await getButton(guest, 'live:conflicts.restore').click();
+
+  await expect(host.form.getInput('tenant')).toHaveValue('Guest');
+});
+
+test("submitting stores both phones' answers and ends the session for the guest", async ({
+  host,
+  guest,
+  serverContext,
+}) => {
+  await host.form.fillField('internal', 'Late payer');
+  await guest.form.fillField('tenant', 'Rossi');
+  await expect(host.form.getInput('tenant')).toHaveValue('Rossi');
+  const reply = host.page.waitForResponse('**/api/responses/*');
+
+  await host.form.submit();
+
+  await expectSent(host);
+  const { values } = await getResponse(serverContext, (await (await reply).json()).id);
+  expect(values).toEqual({ tenant: 'Rossi', internal: 'Late payer' });
+  await expect(getText(guest, 'live:ended.allArrived')).toBeVisible();
+});

@@ -1,0 +1,128 @@
+import { API_BASE_URL } from '../../dev/scripts/environment.js';
+import { flatHandoverForm } from '../../dev/seed/forms/flatHandoverForm.js';
+import { FormFillPage } from '../pages/FormFillPage.js';
+import { openForm, searchFormList } from '../pages/formListPage.js';
+import {
+  fillJoinForm,
+  getButton,
+  getJoinLink,
+  getLiveBar,
+  getText,
+  joinAsGuest,
+  returnToForm,
+  startSession,
+  waitUntilLive,
+} from '../pages/liveSessionPage.js';
+import { captureScreenshot, expect, test } from '../support/fixtures.js';
+
+async function captureWithText(phone, name, textKey, parameters) {
+  await getText(phone, textKey, parameters).scrollIntoViewIfNeeded();
+  await captureScreenshot(phone, name);
+}
+
+async function openHandover({ createMember, openPhone }) {
+  const phone = await openPhone({ member: await createMember() });
+  const title = flatHandoverForm.title[phone.language];
+  await searchFormList(phone, title);
+  await openForm(phone, title);
+  return { ...phone, form: new FormFillPage(phone) };
+}
+
+test('joining', async ({ openPhone }) => {
+  const phone = await openPhone();
+  const submitForm = () => getButton(phone, 'live:join.submit').click();
+  await getButton(phone, 'welcome.join').click();
+  await captureWithText(phone, 'join-empty', 'live:join.title');
+
+  await submitForm();
+  await captureWithText(phone, 'join-incomplete', 'live:join.errors.incompleteCode');
+
+  await fillJoinForm(phone, 'K7M4QZ');
+  await submitForm();
+  await captureWithText(phone, 'join-invalid-code', 'live:join.errors.invalidSessionCode');
+
+  const json = { error: { code: 'sessionFull' } };
+  await phone.page.route('**/api/sessions/join', route => route.fulfill({ status: 409, json }));
+  await submitForm();
+  await captureWithText(phone, 'join-full', 'live:join.errors.sessionFull');
+});
+
+test('starting', async ({ createMember, openPhone }) => {
+  const host = await openHandover({ createMember, openPhone });
+  await expect(getButton(host, 'live:start')).toBeVisible();
+  await host.setOffline(true);
+  await getButton(host, 'live:start').click();
+  await captureWithText(host, 'host-offline', 'live:startFailures.offline.title');
+
+  await host.setOffline(false);
+  const startRoute = new Promise(resolve => host.page.route('**/api/sessions', resolve));
+  await getButton(host, 'retry').click();
+  await captureWithText(host, 'host-starting', 'live:starting');
+
+  await (await startRoute).continue();
+  await expect(getText(host, 'live:participants.statuses.connected')).toBeVisible();
+  await captureScreenshot(host, 'host-alone');
+
+  await host.openLink(getJoinLink('K7M4QX'));
+  await captureWithText(host, 'join-member', 'live:join.title');
+});
+
+test('filling in together', async ({ createMember, openPhone, request }) => {
+  test.slow();
+  const host = await openHandover({ createMember, openPhone });
+  await host.form.fillField('flat', '3.5, 2. OG');
+  const code = await startSession(host);
+  const guest = await openPhone();
+  const guestForm = new FormFillPage(guest);
+  await joinAsGuest(guest, code);
+  await waitUntilLive(guest);
+  await request.post(`${API_BASE_URL}/sessions/join`, {
+    data: { code, displayName: 'Marie Favre' },
+  });
+  await guestForm.fillField('tenantName', 'Luca Rossi');
+  await host.page.getByText('Marie Favre').scrollIntoViewIfNeeded();
+  await captureScreenshot(host, 'host-participants');
+
+  await returnToForm(host);
+  await host.form.showCard('tenantName');
+  await captureScreenshot(host, 'form');
+
+  await guest.setOffline(true);
+  await guestForm.fillField('tenantName', 'L. Rossi');
+  await captureWithText(guest, 'form-reconnecting', 'live:bar.reconnecting');
+  await getLiveBar(guest).click();
+  await captureWithText(guest, 'participant-reconnecting', 'live:reconnectingHint');
+  await getButton(guest, 'live:backToForm').click();
+
+  await host.form.fillField('tenantName', 'Luca & Sara Rossi');
+  await guest.setOffline(false);
+  await captureWithText(guest, 'form-conflict', 'live:conflicts.show');
+  await expect(getText(guest, 'live:conflicts.show')).toBeHidden();
+  await getButton(guest, 'live:conflicts.notice', { count: 1 }).click();
+  await captureWithText(guest, 'conflicts', 'live:conflicts.title');
+  await getButton(guest, 'live:conflicts.keep').click();
+  await expect(getText(guest, 'live:conflicts.title')).toBeHidden();
+
+  await guest.setOffline(true);
+  await guestForm.fillField('flat', '3.5, 3. OG');
+  await getLiveBar(host).click();
+  await getButton(host, 'live:end.action').click();
+  await captureWithText(host, 'end-warning', 'live:end.title');
+  await getButton(host, 'live:end.action').click();
+  await expect(getText(host, 'live:end.done')).toBeVisible();
+
+  await guest.setOffline(false);
+  await captureWithText(guest, 'ended-unsent', 'live:ended.unsent', { count: 1 });
+});
+
+test('removing a guest', async ({ createMember, openPhone }) => {
+  const host = await openHandover({ createMember, openPhone });
+  const guest = await openPhone();
+  await joinAsGuest(guest, await startSession(host));
+  await waitUntilLive(guest);
+
+  await getButton(host, 'live:participants.remove', { name: 'Luca Rossi' }).click();
+  await captureWithText(host, 'remove-question', 'live:remove.message');
+  await getButton(host, 'live:remove.action').click();
+  await captureWithText(guest, 'ended-removed', 'live:ended.removed.title');
+});

@@ -1,0 +1,140 @@
+import { act, screen } from '@testing-library/react-native';
+import { createErrorReply } from '../../../dev/fakes/createFakeRouter';
+import { renderFormFill } from '../../../dev/testing/formFillHarness';
+import { buildPhoto } from '../../../dev/testing/liveAttachments';
+import {
+  LIVE_FIELDS,
+  startHostPhone,
+  startParticipantPhone,
+} from '../../../dev/testing/liveHarness';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { selectLiveSession } from '../../store/liveSessionsSlice';
+
+const pressButton = async (app, name) =>
+  app.user.press(await screen.findByRole('button', { name }));
+
+describe('Session Host', () => {
+  async function renderSessionHost() {
+    const app = await renderFormFill(LIVE_FIELDS);
+    await pressButton(app, 'Start live session');
+    const getLiveSession = () =>
+      selectLiveSession(app.services.store.getState(), app.editor.draftId);
+    return { ...app, getLiveSession };
+  }
+
+  async function renderSessionWithGuest() {
+    const host = await renderSessionHost();
+    await screen.findByText('1 of 10');
+    const guest = await act(() => startParticipantPhone(host));
+    return { host, guest };
+  }
+
+  test('explains offline that a session needs a connection', async () => {
+    const app = await renderFormFill(LIVE_FIELDS);
+    act(() => app.adapters.connectivity.setOnline(false));
+
+    await pressButton(app, 'Start live session');
+
+    expect(await screen.findByText('A live session needs a connection')).toBeOnTheScreen();
+  });
+
+  test('copies the join link', async () => {
+    const host = await renderSessionHost();
+
+    await pressButton(host, 'Copy link');
+
+    const { code } = host.getLiveSession().session;
+    expect(host.adapters.clipboard.getText()).toBe(
+      `https://${host.instance.host}/api/join/${code}`,
+    );
+  });
+
+  test('removes a participant after a confirmation', async () => {
+    const { host } = await renderSessionWithGuest();
+
+    await pressButton(host, 'Remove Luca Rossi');
+    await pressButton(host, 'Remove');
+
+    expect(await screen.findByText('1 of 10')).toBeOnTheScreen();
+  });
+
+  test('Submit warns about a participant who is still sending', async () => {
+    const { host, guest } = await renderSessionWithGuest();
+    guest.enterValues({ 'photos.a': buildPhoto() });
+    await screen.findByText('Guest · sending…', {}, { timeout: 5000 });
+
+    await pressButton(host, 'Back to form');
+    await pressButton(host, 'Submit');
+
+    expect(await screen.findByText(/Luca Rossi is still sending/)).toBeOnTheScreen();
+  });
+});
+
+describe('Join', () => {
+  async function renderJoin() {
+    const host = await startHostPhone({ tenant: 'Rossi' });
+    const guest = await renderApp({ instance: host.instance, isSignedIn: false });
+    await pressButton(guest, 'Join a session');
+
+    async function joinSession() {
+      const link = `https://${host.instance.host}/api/join/${host.session.code}`;
+      await guest.user.paste(screen.getByLabelText('Session code'), link);
+      await guest.user.paste(screen.getByLabelText('Your name'), 'Luca Rossi');
+      await pressButton(guest, 'Join');
+    }
+    return { host, guest, joinSession };
+  }
+
+  test('names every missing entry', async () => {
+    const { guest } = await renderJoin();
+
+    await pressButton(guest, 'Join');
+
+    expect(await screen.findByText('Enter all 6 characters')).toBeOnTheScreen();
+    expect(screen.getByText('Enter your name')).toBeOnTheScreen();
+    expect(screen.getByText('Enter the address that is shown under the code')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [404, 'invalidSessionCode', 'Code invalid or expired'],
+    [410, 'sessionEnded', 'Session ended'],
+    [409, 'sessionFull', 'The session is full'],
+    [429, 'rateLimited', 'Too many attempts'],
+  ])('explains the refusal %i %s', async (status, code, expectedText) => {
+    const { host, joinSession } = await renderJoin();
+    host.instance.addRoute('POST /sessions/join', () => createErrorReply(status, code));
+
+    await joinSession();
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test("a pasted link opens the form with each answer's last editor", async () => {
+    const { joinSession } = await renderJoin();
+
+    await joinSession();
+
+    expect(await screen.findByDisplayValue('Rossi')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Last edited by Anna Keller')).toBeOnTheScreen();
+  });
+
+  test('a guest cannot submit', async () => {
+    const { joinSession } = await renderJoin();
+
+    await joinSession();
+    await screen.findByDisplayValue('Rossi');
+
+    expect(screen.queryByRole('button', { name: 'Submit' })).toBeNull();
+  });
+
+  test('the end of the session replaces the form with an explanation', async () => {
+    const { host, joinSession } = await renderJoin();
+    await joinSession();
+    await screen.findByDisplayValue('Rossi');
+
+    await act(() => host.endSession());
+
+    expect(await screen.findByText('Session ended')).toBeOnTheScreen();
+    expect(screen.queryByDisplayValue('Rossi')).toBeNull();
+  });
+});
