@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import { LINK_BASE_URL, PROJECT_ID } from '../dev/localInstance.js';
 import { EMULATOR_ENVIRONMENT, ROOT_DIRECTORY } from '../dev/scripts/environment.js';
 import { seedLocalInstance } from '../dev/seed/seedInstance.js';
-import { clearFirestoreEmulator } from '../dev/testing/serverHarness.js';
+import { deleteAllDocuments } from '../dev/testing/serverDocuments.js';
 import { expectSent } from './pages/confirmationPage.js';
 import { FormFillPage } from './pages/FormFillPage.js';
 import { openForm } from './pages/formListPage.js';
@@ -27,9 +27,9 @@ const FORM = {
   ],
 };
 
-test.beforeEach(() => clearFirestoreEmulator(PROJECT_ID));
+test.beforeEach(() => deleteAllDocuments(PROJECT_ID));
 test.afterEach(async ({ serverContext }) => {
-  await clearFirestoreEmulator(PROJECT_ID);
+  await deleteAllDocuments(PROJECT_ID);
   await seedLocalInstance(serverContext);
 });
 

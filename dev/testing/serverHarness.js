@@ -14,6 +14,7 @@ import { createPublicLink } from '../../functions/publicLinks/publicLinkStore.js
 import { SCHEMA_VERSION } from '../../functions/storage/documents.js';
 import { PROJECT_ID } from '../localInstance.js';
 import { EMULATOR_ENVIRONMENT } from '../scripts/environment.js';
+import { deleteAllDocuments } from './serverDocuments.js';
 
 function createUniqueId(prefix) {
   return `${prefix}-${randomUUID().slice(-12)}`;
@@ -26,12 +27,6 @@ export async function callAuthEmulator(methodName, body) {
     .send({ ...body, returnSecureToken: true })
     .expect(200);
   return reply.body;
-}
-
-export async function clearFirestoreEmulator(projectId) {
-  await supertest(`http://${EMULATOR_ENVIRONMENT.FIRESTORE_EMULATOR_HOST}`).delete(
-    `/emulator/v1/projects/${projectId}/databases/(default)/documents`,
-  );
 }
 
 function createCallerFactories(context) {
@@ -73,6 +68,7 @@ function createCallerFactories(context) {
       expiresAt: new Date(getNow().getTime() + LIMITS.sessionDurationMs),
       participants: [{ id: host.id, displayName: host.displayName, joinedAt: getNow() }],
       participantIds: [host.id],
+      formerParticipants: [],
       ...fields,
     });
     return sessionId;
@@ -164,7 +160,7 @@ export async function startTestServer({ settings = {}, ...contextOverrides } = {
       httpServer.close();
       httpServer.closeAllConnections();
       await Promise.all([deleteApp(firestoreApp), deleteApp(authApp)]);
-      await clearFirestoreEmulator(projectId);
+      await deleteAllDocuments(projectId);
     },
   };
 }

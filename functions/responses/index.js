@@ -13,9 +13,10 @@ const submissionSchema = z.object({
 });
 
 function createRouter(context, resources) {
-  return Router().put('/responses/:responseId', async (request, response) => {
+  return Router().put('/responses/:draftId', async (request, response) => {
     const caller = await identifyCaller(context, request);
-    const input = parseInput(submissionSchema, { ...request.body, ...request.params });
+    const responseId = request.params.draftId;
+    const input = parseInput(submissionSchema, { ...request.body, responseId });
     const clientKey = context.getClientKey(request);
     response.json(await submitResponse(context, resources, { caller, clientKey, input }));
   });
