@@ -16,6 +16,8 @@ import {
 export const DATA_EMULATORS = ['auth', 'firestore'];
 export const ALL_EMULATORS = [...DATA_EMULATORS, 'functions'];
 export const EMULATOR_LOG_PATH = path.join(CACHE_DIRECTORY, 'emulators.log');
+/** The emulator starts one Node process per concurrent request; further requests wait. */
+export const FUNCTION_WORKER_COUNT = 3;
 
 // The CLI resolves paths relative to its configuration file, so the copy is in the root directory.
 const CONFIG_PATH = path.join(ROOT_DIRECTORY, `.firebase-offset-${PORT_OFFSET}.json`);
@@ -41,8 +43,7 @@ function spawnFirebaseCli(names) {
       ...INSTANCE_ENVIRONMENT,
       TMPDIR: TEMPORARY_DIRECTORY,
       NO_UPDATE_NOTIFIER: 'true',
-      // The emulator starts one Node process per concurrent request; further requests wait.
-      FUNCTIONS_EMULATOR_PARALLEL: '4',
+      FUNCTIONS_EMULATOR_PARALLEL: String(FUNCTION_WORKER_COUNT),
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
     },
     // A second SIGINT makes the CLI exit without stopping Firestore's JVM. In its own process

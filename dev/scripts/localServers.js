@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream';
 import { build, createServer, preview } from 'vite';
 import { seedLocalInstance } from '../seed/seedInstance.js';
 import { createEmulatorContext } from './createEmulatorContext.js';
-import { startEmulators } from './emulators.js';
+import { FUNCTION_WORKER_COUNT, startEmulators } from './emulators.js';
 import { API_BASE_URL, LOOPBACK_HOST, PORTS, ROOT_DIRECTORY } from './environment.js';
 
 const VITE_OPTIONS = {
@@ -12,15 +12,20 @@ const VITE_OPTIONS = {
   configLoader: 'native',
 };
 
+async function requestInstance() {
+  const response = await fetch(`${API_BASE_URL}/instance`);
+  if (!response.ok) {
+    throw new Error(`GET /instance returned ${response.status}: ${await response.text()}`);
+  }
+}
+
 /** Starts all emulators, seeds them and returns `{ context, stop }` once the API answers. */
 export async function startLocalInstance() {
   const { stop } = await startEmulators();
   const context = createEmulatorContext();
   await seedLocalInstance(context);
-  const response = await fetch(`${API_BASE_URL}/instance`);
-  if (!response.ok) {
-    throw new Error(`GET /instance returned ${response.status}: ${await response.text()}`);
-  }
+  // Concurrent requests start every worker, so that no later request waits for a cold start.
+  await Promise.all(Array.from({ length: FUNCTION_WORKER_COUNT }, requestInstance));
   return { context, stop };
 }
 

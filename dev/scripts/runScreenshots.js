@@ -1,11 +1,11 @@
-// Usage: npm run screenshots -- [path pattern…] [-t title pattern] [--variant name]…
+// Usage: npm run screenshots -- [feature…] [-t title pattern] [--variant name]…
 import { parseArgs } from 'node:util';
 import { execa } from 'execa';
 import { DEFAULT_VARIANT_NAMES } from '../../e2e/support/variants.js';
 import { ROOT_DIRECTORY } from './environment.js';
 import { startBuiltPreview, startLocalInstance } from './localServers.js';
 
-const { values: options, positionals: pathPatterns } = parseArgs({
+const { values: options, positionals: featureNames } = parseArgs({
   allowPositionals: true,
   options: {
     title: { type: 'string', short: 't', default: '.' },
@@ -19,7 +19,7 @@ const { failed } = await execa(
   'playwright',
   [
     'test',
-    ...pathPatterns,
+    ...featureNames.map(name => `e2e/screenshots/${name}`),
     ...options.variant.map(name => `--project=${name}`),
     `--grep=${options.title}`,
     `--workers=${options.workers}`,
