@@ -1,8 +1,9 @@
 import { localizeText } from '@constata/core';
-import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { selectLanguage } from '../store/preferencesSlice';
 
 /** Returns a function that resolves a form's title, label or hint in the app's language. */
 export function useLocalizeText() {
-  const { language } = useTranslation().i18n;
+  const language = useSelector(selectLanguage);
   return text => localizeText(text, language);
 }

@@ -1,6 +1,6 @@
 import { splitFieldPath } from '@constata/core';
 import { makeStyles } from '@rneui/themed';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { List } from '../../components';
@@ -13,6 +13,8 @@ import { useScrollToIndex } from './useScrollToIndex';
 const KEYBOARD_CLEARANCE = 120;
 // Cards that grow, appear or vanish above the visible ones must not move what the user is reading.
 const SCROLL_ANCHOR = { disabled: false };
+const DRAW_DISTANCE = 250;
+const MAX_SHIFTED_CARD_COUNT = 20;
 
 const isRowPath = fieldPath => splitFieldPath(fieldPath).length === 2;
 const getItemKey = fieldPath => fieldPath;
@@ -20,6 +22,15 @@ const getItemType = fieldPath => (isRowPath(fieldPath) ? 'row' : 'field');
 
 function renderScrollView(props) {
   return <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...props} />;
+}
+
+/**
+ * Cards added or removed above shift the visible ones until the list has corrected its offset. A
+ * wider draw distance for that render keeps them mounted, so a focused input keeps its focus.
+ */
+function useDrawDistance(cardCount) {
+  const shiftedCardCount = Math.abs(cardCount - useDeferredValue(cardCount));
+  return DRAW_DISTANCE * Math.min(Math.max(shiftedCardCount, 1), MAX_SHIFTED_CARD_COUNT);
 }
 
 const FieldListItem = memo(({ fieldPath, isHighlighted }) => {
@@ -44,6 +55,7 @@ const FieldListItem = memo(({ fieldPath, isHighlighted }) => {
  */
 export function FieldList({ fieldPaths, scrollTarget }) {
   const styles = useStyles();
+  const drawDistance = useDrawDistance(fieldPaths.length);
   const scrollProps = useScrollToIndex(scrollTarget, {
     index: fieldPaths.indexOf(scrollTarget?.fieldPath),
     animated: false,
@@ -62,6 +74,7 @@ export function FieldList({ fieldPaths, scrollTarget }) {
     <List
       testID="field-list"
       data={fieldPaths}
+      drawDistance={drawDistance}
       keyExtractor={getItemKey}
       getItemType={getItemType}
       renderItem={renderItem}

@@ -10,6 +10,7 @@ import { useEditorState } from '../../hooks/useEditorState';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
 import { useScrollToIndex } from './useScrollToIndex';
 
+const DRAW_DISTANCE = 150;
 const NO_SCROLL_ANCHOR = { disabled: true };
 const STATUS_ICONS = {
   complete: { icon: 'checkmark-circle', iconColor: 'success' },
@@ -55,6 +56,7 @@ export function SectionTabs({ sectionId, errorPathsByFieldId, onSelect }) {
           role="tablist"
           horizontal
           data={sections}
+          drawDistance={DRAW_DISTANCE}
           keyExtractor={({ id }) => id}
           renderItem={renderTab}
           showsHorizontalScrollIndicator={false}

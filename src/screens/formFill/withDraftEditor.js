@@ -1,9 +1,7 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { EmptyState, Header, Screen, SkeletonCards } from '../../components';
 import { DraftEditorContext } from '../../contexts/DraftEditorContext';
-import { useLocalizeText } from '../../hooks/useLocalizeText';
 import { useServices } from '../../hooks/useServices';
+import { OpeningScreen } from './OpeningScreen';
 
 /** Wraps a screen whose route has a `draftId`, so that it renders with that draft's editor open. */
 export function withDraftEditor(DraftScreen) {
@@ -49,28 +47,10 @@ function useOpenedEditor(draftId) {
 }
 
 function DraftEditorProvider({ draftId, children }) {
-  const { t } = useTranslation('formFill');
-  const localizeText = useLocalizeText();
-  const { drafts } = useServices();
   const { editor, error, retryOpening } = useOpenedEditor(draftId);
-
-  if (editor) {
-    return <DraftEditorContext value={editor}>{children}</DraftEditorContext>;
-  }
-  const draft = drafts.getDraft(draftId);
-  return (
-    <Screen header={<Header title={draft?.title || localizeText(draft?.formTitle)} />}>
-      {error ? (
-        <EmptyState
-          icon="alert-circle-outline"
-          tone="error"
-          title={t('openFailure.title')}
-          hint={t(error.isTransient ? 'openFailure.offlineHint' : 'openFailure.hint')}
-          action={{ label: t('common:retry'), onPress: retryOpening }}
-        />
-      ) : (
-        <SkeletonCards />
-      )}
-    </Screen>
+  return editor ? (
+    <DraftEditorContext value={editor}>{children}</DraftEditorContext>
+  ) : (
+    <OpeningScreen draftId={draftId} error={error} onRetry={retryOpening} />
   );
 }
