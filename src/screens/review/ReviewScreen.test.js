@@ -31,7 +31,7 @@ async function openReview(...buttonNames) {
 const listTexts = elements => elements.map(element => element.props.children);
 
 test('missing answers and defects come before the sections', async () => {
-  const { review } = await openReview('Review');
+  const { review } = await openReview('Review answers');
 
   expect(listTexts(review.getAllByRole('heading'))).toEqual([
     'Still to do',
