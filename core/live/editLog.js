@@ -45,6 +45,7 @@ export function createEditLog(form) {
   const editsByPath = new Map();
   const winningEditsByPath = new Map();
   const editedPathsByEnclosingPath = new Map();
+  const newestEditsByEnclosingPath = new Map();
 
   function selectWinningEdit(fieldPath) {
     const edits = [...editsByPath.get(fieldPath).values()];
@@ -52,31 +53,36 @@ export function createEditLog(form) {
     return (isSignature ? filterSignatureEdits(edits) : edits).sort(compareEdits).at(-1);
   }
 
-  function registerPath(fieldPath) {
-    editsByPath.set(fieldPath, new Map());
-    for (const enclosingPath of listEnclosingPaths(fieldPath)) {
+  function setWinningEdit(edit) {
+    winningEditsByPath.set(edit.fieldPath, edit);
+    for (const enclosingPath of listEnclosingPaths(edit.fieldPath)) {
       const editedPaths = editedPathsByEnclosingPath.get(enclosingPath) ?? new Set();
-      editedPathsByEnclosingPath.set(enclosingPath, editedPaths.add(fieldPath));
+      editedPathsByEnclosingPath.set(enclosingPath, editedPaths.add(edit.fieldPath));
+      const newestEdit = newestEditsByEnclosingPath.get(enclosingPath);
+      if (!newestEdit || compareEdits(edit, newestEdit) > 0) {
+        newestEditsByEnclosingPath.set(enclosingPath, edit);
+      }
     }
   }
 
   return {
     addEdit(edit) {
       const { fieldPath } = edit;
-      if (!editsByPath.has(fieldPath)) {
-        registerPath(fieldPath);
-      }
-      const editsById = editsByPath.get(fieldPath);
+      const editsById = editsByPath.get(fieldPath) ?? new Map();
       const documentId = getEditDocumentId(edit);
       const isOutdated = editsById.get(documentId)?.logicalTimestamp > edit.logicalTimestamp;
       if (!isOutdated) {
-        editsById.set(documentId, edit);
-        winningEditsByPath.set(fieldPath, selectWinningEdit(fieldPath));
+        editsByPath.set(fieldPath, editsById.set(documentId, edit));
+        setWinningEdit(selectWinningEdit(fieldPath));
       }
     },
 
     getWinningEdit(fieldPath) {
       return winningEditsByPath.get(fieldPath);
+    },
+
+    getNewestEditWithin(fieldPath) {
+      return newestEditsByEnclosingPath.get(fieldPath);
     },
 
     /** Returns the winning edits of `fieldPath` and of its rows, cells and attachments. */

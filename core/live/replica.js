@@ -124,7 +124,7 @@ export function createReplica({ form, editorId, deviceId, clock, outbox = [] }) 
     getLastEditorIds(fieldPaths) {
       const entries = [...new Set(fieldPaths.flatMap(listEnclosingPaths))].map(fieldPath => [
         fieldPath,
-        editLog.listWinningEditsWithin(fieldPath).sort(compareEdits).at(-1)?.editorId,
+        editLog.getNewestEditWithin(fieldPath)?.editorId,
       ]);
       return Object.fromEntries(entries);
     },

@@ -36,7 +36,8 @@ export function createDraftSync({
   const autosave = createAutosave({
     writeValues: () =>
       writeOutbox({
-        edits: replica.getOutbox(),
+        // Edits stamped `joinedAtMs` are derived from the draft again after a restart.
+        edits: replica.getOutbox().filter(edit => edit.logicalTimestamp !== joinedAtMs),
         conflicts,
         lastTimestamp: clock.createTimestamp(),
       }),
@@ -52,7 +53,7 @@ export function createDraftSync({
 
   function loadReplica({ edits, lastTimestamp }) {
     clock = createLogicalClock(getServerTimeMs);
-    clock.observeTimestamp(lastTimestamp);
+    clock.observeTimestamp(Math.max(lastTimestamp, joinedAtMs));
     replica = createReplica({ form, editorId: principal.userId, deviceId, clock, outbox: edits });
     hasAllEdits = false;
   }

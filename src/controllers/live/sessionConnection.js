@@ -47,8 +47,11 @@ export function openSessionConnection({
       return null;
     }
     // One oversized edit would fail its whole batch. It stays in the outbox, as an unsent edit.
-    const edits = draftSync.getOutbox().filter(edit => !isEditOversized(edit));
-    return edits.length > 0 ? writeEdits(edits.slice(0, MAX_BATCH_EDIT_COUNT)) : null;
+    const edits = draftSync
+      .getOutbox()
+      .slice(0, MAX_BATCH_EDIT_COUNT)
+      .filter(edit => !isEditOversized(edit));
+    return edits.length > 0 ? writeEdits(edits) : null;
   }
 
   function hasBacklog() {

@@ -6,7 +6,8 @@ import { describeEdit } from './describeEdit';
 
 /** Removes what a session leaves behind, on this phone and on the server. */
 export function createSessionExit(dependencies, registry) {
-  const { store, drafts, forms, firebaseClients, liveStorage, getSessionsApi } = dependencies;
+  const { adapters, store, drafts, forms, firebaseClients, liveStorage, getSessionsApi } =
+    dependencies;
 
   // The record goes last, so that the next launch completes an interrupted removal.
   async function removeLocalData({ draftId, principal, isHost }) {
@@ -70,7 +71,7 @@ export function createSessionExit(dependencies, registry) {
           hostName: session.participants.find(({ id }) => id === session.hostUserId).displayName,
           unsentEdits: unsentEdits.map(edit => describeEdit(editor, edit, language)),
         };
-        await liveStorage.endNotices.writeItem(notice);
+        await liveStorage.endNotices.writeItem(notice).catch(adapters.logger.logError);
         store.dispatch(addEndNotice(notice));
       }
       await removeLocalData(record);
