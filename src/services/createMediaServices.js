@@ -1,5 +1,6 @@
 import { createMediaStore } from '../api/mediaStore';
 import { createCaptureImporter } from '../controllers/media/captureImporter';
+import { createCaptureTracker } from '../controllers/media/captureTracker';
 import { createDownloader } from '../controllers/media/downloader';
 import { createFileCleaner } from '../controllers/media/fileCleaner';
 import { createSessionUploads } from '../controllers/media/sessionUploads';
@@ -30,6 +31,7 @@ export function createMediaServices(services) {
 
   return {
     media: {
+      ...createCaptureTracker({ drafts }),
       importCapture: createCaptureImporter({ fileSystem, mediaFiles, fileCleaner, logger }),
       loadUri: downloader.loadUri,
       findThumbnailUri: downloader.findThumbnailUri,

@@ -1,5 +1,5 @@
 import { LIMITS } from '@constata/core';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderFormFill } from '../../../dev/testing/formFillHarness';
 
 const PHOTOS = { id: 'photos', type: 'photo' };
@@ -101,4 +101,24 @@ test('the viewer says when another participant removes the shown photo', async (
   );
 
   expect(await screen.findByText('Photo removed')).toBeOnTheScreen();
+});
+
+test('Submit waits for photos that the picker is still resizing', async () => {
+  app = await renderFormFill([PHOTOS]);
+  const { mediaPicker } = app.adapters;
+  const captures = await mediaPicker.pickMedia({ mediaType: 'photo' });
+  let completePick;
+  jest.spyOn(mediaPicker, 'pickMedia').mockReturnValue(
+    new Promise(resolve => {
+      completePick = () => resolve(captures);
+    }),
+  );
+  await takePhoto();
+  await waitFor(() => expect(mediaPicker.pickMedia).toHaveBeenCalled());
+  await pressButton('Submit');
+
+  await act(async () => completePick());
+
+  await waitFor(() => expect(app.instance.getResponses()).toHaveLength(1));
+  expect(app.instance.getResponses()[0].values.photos).toHaveLength(1);
 });

@@ -16,7 +16,7 @@ import { getLimitParams } from './getLimitParams';
 /** Adds attachments to, and removes them from, the field that the Editor props describe. */
 export function useAttachmentActions({ field, fieldPath, onEdits, onFocus, onBlur }) {
   const { t } = useTranslation('media');
-  const { drafts, media, adapters } = useServices();
+  const { media, adapters } = useServices();
   const editor = useDraftEditor();
   const [isAdding, setIsAdding] = useState(false);
 
@@ -49,23 +49,21 @@ export function useAttachmentActions({ field, fieldPath, onEdits, onFocus, onBlu
 
   /** Attaches the files that `captureFiles()` resolves to. `failureCode` names its failure. */
   async function addCaptures(captureFiles, failureCode) {
-    setIsAdding(true);
-    onFocus();
-    // The reference keeps the editor open if the user leaves the form meanwhile.
-    await drafts.openDraft(editor.draftId);
-    try {
+    async function captureAndAttach() {
       for (const capture of await captureFiles()) {
         if (!(await addCapture(capture))) {
           break;
         }
       }
-    } catch (error) {
-      reportError(error, failureCode);
-    } finally {
-      setIsAdding(false);
-      onBlur();
-      await editor.release();
     }
+
+    setIsAdding(true);
+    onFocus();
+    await media
+      .trackCapture(editor.draftId, captureAndAttach)
+      .catch(error => reportError(error, failureCode));
+    onBlur();
+    setIsAdding(false);
   }
 
   async function removeAttachment(attachment) {

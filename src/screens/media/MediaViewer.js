@@ -119,12 +119,19 @@ function Pager({ index, count, onStep }) {
 function Caption({ attachment, onChange }) {
   const { t } = useTranslation('media');
   if (!onChange) {
-    return Boolean(attachment.caption) && <Text isCentered>{attachment.caption}</Text>;
+    return (
+      Boolean(attachment.caption) && (
+        <Text isCentered maxFontSizeMultiplier={1.3}>
+          {attachment.caption}
+        </Text>
+      )
+    );
   }
   return (
     <TextField
       aria-label={t('viewer.caption')}
-      placeholder={t('viewer.captionPlaceholder')}
+      placeholder={t('viewer.caption')}
+      icon="create-outline"
       maxLength={MAX_CAPTION_LENGTH}
       enterKeyHint="done"
       value={attachment.caption ?? ''}

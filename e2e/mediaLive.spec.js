@@ -1,0 +1,58 @@
+import { getResponse } from '../functions/responses/responseStore.js';
+import { expectSent } from './pages/confirmationPage.js';
+import { FormFillPage } from './pages/FormFillPage.js';
+import { openForm } from './pages/formListPage.js';
+import { joinAsGuest, returnToForm, startSession, waitUntilLive } from './pages/liveSessionPage.js';
+import { addFromGallery } from './pages/mediaPage.js';
+import { createSamplePhoto } from './pages/sampleMedia.js';
+import { expect, test } from './support/fixtures.js';
+
+const HOST_PHOTO_WIDTH = 1200;
+const GUEST_PHOTO_WIDTH = 800;
+
+let form;
+let host;
+let guest;
+
+test.beforeEach(async ({ createMember, openPhone, publishForm }) => {
+  form = await publishForm({ fields: [{ id: 'photos', type: 'photo' }] });
+  host = await openPhone({ member: await createMember() });
+  guest = await openPhone();
+  await openForm(host, 'Test form');
+  await joinAsGuest(guest, await startSession(host));
+  await waitUntilLive(guest);
+  await returnToForm(host);
+});
+
+const getCard = phone => new FormFillPage(phone).getCard('photos');
+
+async function addPhoto(phone, width) {
+  await addFromGallery(phone, getCard(phone), [await createSamplePhoto(0, { width })]);
+}
+
+test('photos that host and guest add concurrently reach both phones and the response', async ({
+  serverContext,
+}) => {
+  await Promise.all([addPhoto(host, HOST_PHOTO_WIDTH), addPhoto(guest, GUEST_PHOTO_WIDTH)]);
+  await expect(getCard(host).locator('img')).toHaveCount(2);
+  await expect(getCard(guest).locator('img')).toHaveCount(2);
+
+  await new FormFillPage(host).submit();
+  await expectSent(host);
+
+  const query = serverContext.firestore.collection('responses').where('formId', '==', form.id);
+  const { values } = await getResponse(serverContext, (await query.get()).docs[0].id);
+  expect(new Set(values.photos.map(photo => photo.width))).toEqual(
+    new Set([HOST_PHOTO_WIDTH, GUEST_PHOTO_WIDTH]),
+  );
+});
+
+test("a guest's photo taken offline reaches the host when the connection returns", async () => {
+  await guest.setOffline(true);
+  await addPhoto(guest, GUEST_PHOTO_WIDTH);
+  await expect(getCard(guest)).toContainText('Not shared yet');
+
+  await guest.setOffline(false);
+
+  await expect(getCard(host).locator('img')).toHaveCount(1);
+});
