@@ -82,7 +82,7 @@ export function SignaturePad({ ref, strokes, onStroke }) {
         >
           <View style={styles.baseline}>
             <Text variant="caption" style={styles.hint} maxFontSizeMultiplier={1.3}>
-              {t('pad.hint')}
+              {shownStrokes.length === 0 && t('pad.hint')}
             </Text>
           </View>
           <View style={styles.ink}>{viewport && <Ink strokes={shownStrokes} {...viewport} />}</View>
