@@ -4,7 +4,10 @@ export const REGION = 'europe-west6';
 
 const environmentSchema = z.object({
   GCLOUD_PROJECT: z.string().min(1),
-  BASE_URL: z.url({ protocol: /^https?$/ }).optional(),
+  BASE_URL: z
+    .string()
+    .regex(/^https:\/\/[\w.:-]+\/api\/?$/, 'must be https://<host>/api')
+    .optional(),
   WEB_API_KEY: z.string().min(1),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(1),
 });

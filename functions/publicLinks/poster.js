@@ -11,7 +11,8 @@ const PAGE_MARGIN = 48;
 const HEADER_HEIGHT = 104;
 const TITLE_AREA_HEIGHT = 190;
 const QR_CODE_SIZE = 340;
-const LONG_TITLE_LENGTH = 40;
+const LONG_TEXT_LENGTH = 40;
+const LONG_TEXT_FONT_SCALE = 0.6;
 // Level Q still scans when a quarter of the code is dirty or torn.
 const QR_OPTIONS = { errorCorrectionLevel: 'Q' };
 
@@ -19,8 +20,13 @@ export function renderQrCodePng(url) {
   return QRCode.toBuffer(url, { ...QR_OPTIONS, scale: 16 });
 }
 
+function getFontScale(texts) {
+  return texts.some(text => text.length > LONG_TEXT_LENGTH) ? LONG_TEXT_FONT_SCALE : 1;
+}
+
 function buildHeader(instanceName) {
-  const names = [{ text: instanceName, bold: true, fontSize: 18 }, 'Constata'];
+  const fontSize = 18 * getFontScale([instanceName]);
+  const names = [{ text: instanceName, bold: true, fontSize }, 'Constata'];
   return {
     columns: [
       { svg: LOGO_SVG, width: 44, height: 44 },
@@ -33,7 +39,7 @@ function buildHeader(instanceName) {
 
 function buildTitleArea(formTitle, languages) {
   const titles = [...new Set(languages.map(language => localizeText(formTitle, language)))];
-  const scale = titles.some(title => title.length > LONG_TITLE_LENGTH) ? 0.6 : 1;
+  const scale = getFontScale(titles);
   const [mainTitle, ...translations] = titles;
   const stack = [
     { text: mainTitle, bold: true, fontSize: 38 * scale, marginBottom: 6 },

@@ -93,6 +93,15 @@ describe('public intake', () => {
     expect(await submitFrom(CLIENT_ADDRESS)).toBe('rateLimited');
   });
 
+  test('tells a refused client when to retry', async () => {
+    await submitFrom(CLIENT_ADDRESS);
+    const headers = { 'X-Public-Token': publicToken, 'X-Forwarded-For': CLIENT_ADDRESS };
+
+    const reply = await server.submitResponse({ headers }, form, values);
+
+    expect(Number(reply.headers['retry-after'])).toBeGreaterThan(3000);
+  });
+
   test('accepts another client meanwhile', async () => {
     await submitFrom(CLIENT_ADDRESS);
 
