@@ -1,7 +1,10 @@
+import { LIMITS } from '@constata/core';
+import { saveReferenceList } from '../functions/lists/listStore.js';
 import { streamResponses } from '../functions/responses/responseStore.js';
 import { expectQueued, expectSent } from './pages/confirmationPage.js';
-import { openForm } from './pages/formListPage.js';
+import { getForm, openForm } from './pages/formListPage.js';
 import { publishLinkedForm } from './pages/linkedForm.js';
+import { joinAsGuest, returnToForm, startSession, waitUntilLive } from './pages/liveSessionPage.js';
 import { SwissFieldsPage } from './pages/SwissFieldsPage.js';
 import { expect, test as baseTest } from './support/fixtures.js';
 
@@ -142,4 +145,50 @@ test('the four fields work as table columns', async ({
     ibanColumn: { iban: 'CH9300762011623852957', bankName: 'Demo Bank AG' },
     linkColumn: { title: LINKED_TITLE },
   });
+});
+
+test('the four fields are shared in a live session', async ({
+  openPhone,
+  draft: { phone, formFill },
+}) => {
+  const guest = await openPhone();
+  const guestForm = new SwissFieldsPage(guest);
+  await joinAsGuest(guest, await startSession(phone));
+  await waitUntilLive(guest);
+  await returnToForm(phone);
+
+  await guestForm.pickSuggestion('address', 'via nassa 5', 'Via Nassa 5');
+  await guestForm.pickSuggestion('company', 'alpina', 'Alpina Property AG');
+  await guestForm.fillField('iban', IBAN);
+  await formFill.pickLinkedResponse('link', 'geneve', LINKED_TITLE);
+
+  await expect(await formFill.showCard('address')).toContainText('6900 Lugano');
+  await expect(await formFill.showCard('company')).toContainText('Alpina Property AG');
+  await expect(await formFill.showCard('iban')).toContainText('Demo Bank AG');
+  const guestLink = await guestForm.showCard('link');
+  await expect(guestLink.getByRole('button', { name: LINKED_TITLE })).toBeDisabled();
+});
+
+test('a reference list of the maximum size is searchable offline', async ({
+  serverContext,
+  createMember,
+  publishForm,
+  openPhone,
+}) => {
+  const items = Array.from({ length: LIMITS.referenceListItemCount }, (_, index) => ({
+    id: String(index),
+    label: `Türgriff ${index}`,
+  }));
+  await saveReferenceList(serverContext, { id: 'spare-parts', items });
+  await publishForm({ fields: [{ id: 'part', type: 'reflist', listId: 'spare-parts' }] });
+  const phone = await openPhone({ member: await createMember() });
+  await expect(getForm(phone, 'Test form')).toBeVisible();
+  await phone.setOffline(true);
+  await phone.restart();
+  await openForm(phone, 'Test form');
+
+  await new SwissFieldsPage(phone).openPicker('part');
+  await phone.page.getByRole('searchbox').fill('TUERGRIFF 99999');
+
+  await expect(phone.page.getByRole('radio')).toHaveText(['Türgriff 99999']);
 });

@@ -11,13 +11,13 @@ export class SwissFieldsPage extends FormFillPage {
     await this.getSuggestion(fieldId, name).click();
   }
 
-  async openLinkPicker(fieldId) {
+  async openPicker(fieldId) {
     const card = await this.showCard(fieldId);
     await card.getByRole('button').first().click();
   }
 
   async pickLinkedResponse(fieldId, query, title) {
-    await this.openLinkPicker(fieldId);
+    await this.openPicker(fieldId);
     await this.page.getByRole('searchbox').fill(query);
     await this.page.getByRole('radio', { name: title }).click();
     await expect(this.getCard(fieldId)).toContainText(title);

@@ -2,6 +2,7 @@ import { buildText } from '../../dev/seed/forms/buildText.js';
 import { closeConfirmation } from '../pages/confirmationPage.js';
 import { openDraft, openForm } from '../pages/formListPage.js';
 import { publishLinkedForm } from '../pages/linkedForm.js';
+import { joinAsGuest, startSession, waitUntilLive } from '../pages/liveSessionPage.js';
 import { SwissFieldsPage } from '../pages/SwissFieldsPage.js';
 import { captureScreenshot, expect, test } from '../support/fixtures.js';
 
@@ -112,7 +113,7 @@ test('linked form picker', async () => {
   const searchInput = phone.page.getByRole('searchbox');
   await replaceNextLookup(() => {});
   const pendingLookup = phone.page.waitForRequest(/lookups\/responses.*q=/);
-  await formFill.openLinkPicker('link');
+  await formFill.openPicker('link');
   await pendingLookup;
   await captureScreenshot(phone, 'link-loading');
 
@@ -129,4 +130,12 @@ test('linked form picker', async () => {
   await captureScreenshot(phone, 'link-list');
   await phone.setOffline(true);
   await captureLinkPicker('offline', 'swiss:link.offline');
+});
+
+test('as a guest', async ({ openPhone }) => {
+  const guest = await openPhone();
+  await joinAsGuest(guest, await startSession(phone));
+  await waitUntilLive(guest);
+  await new SwissFieldsPage(guest).showCard('link');
+  await captureScreenshot(guest, 'link-members-only');
 });

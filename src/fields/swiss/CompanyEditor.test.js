@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { COMPANY } from '../../../dev/fakes/createLookupInstance';
 import { renderSwissField } from '../../../dev/testing/renderSwissField';
 
@@ -25,4 +25,14 @@ test('an incomplete UID is no error while it is typed', async () => {
   await user.type(screen.getByLabelText('company'), 'CHE-123', { skipBlur: true });
 
   expect(screen.queryByText(/UID/)).toBeNull();
+});
+
+test('the return key picks the suggestion that was typed in full', async () => {
+  const { user, editor } = await renderSwissField('company');
+  await user.paste(screen.getByLabelText('company'), COMPANY.name);
+  await screen.findByRole('button', { name: /^Blitzblank AG/ });
+
+  fireEvent(screen.getByLabelText('company'), 'submitEditing');
+
+  expect(editor.getValue('company')).toEqual(COMPANY);
 });

@@ -1,11 +1,23 @@
 import { createIbanValue, formatIban, normalizeIban, validateIban } from '@constata/core';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { InlineMessage, Text } from '../../components';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useServices } from '../../hooks/useServices';
 import { AnswerInput } from '../text/AnswerInput';
+
+const NARROW_WINDOW_WIDTH = 360;
+const CHARACTER_WIDTH_EM = 0.6;
+const PAGE_CARD_AND_INPUT_PADDING = 92;
+
+/** Returns the `fontSize` at which a Swiss IBAN fits the input, and whether `text` overflows it. */
+function useTextFit(text) {
+  const { width, fontScale } = useWindowDimensions();
+  const fontSize = width < NARROW_WINDOW_WIDTH ? 14 : 16;
+  const textWidth = text.length * CHARACTER_WIDTH_EM * fontSize * fontScale;
+  return { fontSize, isOverflowing: textWidth > width - PAGE_CARD_AND_INPUT_PADDING };
+}
 
 function formatTypedIban(text) {
   return formatIban(normalizeIban(text));
@@ -74,6 +86,8 @@ export function IbanEditor({ label, value, isReadOnly, hasError, onChange, onFoc
   const { t } = useTranslation('swiss');
   const changeText = useIbanChangeHandler(value, onChange);
   const validation = validateIban(value?.iban ?? '');
+  const text = formatIban(validation.iban);
+  const { fontSize, isOverflowing } = useTextFit(text);
   const isInvalid = !validation.isValid && validation.errorCode !== 'ibanIncomplete';
 
   return (
@@ -81,20 +95,25 @@ export function IbanEditor({ label, value, isReadOnly, hasError, onChange, onFoc
       <AnswerInput
         aria-label={label}
         placeholder={isReadOnly ? undefined : t('iban.placeholder')}
-        value={formatIban(validation.iban)}
+        value={text}
         formatText={formatTypedIban}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
         spellCheck={false}
         enterKeyHint="done"
-        inputStyle={styles.input}
+        inputStyle={[styles.input, { fontSize }]}
         isReadOnly={isReadOnly}
         hasError={hasError || isInvalid}
         onChangeText={changeText}
         onFocus={onFocus}
         onBlur={onBlur}
       />
+      {isOverflowing && (
+        <Text aria-hidden variant="secondary" isTabular>
+          {text}
+        </Text>
+      )}
       {!hasError && <IbanStatus value={value} validation={validation} />}
     </>
   );

@@ -88,6 +88,13 @@ export function LookupEditor({
     closeSuggestions();
   }
 
+  function pickExactMatch() {
+    const matches = suggestions.filter(suggestion => describeRecord(suggestion).editText === text);
+    if (matches.length === 1) {
+      pickRecord(matches[0]);
+    }
+  }
+
   if (record && !isEditing) {
     return (
       <>
@@ -135,6 +142,7 @@ export function LookupEditor({
           )
         }
         onChangeText={changeText}
+        onSubmitEditing={pickExactMatch}
         onFocus={startEditing}
         onBlur={stopEditing}
       />
