@@ -81,6 +81,7 @@ export function createSignInDriver({ context, request }) {
     generateCode: secret =>
       new TOTP({ secret }).generate({ timestamp: context.getNow().getTime() }),
     openLink: link => request.get(getLinkPath(link)),
-    submitLink: (link, fields) => request.post(getLinkPath(link)).type('form').send(fields),
+    submitLink: (link, fields) =>
+      request.post(getLinkPath(link)).set('Accept-Language', 'en-GB').type('form').send(fields),
   };
 }

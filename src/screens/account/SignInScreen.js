@@ -22,7 +22,6 @@ export function SignInScreen({ navigation, route }) {
   const header = (
     <>
       <Header title={t('header')} subtitle={instance.host} />
-      {isRenewal && <Banner tone="warning" title={t('expiredTitle')} message={t('expiredHint')} />}
       {signIn.errorCode && (
         <Banner tone="error" message={t([`errors.${signIn.errorCode}`, 'errors.unknown'])} />
       )}
@@ -40,6 +39,9 @@ export function SignInScreen({ navigation, route }) {
 
   return (
     <Screen background="card" header={header} footer={footer}>
+      {isRenewal && (
+        <Banner isInset tone="warning" title={t('expiredTitle')} message={t('expiredHint')} />
+      )}
       <Introduction
         icon={isDemo ? 'flask-outline' : 'lock-closed-outline'}
         title={instance.name}
