@@ -32,6 +32,15 @@ const STATUSES_BY_ROUTE = {
   'GET /lists/:listId': [401, 403, 200, 403, 200],
   'PUT /responses/:draftId': [401, 403, 403, 403, 200],
 
+  'GET /responses': [401, 403, 403, 200, 200],
+  'GET /responses/:responseId': [401, 403, 403, 404, 200],
+  'POST /responses/:responseId/reports/:language': [401, 403, 403, 404, 200],
+  'GET /responses/:responseId/reports/:language': [401, 403, 403, 404, 200],
+  // No token replaces a receipt token.
+  'GET /receipt': [401, 401, 401, 401, 401],
+  'POST /receipt/reports/:language': [401, 401, 401, 401, 401],
+  'GET /receipt/reports/:language': [401, 401, 401, 401, 401],
+
   'GET /lookups/addresses': [401, 200, 200, 200, 200],
   'GET /lookups/companies': [401, 200, 200, 200, 200],
   'GET /lookups/banks': [401, 200, 200, 200, 200],
@@ -156,11 +165,14 @@ test.each(Object.entries(STATUSES_BY_ROUTE))('%s answers %j', async (route, expe
   expect(replies.map(reply => reply.status)).toEqual(expectedStatuses);
 });
 
-test.each(['GET /lookups/responses'])('%s lists a response only to its reader', async route => {
-  const replies = await callAsEveryCaller(route);
+test.each(['GET /responses', 'GET /lookups/responses'])(
+  '%s lists a response only to its reader',
+  async route => {
+    const replies = await callAsEveryCaller(route);
 
-  const readerNames = CALLER_NAMES.filter((_, index) =>
-    replies[index].text.includes(STORED_ANSWER),
-  );
-  expect(readerNames).toEqual(['memberWithAccess']);
-});
+    const readerNames = CALLER_NAMES.filter((_, index) =>
+      replies[index].text.includes(STORED_ANSWER),
+    );
+    expect(readerNames).toEqual(['memberWithAccess']);
+  },
+);

@@ -1,2 +1,3 @@
 export * from './answerSections.js';
+export * from './chosenListItems.js';
 export * from './strokes.js';

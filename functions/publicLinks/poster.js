@@ -1,10 +1,9 @@
 import { localizeText } from '@constata/core';
 import QRCode from 'qrcode';
-import { createPdf } from '../pages/createPdf.js';
+import { createPdf, PDF_COLORS as COLORS } from '../pages/createPdf.js';
 import { LOGO_SVG } from '../pages/layout.js';
 import { STRINGS } from './strings.js';
 
-const COLORS = { header: '#085CA7', onHeader: '#FFFFFF', text: '#121820', secondary: '#5A616B' };
 // Lengths are in points, on an A4 page.
 const PAGE_WIDTH = 596;
 const PAGE_MARGIN = 48;
@@ -30,7 +29,7 @@ function buildHeader(instanceName) {
   return {
     columns: [
       { svg: LOGO_SVG, width: 44, height: 44 },
-      { stack: names, color: COLORS.onHeader, alignment: 'left', marginTop: 3 },
+      { stack: names, color: COLORS.onPrimary, alignment: 'left', marginTop: 3 },
     ],
     columnGap: 14,
     margin: [PAGE_MARGIN, 32, PAGE_MARGIN, 0],
@@ -43,7 +42,7 @@ function buildTitleArea(formTitle, languages) {
   const [mainTitle, ...translations] = titles;
   const stack = [
     { text: mainTitle, bold: true, fontSize: 38 * scale, marginBottom: 6 },
-    ...translations.map(text => ({ text, fontSize: 20 * scale, color: COLORS.secondary })),
+    ...translations.map(text => ({ text, fontSize: 20 * scale, color: COLORS.secondaryText })),
   ];
   return {
     layout: 'noBorders',
@@ -62,7 +61,7 @@ export async function renderPosterPdf({ url, formTitle, instanceName, languages 
     info: { title: localizeText(formTitle, languages[0]), author: instanceName },
     pageMargins: [PAGE_MARGIN, HEADER_HEIGHT + 16, PAGE_MARGIN, 64],
     defaultStyle: { font: 'Inter', fontSize: 13, color: COLORS.text, alignment: 'center' },
-    background: { canvas: [{ ...headerBand, color: COLORS.header }] },
+    background: { canvas: [{ ...headerBand, color: COLORS.primary }] },
     header: buildHeader(instanceName),
     content: [
       buildTitleArea(formTitle, languages),
@@ -73,7 +72,7 @@ export async function renderPosterPdf({ url, formTitle, instanceName, languages 
         marginTop: 8,
       },
     ],
-    footer: { text: url, fontSize: 9, color: COLORS.secondary, margin: [PAGE_MARGIN, 12] },
+    footer: { text: url, fontSize: 9, color: COLORS.secondaryText, margin: [PAGE_MARGIN, 12] },
   });
   return pdf.getBuffer();
 }

@@ -1,0 +1,56 @@
+import { getAnnotationPaths, listAttachments } from '@constata/core';
+import pLimit from 'p-limit';
+import sharp from 'sharp';
+import { getUploadBlobId } from '../../media/uploadStore.js';
+
+// About 400 dpi at the printed size, so that a reader can zoom in.
+const LONG_EDGE_PIXELS = 900;
+const JPEG_QUALITY = 72;
+const PARALLEL_IMAGE_COUNT = 6;
+const IMAGE_FIELD_TYPES = ['photo', 'signature'];
+
+function buildAnnotationLayer(attachment, { width, height }) {
+  const paths = getAnnotationPaths(attachment).map(
+    ({ pathData, stroke, strokeWidth }) =>
+      `<path d="${pathData}" stroke="${stroke}" stroke-width="${strokeWidth}"/>`,
+  );
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}"
+    viewBox="0 0 ${attachment.width} ${attachment.height}" preserveAspectRatio="none"
+    fill="none" stroke-linecap="round" stroke-linejoin="round">${paths.join('')}</svg>`;
+  return { input: Buffer.from(svg) };
+}
+
+async function convertToDataUrl(bytes, attachment) {
+  const { data, info } = await sharp(bytes, { failOn: 'none', autoOrient: true })
+    .resize(LONG_EDGE_PIXELS, LONG_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const layers = attachment.annotations?.length ? [buildAnnotationLayer(attachment, info)] : [];
+  const jpeg = await sharp(data, { raw: info })
+    .composite(layers)
+    .jpeg({ quality: JPEG_QUALITY })
+    .toBuffer();
+  return `data:image/jpeg;base64,${jpeg.toString('base64')}`;
+}
+
+/**
+ * Returns a Map from each photo and signature attachment in `values` to a data URL of it: upright,
+ * reduced and with its annotations. A file that cannot be decoded maps to null, so that it does
+ * not cost everyone the report.
+ */
+export async function loadImages({ blobStore, logError }, form, values) {
+  const entries = listAttachments(form, values).filter(({ field }) =>
+    IMAGE_FIELD_TYPES.includes(field.type),
+  );
+  async function loadImage({ attachment }) {
+    const bytes = await blobStore.readBlob(getUploadBlobId(attachment.remoteKey));
+    try {
+      return [attachment, await convertToDataUrl(bytes, attachment)];
+    } catch (error) {
+      logError(new Error(`Upload ${attachment.remoteKey} cannot be decoded`, { cause: error }));
+      return [attachment, null];
+    }
+  }
+  return new Map(await pLimit(PARALLEL_IMAGE_COUNT).map(entries, loadImage));
+}
