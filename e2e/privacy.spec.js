@@ -2,6 +2,7 @@ import { PUBLIC_FORM_LINK } from '../dev/localInstance.js';
 import { LOOPBACK_HOST, PORTS } from '../dev/scripts/environment.js';
 import { closeConfirmation, expectSent } from './pages/confirmationPage.js';
 import { openDraft, openForm } from './pages/formListPage.js';
+import { endSession, joinAsGuest, startSession, waitUntilLive } from './pages/liveSessionPage.js';
 import { addFromGallery } from './pages/mediaPage.js';
 import { createSamplePhotos } from './pages/sampleMedia.js';
 import { signInWithPassword } from './pages/signInPage.js';
@@ -80,11 +81,19 @@ test('a full run contacts only the instance and sends no answer before Submit', 
   expect(listPathsContaining(requests, 'Confidential')).toEqual([]);
   expect(listApiWrites(requests)).toEqual([]);
 
-  await test.step('submit both', async () => {
+  await test.step('submit the public form', async () => {
     await formFill.submit();
     await expectSent(phone);
     await closeConfirmation(phone);
+  });
+
+  await test.step("share the member's form with a guest and submit it", async () => {
+    const guestPhone = await openPhone();
+    await recordRequests(guestPhone, requests);
     await openDraft(phone, MEMBER_ANSWER);
+    await joinAsGuest(guestPhone, await startSession(phone));
+    await waitUntilLive(guestPhone);
+    await endSession(phone);
     await formFill.submit();
     await expectSent(phone);
   });

@@ -1,23 +1,21 @@
 import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
-
-const MAX_FONT_SCALE_FOR_PLACEHOLDER = 1.3;
 
 /** `placeholder` is also the accessible name. With large text it shortens to "Search". */
 export function SearchInput({ value, onChangeText, placeholder, ...props }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const name = placeholder ?? t('search');
   return (
     <TextField
       role="searchbox"
       icon="search-outline"
       aria-label={name}
-      placeholder={fontScale > MAX_FONT_SCALE_FOR_PLACEHOLDER ? t('search') : name}
+      placeholder={isLargeText ? t('search') : name}
       value={value}
       onChangeText={onChangeText}
       autoCapitalize="none"

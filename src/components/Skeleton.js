@@ -1,22 +1,29 @@
-import { makeStyles, Skeleton as BaseSkeleton } from '@rneui/themed';
+import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, {
+  cancelAnimation,
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 import { Card } from './Card';
 
-/** One pulsing placeholder block. */
-export function Skeleton({ width, height = 14, style }) {
+const PULSE_DURATION_MS = 800;
+
+/** One pulsing placeholder block. RNEUI's Skeleton keeps animating after it is unmounted. */
+export function Skeleton({ width = '100%', height = 14, style }) {
   const styles = useStyles();
-  return (
-    <BaseSkeleton
-      aria-hidden
-      animation={useReducedMotion() ? 'none' : 'pulse'}
-      width={width}
-      height={height}
-      style={[styles.block, style]}
-      skeletonStyle={styles.pulse}
-    />
-  );
+  const opacity = useSharedValue(1);
+  const animatedOpacity = useAnimatedStyle(() => ({ opacity: opacity.get() }), [opacity]);
+
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
+    return () => cancelAnimation(opacity);
+  }, [opacity]);
+
+  return <Animated.View style={[styles.block, { width, height }, style, animatedOpacity]} />;
 }
 
 /** The loading state of a list of cards. */
@@ -40,7 +47,6 @@ export function SkeletonCards({ count = 4, style }) {
 
 const useStyles = makeStyles(({ colors, radii, spacing }) => ({
   block: { borderRadius: 6, backgroundColor: colors.neutralTint },
-  pulse: { backgroundColor: colors.inputBackground },
   cards: { gap: spacing.md },
   card: { flexDirection: 'row', alignItems: 'center' },
   tile: { borderRadius: radii.button },

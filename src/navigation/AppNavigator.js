@@ -3,7 +3,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
+import { CardStyleInterpolators, createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from '@rneui/themed';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
@@ -14,6 +14,13 @@ import { useSessionEndRedirect } from './useSessionEndRedirect';
 import { useSubmissionToasts } from './useSubmissionToasts';
 
 const Stack = createStackNavigator();
+
+// `animation: 'none'` takes covered screens out of the layout, and their lists lose their position.
+const INSTANT_SPEC = { animation: 'timing', config: { duration: 0 } };
+const INSTANT_TRANSITION = {
+  transitionSpec: { open: INSTANT_SPEC, close: INSTANT_SPEC },
+  cardStyleInterpolator: CardStyleInterpolators.forNoAnimation,
+};
 
 function selectAccountStatus(state) {
   if (selectMemberPrincipal(state)) {
@@ -38,7 +45,7 @@ export function AppNavigator() {
   };
   const screenOptions = {
     headerShown: false,
-    animation: isMotionReduced ? 'none' : 'default',
+    ...(isMotionReduced ? INSTANT_TRANSITION : { animation: 'default' }),
     cardStyle: { flex: 1 },
   };
 

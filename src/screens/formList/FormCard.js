@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card, IconTile, ListRow, showToast } from '../../components';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useServices } from '../../hooks/useServices';
 import { formatDay } from '../../i18n/timeFormats';
 
@@ -9,6 +10,8 @@ export function FormCard({ principal, form, title }) {
   const { t } = useTranslation('formList');
   const navigation = useNavigation();
   const { adapters, drafts } = useServices();
+  const isLargeText = useIsLargeText();
+  const icon = form.isPublic ? 'globe-outline' : 'document-text-outline';
   const date = formatDay(form.updatedAt);
 
   async function startDraft() {
@@ -31,9 +34,8 @@ export function FormCard({ principal, form, title }) {
   return (
     <Card isPadded={false}>
       <ListRow
-        leading={
-          <IconTile icon={form.isPublic ? 'globe-outline' : 'document-text-outline'} size={48} />
-        }
+        leading={!isLargeText && <IconTile icon={icon} size={48} />}
+        trailing={isLargeText ? null : undefined}
         title={title}
         subtitle={form.isPublic ? t('form.publicUpdated', { date }) : t('form.updated', { date })}
         onPress={startDraft}

@@ -2,9 +2,8 @@ import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSelector } from 'react-redux';
 import { Button, Icon, Text } from '../../components';
-import { selectDrafts } from '../../store/draftsSlice';
+import { useListedDrafts } from '../../hooks/useListedDrafts';
 import { SavedDrafts } from './SavedDrafts';
 import { WelcomeHero } from './WelcomeHero';
 
@@ -15,7 +14,7 @@ export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
-  const drafts = useSelector(state => selectDrafts(state, null));
+  const drafts = useListedDrafts();
   const isCompact = height / fontScale < MIN_HEIGHT_FOR_ILLUSTRATION || drafts.length > 1;
 
   return (
