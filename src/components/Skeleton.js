@@ -1,4 +1,5 @@
 import { makeStyles } from '@rneui/themed';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, {
