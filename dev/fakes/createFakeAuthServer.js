@@ -23,6 +23,7 @@ export function createFakeAuthServer() {
   const router = createFakeRouter();
   const disabledUserIds = new Set();
   let issuedTokenCount = 0;
+  let expiredTokenCount = 0;
 
   // The custom token doubles as the refresh token, so no session state is needed.
   function issueIdToken(customToken, formatReply) {
@@ -55,5 +56,14 @@ export function createFakeAuthServer() {
     }));
   });
 
-  return { ...router, disableUser: userId => disabledUserIds.add(userId) };
+  return {
+    ...router,
+    disableUser: userId => disabledUserIds.add(userId),
+    isTokenExpired: idToken => decodeFakeToken(idToken).jti <= expiredTokenCount,
+
+    /** Expires every ID token issued so far, whatever the phone's clock says. */
+    expireTokens() {
+      expiredTokenCount = issuedTokenCount;
+    },
+  };
 }

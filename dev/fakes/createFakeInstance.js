@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { PROJECT_ID, WORKSPACE_HOST } from '../localInstance.js';
 import { AUTH_HOSTS, createFakeAuthServer } from './createFakeAuthServer.js';
 import { createErrorReply, createFakeRouter } from './createFakeRouter.js';
@@ -16,7 +17,7 @@ function summarizeForm({ id, version, title, updatedAt, isPublic = false }) {
 }
 
 /**
- * An in-memory instance with the routes for forms, lists and responses. It checks no caller and
+ * An in-memory instance with the routes for forms, lists and responses. It checks no access and
  * validates nothing: the server's own tests cover that. Features add routes with `addRoute`.
  */
 export function createFakeInstance({
@@ -49,7 +50,10 @@ export function createFakeInstance({
       }
       responses.set(id, { ...body, id, submittedAt: new Date().toISOString() });
     }
-    return { id, submittedAt: responses.get(id).submittedAt };
+    const { values, submittedAt } = responses.get(id);
+    return isEqual(values, body.values)
+      ? { id, submittedAt }
+      : createErrorReply(409, 'responseConflict');
   }
 
   router.addRoute('GET /instance', () => ({ ...DEFAULT_SETTINGS, ...settings }));
@@ -86,7 +90,10 @@ export function createFakeInstance({
     async handleRequest(request) {
       const requestHost = new URL(request.url).host;
       if (requestHost === host) {
-        return router.handleRequest(request);
+        const idToken = request.headers.get('Authorization');
+        return idToken && auth.isTokenExpired(idToken)
+          ? createErrorReply(401, 'unauthenticated')
+          : router.handleRequest(request);
       }
       if (AUTH_HOSTS.includes(requestHost)) {
         return auth.handleRequest(request);

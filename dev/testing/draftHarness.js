@@ -27,6 +27,21 @@ export function enterValues(editor, valuesByPath) {
   return editor.applyEdits(edits);
 }
 
+/** Truncates the stored entry of `draftId` whose key starts with `keyPrefix`. */
+export function corruptEntry(app, keyPrefix, draftId) {
+  const { entries } = app.adapters.keyValueStorage;
+  const key = [...entries.keys()].find(
+    name => name.startsWith(keyPrefix) && name.endsWith(draftId),
+  );
+  entries.set(key, entries.get(key).slice(0, -1));
+}
+
+/** Sets the phones' clock off by `errorMs` while the session server's clock stays right. */
+export function changePhoneClock({ instance }, errorMs) {
+  jest.setSystemTime(Date.now() + errorMs);
+  instance.sessions.advanceClock(-errorMs);
+}
+
 /** Runs each test of the calling file on Jest's fake clock. */
 export function installFakeTimers() {
   beforeEach(() =>

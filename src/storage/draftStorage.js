@@ -1,19 +1,30 @@
 import { getPrincipalKey } from '@constata/core';
 
 const SUMMARY_PREFIX = 'drafts/';
+const SUMMARY_COPY_PREFIX = 'draftCopies/';
 const VALUES_PREFIX = 'draftValues/';
+const PREFIXES = [SUMMARY_PREFIX, SUMMARY_COPY_PREFIX, VALUES_PREFIX];
 
 function getDraftKey(prefix, principal, draftId = '') {
   return `${prefix}${getPrincipalKey(principal)}/${draftId}`;
 }
 
-/** A draft's summary and values are separate entries, so that launching reads no values. */
+/**
+ * A draft's summary and values are separate entries, so that launching reads no values. The summary
+ * is stored twice, because the values cannot be opened without it.
+ */
 export function createDraftStorage(storage, logger) {
+  function readSummaryCopy(summaryKey) {
+    const copyKey = summaryKey.replace(SUMMARY_PREFIX, SUMMARY_COPY_PREFIX);
+    return storage.getItem(copyKey).catch(logger.logError);
+  }
+
   return {
     async listDrafts() {
       const { items, errors } = await storage.listItems(SUMMARY_PREFIX);
       errors.forEach(error => logger.logError(error));
-      return items.filter(draft => draft?.id && draft.principal);
+      const copies = await Promise.all(errors.map(({ key }) => readSummaryCopy(key)));
+      return [...items, ...copies].filter(draft => draft?.id && draft.principal);
     },
 
     /** Includes the ids of drafts whose entries are corrupt. */
@@ -22,6 +33,7 @@ export function createDraftStorage(storage, logger) {
       return keys.map(key => key.split('/').at(-1));
     },
 
+    /** Rejects with a SyntaxError if the entry is corrupt. */
     async readValues({ principal, id }) {
       return (await storage.getItem(getDraftKey(VALUES_PREFIX, principal, id))) ?? {};
     },
@@ -30,20 +42,19 @@ export function createDraftStorage(storage, logger) {
     writeDraft(draft, values) {
       return storage.setItems({
         [getDraftKey(SUMMARY_PREFIX, draft.principal, draft.id)]: draft,
+        [getDraftKey(SUMMARY_COPY_PREFIX, draft.principal, draft.id)]: draft,
         ...(values && { [getDraftKey(VALUES_PREFIX, draft.principal, draft.id)]: values }),
       });
     },
 
     removeDraft({ principal, id }) {
-      return storage.removeItems([
-        getDraftKey(SUMMARY_PREFIX, principal, id),
-        getDraftKey(VALUES_PREFIX, principal, id),
-      ]);
+      return storage.removeItems(PREFIXES.map(prefix => getDraftKey(prefix, principal, id)));
     },
 
     async removeDrafts(principal) {
-      await storage.removeByPrefix(getDraftKey(SUMMARY_PREFIX, principal));
-      await storage.removeByPrefix(getDraftKey(VALUES_PREFIX, principal));
+      for (const prefix of PREFIXES) {
+        await storage.removeByPrefix(getDraftKey(prefix, principal));
+      }
     },
   };
 }

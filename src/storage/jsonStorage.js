@@ -13,7 +13,7 @@ export function createJsonStorage(keyValueStorage) {
     return JSON.parse(await keyValueStorage.getItem(key));
   }
 
-  /** Reads every entry under `prefix`. Corrupt entries are returned as `errors`, not thrown. */
+  /** Reads every entry under `prefix`. Each corrupt entry is returned in `errors`, with its `key`. */
   async function listItems(prefix) {
     const textsByKey = await keyValueStorage.getMany(await listKeys(prefix));
     const items = [];
@@ -21,8 +21,9 @@ export function createJsonStorage(keyValueStorage) {
     for (const [key, text] of Object.entries(textsByKey)) {
       try {
         items.push(JSON.parse(text));
-      } catch (error) {
-        errors.push(new Error(`Storage entry ${key} is not valid JSON`, { cause: error }));
+      } catch (cause) {
+        const error = new Error(`Storage entry ${key} is not valid JSON`, { cause });
+        errors.push(Object.assign(error, { key }));
       }
     }
     return { items, errors };

@@ -23,18 +23,15 @@ export const { selectAll: selectAllDrafts, selectById: selectDraft } = draftsAda
   state => state.drafts,
 );
 
-/**
- * Selects the stored drafts that the current user may see, newest first: those of `memberPrincipal`
- * (null when signed out) and those that belong to no account.
- */
+/** Returns whether a draft belongs to `memberPrincipal` (null when signed out) or to no account. */
+export function isDraftAccessible({ principal }, memberPrincipal) {
+  const memberKey = memberPrincipal && getPrincipalKey(memberPrincipal);
+  return principal.type !== 'member' || getPrincipalKey(principal) === memberKey;
+}
+
+/** Selects the stored drafts that `memberPrincipal` may see, newest first. */
 export const selectDrafts = createSelector(
-  [
-    selectAllDrafts,
-    (_state, memberPrincipal) => memberPrincipal && getPrincipalKey(memberPrincipal),
-  ],
-  (drafts, memberKey) =>
-    drafts.filter(
-      ({ isStored, principal }) =>
-        isStored && (principal.type !== 'member' || getPrincipalKey(principal) === memberKey),
-    ),
+  [selectAllDrafts, (_state, memberPrincipal) => memberPrincipal],
+  (drafts, memberPrincipal) =>
+    drafts.filter(draft => draft.isStored && isDraftAccessible(draft, memberPrincipal)),
 );

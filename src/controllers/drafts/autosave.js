@@ -46,10 +46,10 @@ export function createAutosave({ writeValues, onStatusChange, logger }) {
   }
 
   function getStatus() {
-    if (hasFailed) {
-      return 'failed';
+    if (savedChangeCount === changeCount) {
+      return 'saved';
     }
-    return savedChangeCount === changeCount ? 'saved' : 'saving';
+    return hasFailed ? 'failed' : 'saving';
   }
 
   return { recordChange, saveChanges, cancelScheduledSave, getStatus };

@@ -1,4 +1,5 @@
 import {
+  corruptEntry,
   enterValues,
   installFakeTimers,
   openNewDraft,
@@ -18,14 +19,6 @@ const listDrafts = (app, principal = app.principal) =>
 async function readValuesAfterRestart(app, { draftId }) {
   const { services } = await app.restart({ isOnline: false });
   return (await services.drafts.openDraft(draftId)).getValues();
-}
-
-function corruptEntry(app, keyPrefix, { draftId }) {
-  const { entries } = app.adapters.keyValueStorage;
-  const key = [...entries.keys()].find(
-    name => name.startsWith(keyPrefix) && name.endsWith(draftId),
-  );
-  entries.set(key, '{"id":');
 }
 
 installFakeTimers();
@@ -166,8 +159,17 @@ test.each(['drafts/', 'draftValues/'])(
     const otherEditor = await openNewDraft(app, form, { tenant: 'Favre' });
     await jest.advanceTimersByTimeAsync(500);
 
-    corruptEntry(app, keyPrefix, editor);
+    corruptEntry(app, keyPrefix, editor.draftId);
 
     expect(await readValuesAfterRestart(app, otherEditor)).toEqual({ tenant: 'Favre' });
   },
 );
+
+test('a draft whose summary is corrupt opens with its values', async () => {
+  const { app, editor } = await startAppWithDraft(FIELDS, { tenant: 'Rossi' });
+  await editor.release();
+
+  corruptEntry(app, 'drafts/', editor.draftId);
+
+  expect(await readValuesAfterRestart(app, editor)).toEqual({ tenant: 'Rossi' });
+});

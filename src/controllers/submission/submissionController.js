@@ -8,6 +8,25 @@ import { createSubmissionQueue } from './submissionQueue';
 // The server answers with these before it stores anything.
 const UNPROCESSED_REQUEST_CODES = ['unauthenticated', 'rateLimited'];
 
+// No retry repairs corrupt values, so they count as a refusal.
+function throwOpeningError(error) {
+  throw error instanceof SyntaxError ? new ApiError('draftUnreadable', { cause: error }) : error;
+}
+
+/** Returns what the ApiError `error` changes in a summary, given its state before the attempt. */
+function getFailureChanges({ isDeliveryUncertain }, error) {
+  if (UNPROCESSED_REQUEST_CODES.includes(error.code)) {
+    return { isDeliveryUncertain };
+  }
+  // A repeated request skips the uploads, which may have expired. The next attempt sends them.
+  if (error.code === 'mediaIncomplete' && isDeliveryUncertain) {
+    return { isDeliveryUncertain: false };
+  }
+  return error.isTransient
+    ? null
+    : { status: 'refused', failureCode: error.code, isDeliveryUncertain: false };
+}
+
 /** Sends each submitted draft exactly once. The queue is the drafts with the status 'queued'. */
 export function createSubmissionController({ store, drafts, getApiClient, appState, logger }) {
   const preparationSteps = [];
@@ -21,7 +40,7 @@ export function createSubmissionController({ store, drafts, getApiClient, appSta
     let editor;
     let delivery;
     try {
-      editor = await drafts.openDraft(draftId);
+      editor = await drafts.openDraft(draftId).catch(throwOpeningError);
       delivery = await deliverDraft(queuedDraft, editor);
     } catch (error) {
       await recordFailure(queuedDraft, error);
@@ -33,7 +52,7 @@ export function createSubmissionController({ store, drafts, getApiClient, appSta
     }
   }
 
-  /** Resolves to the delivered submission, or to null if the user cancelled it meanwhile. */
+  /** Resolves to the delivered submission, or to null if it was cancelled or deleted meanwhile. */
   async function deliverDraft({ id: draftId, submitCount }, editor) {
     for (const runStep of preparationSteps) {
       await runStep(editor);
@@ -52,6 +71,11 @@ export function createSubmissionController({ store, drafts, getApiClient, appSta
     const { form, listsById } = editor;
     const values = omitLocalPropertiesFromValues(form, getVisibleValues(form, editor.getValues()));
     const reply = await putResponse(getApiClient(draft.principal), draft, values);
+    // After a sign-out during the request, listeners would refill the cache that it cleared.
+    if (!drafts.getDraft(draftId)) {
+      return null;
+    }
+    // Listeners run before the deletion, so that a kill repeats them at the next launch.
     const delivery = { draft, form, listsById, values, reply };
     await Promise.all(submittedListeners.notifyListeners(delivery)).catch(logger.logError);
     store.dispatch(setSubmission({ draftId, phase: 'sent', draft, reply }));
@@ -59,18 +83,19 @@ export function createSubmissionController({ store, drafts, getApiClient, appSta
     return delivery;
   }
 
-  async function recordFailure({ id: draftId, isDeliveryUncertain }, error) {
+  async function recordFailure(queuedDraft, error) {
     if (!(error instanceof ApiError)) {
       throw error;
     }
-    if (UNPROCESSED_REQUEST_CODES.includes(error.code)) {
-      await drafts.updateDraft(draftId, { isDeliveryUncertain });
-    } else if (!error.isTransient) {
-      const refusal = { status: 'refused', failureCode: error.code, isDeliveryUncertain: false };
-      const draft = await drafts.updateDraft(draftId, refusal);
-      if (draft) {
-        refusedListeners.notifyListeners({ draft, error });
-      }
+    const changes = getFailureChanges(queuedDraft, error);
+    const { status, submitCount } = drafts.getDraft(queuedDraft.id) ?? {};
+    const isCancelled = status === 'editing' || submitCount !== queuedDraft.submitCount;
+    if (!changes || isCancelled) {
+      return;
+    }
+    const draft = await drafts.updateDraft(queuedDraft.id, changes);
+    if (draft && changes.status === 'refused') {
+      refusedListeners.notifyListeners({ draft, error });
     }
   }
 

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
+import { selectMemberPrincipal } from '../../store/accountSlice';
 import { selectIsKnownOnline } from '../../store/connectivitySlice';
-import { selectAllDrafts, selectDraft } from '../../store/draftsSlice';
+import { isDraftAccessible, selectAllDrafts, selectDraft } from '../../store/draftsSlice';
 
 // One long upload or unanswered request must not hold up the other drafts.
 const PARALLEL_SUBMISSION_COUNT = 3;
@@ -15,6 +16,7 @@ function getRetryDelayMs(retryIndex) {
 /**
  * Calls `sendDraft(draftId)` for each draft with the status 'queued' until it has left that status:
  * on launch, reconnection, sign-in and return to the foreground, and with backoff in between.
+ * A member's drafts wait while that member is not signed in.
  */
 export function createSubmissionQueue({ store, appState, sendDraft, logger }) {
   const limitSubmissions = pLimit(PARALLEL_SUBMISSION_COUNT);
@@ -25,8 +27,12 @@ export function createSubmissionQueue({ store, appState, sendDraft, logger }) {
 
   function canSendDraft(draftId) {
     const state = store.getState();
+    const draft = selectDraft(state, draftId);
     return (
-      isRunning && selectIsKnownOnline(state) && selectDraft(state, draftId)?.status === 'queued'
+      isRunning &&
+      selectIsKnownOnline(state) &&
+      draft?.status === 'queued' &&
+      isDraftAccessible(draft, selectMemberPrincipal(state))
     );
   }
 
