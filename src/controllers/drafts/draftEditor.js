@@ -21,8 +21,9 @@ export function createDraftEditor({
   const editListeners = createListenerSet();
   const stateListeners = createListenerSet();
   const closeListeners = createListenerSet();
+  const saveListeners = createListenerSet();
   const autosave = createAutosave({
-    writeValues: () => writeDraft(editor),
+    writeValues: () => Promise.all([...saveListeners.notifyListeners(), writeDraft(editor)]),
     onStatusChange: stateListeners.notifyListeners,
     logger,
   });
@@ -55,6 +56,8 @@ export function createDraftEditor({
     subscribe: stateListeners.addListener,
     onEdits: editListeners.addListener,
     onClosed: closeListeners.addListener,
+    /** `listener()` stores data that belongs to the values. If it rejects, the save has failed. */
+    onSave: saveListeners.addListener,
 
     /**
      * Applies all of `edits` and returns null, or none and returns the refusal `{ code, params }`.

@@ -68,11 +68,15 @@ export function createDraftsController({ store, storage, forms, appState, logger
         return undefined;
       }
       const properties = typeof changes === 'function' ? changes(currentDraft) : changes;
-      const draft = { ...currentDraft, ...properties, isStored: true };
-      await draftStorage.writeDraft(draft, values);
-      store.dispatch(setDraft(draft));
-      return draft;
+      await draftStorage.writeDraft({ ...currentDraft, ...properties, isStored: true }, values);
+      stageDraftChanges(draftId, { ...properties, isStored: true });
+      return getDraft(draftId);
     });
+  }
+
+  /** Applies `changes` to the summary at once. They are stored together with the next write. */
+  function stageDraftChanges(draftId, changes) {
+    store.dispatch(setDraft({ ...getDraft(draftId), ...changes }));
   }
 
   function writeDraft({ draftId, form, listsById, getValues, getOutline }) {
@@ -127,6 +131,7 @@ export function createDraftsController({ store, storage, forms, appState, logger
     createDraft,
     getDraft,
     updateDraft,
+    stageDraftChanges,
     deleteDraft,
     deleteDrafts,
     openDraft: editorPool.acquireEditor,
