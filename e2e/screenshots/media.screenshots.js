@@ -1,6 +1,7 @@
 import { FormFillPage } from '../pages/FormFillPage.js';
 import { openDraft, openForm } from '../pages/formListPage.js';
 import { closeConfirmation } from '../pages/confirmationPage.js';
+import { returnToForm, startSession } from '../pages/liveSessionPage.js';
 import {
   addFromGallery,
   drawAnnotation,
@@ -141,4 +142,14 @@ test('missing file', async () => {
   await captureScreenshot(phone, 'missing-file');
   await getTile(phone, card, 'photo', 1).click();
   await captureScreenshot(phone, 'viewer-failed');
+});
+
+test('not shared yet', async () => {
+  await startSession(phone);
+  await returnToForm(phone);
+  await phone.setOffline(true);
+  const card = await formFill.showCard('photos');
+  await addFromGallery(phone, card, await createSamplePhotos(1));
+  await expect(card).toContainText(phone.t('media:sharing.failed'));
+  await captureScreenshot(phone, 'not-shared');
 });
