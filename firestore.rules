@@ -85,10 +85,11 @@ service cloud.firestore {
 
       match /presence/{participantId} {
         function isValidPresence(presence) {
-          return presence.keys().hasOnly(['schemaVersion', 'fieldPath', 'isSending', 'at'])
+          return presence.keys().hasOnly(['schemaVersion', 'fieldPath', 'isSending', 'pingId', 'at'])
             && presence.schemaVersion == 1
             && presence.at == request.time
             && presence.isSending is bool
+            && presence.pingId is int
             && (presence.fieldPath == null || presence.fieldPath.matches('[\\w.-]{1,259}'));
         }
 

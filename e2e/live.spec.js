@@ -150,3 +150,25 @@ test("submitting stores both phones' answers and ends the session for the guest"
   expect(values).toEqual({ tenant: 'Rossi', internal: 'Late payer' });
   await expect(getText(guest, 'live:ended.allArrived')).toBeVisible();
 });
+
+test('Submit warns about a guest who has just lost the connection', async ({ host, guest }) => {
+  await guest.setOffline(true);
+
+  await host.form.submit();
+
+  await expect(host.page.getByText('Luca Rossi is not connected.')).toBeVisible();
+});
+
+test('a silent outage shows "Reconnecting…" within 6 s, and the edit arrives after it', async ({
+  host,
+  guest,
+}) => {
+  const firestoreUrl = /google\.firestore\.v1/;
+  await guest.page.route(firestoreUrl, () => {});
+
+  await guest.form.fillField('tenant', 'Rossi');
+
+  await expect(getLiveBar(guest)).toContainText('Reconnecting…', { timeout: 6000 });
+  await guest.page.route(firestoreUrl, route => route.continue());
+  await expect(host.form.getInput('tenant')).toHaveValue('Rossi');
+});

@@ -27,7 +27,13 @@ function createClient(firestore, ownerId) {
     readPresence: () => presence.parent.get(),
     writeEdit: fields => edit.set({ ...commonFields, ...editFields, ...fields }),
     writePresence: fields =>
-      presence.set({ ...commonFields, fieldPath: 'remarks', isSending: false, ...fields }),
+      presence.set({
+        ...commonFields,
+        fieldPath: 'remarks',
+        isSending: false,
+        pingId: 0,
+        ...fields,
+      }),
     deleteEdit: () => edit.delete(),
     deletePresence: () => presence.delete(),
   };

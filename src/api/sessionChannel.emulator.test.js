@@ -1,7 +1,6 @@
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore';
 import { createFakeAdapters } from '../../dev/fakes/createFakeAdapters';
-import { createFakeCustomToken } from '../../dev/fakes/createFakeAuthServer';
 import { createFakeInstance } from '../../dev/fakes/createFakeInstance';
 import { startTestServer } from '../../dev/testing/serverHarness';
 import { startServerSession } from '../../dev/testing/serverSessions';
@@ -12,7 +11,8 @@ import { createSessionsApi } from './sessionsApi';
 async function createFakeFixture() {
   const instance = createFakeInstance();
   const { fetch, sessionChannels } = createFakeAdapters({ instance });
-  const getAuthHeaders = () => ({ Authorization: `Bearer ${createFakeCustomToken('host')}` });
+  const claims = Buffer.from(JSON.stringify({ sub: 'host' })).toString('base64url');
+  const getAuthHeaders = () => ({ Authorization: `Bearer header.${claims}.unsigned` });
   const api = createSessionsApi(
     createHttpClient({ fetch, baseUrl: `https://${instance.host}/api`, getAuthHeaders }),
   );
@@ -95,7 +95,11 @@ describe.each([
   test('delivers presence', async () => {
     const delivery = waitForEvent('onPresenceDocuments', documents => documents.length > 0);
 
-    await fixture.channel.writePresence(fixture.hostId, { fieldPath: 'note', isSending: false });
+    await fixture.channel.writePresence(fixture.hostId, {
+      fieldPath: 'note',
+      isSending: false,
+      pingId: 0,
+    });
 
     expect(await delivery).toMatchObject([{ id: fixture.hostId, fieldPath: 'note' }]);
   });

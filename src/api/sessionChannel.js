@@ -75,8 +75,8 @@ export async function openFirestoreSessionChannel(firestore, sessionId) {
       return batch.commit();
     },
 
-    writePresence(participantId, { fieldPath, isSending }) {
-      const fields = { schemaVersion: 1, fieldPath, isSending, at: sdk.serverTimestamp() };
+    writePresence(participantId, { fieldPath, isSending, pingId }) {
+      const fields = { schemaVersion: 1, fieldPath, isSending, pingId, at: sdk.serverTimestamp() };
       return sdk.setDoc(sdk.doc(presence, participantId), fields);
     },
 

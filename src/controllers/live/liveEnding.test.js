@@ -76,6 +76,21 @@ describe('the host', () => {
   });
 });
 
+describe('the ping before the end', () => {
+  test.each([
+    ['connected', true],
+    ['disconnected', false],
+  ])('reports a guest who is %s at this moment', async (status, isOnline) => {
+    const { host, guest } = await startTwoPhones();
+    guest.setOnline(isOnline);
+
+    const participants = host.services.liveSessions.pingParticipants(host.draftId);
+    await advanceTime(3000);
+
+    expect(await participants).toMatchObject([{ displayName: 'Luca Rossi', status }]);
+  });
+});
+
 describe('submitting', () => {
   test("ends the session and sends everyone's answers", async () => {
     const { host, guest } = await startTwoPhones({ internal: 'Late payer' });

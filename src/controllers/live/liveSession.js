@@ -98,6 +98,13 @@ export async function openLiveSession(dependencies, record, onClosed) {
     dismissConflicts: draftSync.dismissConflicts,
     focusField: setFocusedPath,
 
+    /** Returns the id that the presence of each connected participant will repeat. */
+    sendPing() {
+      const pingId = membership.getServerTimeMs();
+      supervisor.getConnection()?.sendPing(pingId);
+      return pingId;
+    },
+
     blurField(fieldPath) {
       if (focusedPath === fieldPath) {
         setFocusedPath(null);

@@ -5,6 +5,7 @@ import { addEndNotice } from '../../store/liveSessionsSlice';
 import { createSessionEntry } from './sessionEntry';
 import { createSessionExit } from './sessionExit';
 import { createSessionRegistry } from './sessionRegistry';
+import { waitForPingReplies } from './waitForPingReplies';
 
 /** Runs the live sessions of this phone. A participant leaves one by deleting the shared draft. */
 export function createLiveSessionsController(dependencies) {
@@ -71,6 +72,12 @@ export function createLiveSessionsController(dependencies) {
     onGuestJoined: entry.onGuestJoined,
     endSession,
     dismissEndNotice: draftId => exit.dismissEndNotice(draftId).catch(logError),
+
+    /** Resolves to the current states of the host's other participants. */
+    async pingParticipants(draftId) {
+      const liveSession = await registry.getLiveSession(draftId);
+      return liveSession ? waitForPingReplies(store, draftId, liveSession.sendPing()) : [];
+    },
 
     async removeParticipant(draftId, participantId) {
       const { principal, session } = registry.getRecord(draftId);

@@ -1,10 +1,10 @@
 import { isGuestId } from '@constata/core';
 
-function getPresenceStatus(presence) {
+function getPresenceStatus(presence, requiredPingId) {
   if (!presence) {
     return 'connecting';
   }
-  if (!presence.isConnected) {
+  if (!presence.isConnected || presence.pingId < requiredPingId) {
     return 'disconnected';
   }
   return presence.isSending ? 'sending' : 'connected';
@@ -21,7 +21,8 @@ function getRole(session, participantId) {
  * Returns the participants of `liveSession` with their `role`, `isSelf`, `fieldPath` and `status`.
  * The status of others is 'unknown' while this phone is not connected.
  */
-export function listParticipantStates({ session, principal, presenceById, connectionStatus }) {
+export function listParticipantStates(liveSession, requiredPingId = 0) {
+  const { session, principal, presenceById, connectionStatus } = liveSession;
   return session.participants.map(participant => {
     const state = { ...participant, role: getRole(session, participant.id) };
     if (participant.id === principal.userId) {
@@ -31,6 +32,10 @@ export function listParticipantStates({ session, principal, presenceById, connec
       return { ...state, status: 'unknown' };
     }
     const presence = presenceById[participant.id];
-    return { ...state, status: getPresenceStatus(presence), fieldPath: presence?.fieldPath };
+    return {
+      ...state,
+      status: getPresenceStatus(presence, requiredPingId),
+      fieldPath: presence?.fieldPath,
+    };
   });
 }

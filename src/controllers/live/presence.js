@@ -45,16 +45,16 @@ export function createPresenceReporter({ getPresence, writePresence, onError }) 
 }
 
 /**
- * Returns a function that converts presence documents to `{ isConnected, isSending, fieldPath }`
- * by participant id. The newest heartbeat serves as the current time, so no phone's clock matters.
+ * Returns a function that converts presence documents to each participant's presence by id.
+ * The newest heartbeat serves as the current time, so no phone's clock matters.
  */
 export function createPresenceReader() {
   let serverTimeMs = 0;
   return function readPresence(documents) {
     serverTimeMs = Math.max(serverTimeMs, ...documents.map(document => document.storedAtMs));
-    const entries = documents.map(({ id, fieldPath, isSending, storedAtMs }) => {
+    const entries = documents.map(({ id, fieldPath, isSending, pingId, storedAtMs }) => {
       const isConnected = serverTimeMs - storedAtMs < HEARTBEAT_TIMEOUT_MS;
-      return [id, { isConnected, isSending, fieldPath: isConnected ? fieldPath : null }];
+      return [id, { isConnected, isSending, pingId, fieldPath: isConnected ? fieldPath : null }];
     });
     return Object.fromEntries(entries);
   };

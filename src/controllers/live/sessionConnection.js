@@ -23,6 +23,8 @@ export function openSessionConnection({
 }) {
   const { appState, connectivity, logger } = adapters;
   const readPresence = createPresenceReader();
+  // Every phone answers the host's ping by repeating its id.
+  let pingId = 0;
   let isStopped = false;
 
   const monitor = createConnectionMonitor({
@@ -62,6 +64,20 @@ export function openSessionConnection({
     );
   }
 
+  function receivePresence(documents) {
+    const presenceById = readPresence(documents);
+    documents.forEach(document => membership.observeServerTime(document.storedAtMs));
+    membership.setPresence(presenceById);
+    sendPing(presenceById[membership.getSession().hostUserId]?.pingId);
+  }
+
+  function sendPing(nextPingId) {
+    if (nextPingId > pingId) {
+      pingId = nextPingId;
+      presenceReporter.reportChange();
+    }
+  }
+
   const editWriter = createCoalescingWriter({
     write: writeNextBatch,
     getIntervalMs: () =>
@@ -69,7 +85,7 @@ export function openSessionConnection({
     onError: listeners.onRefusal,
   });
   const presenceReporter = createPresenceReporter({
-    getPresence: () => ({ fieldPath: getFocusedPath(), isSending: hasBacklog() }),
+    getPresence: () => ({ fieldPath: getFocusedPath(), isSending: hasBacklog(), pingId }),
     writePresence: presence =>
       monitor.trackRequest(channel.writePresence(editor.principal.userId, presence)),
     onError: listeners.onRefusal,
@@ -81,10 +97,7 @@ export function openSessionConnection({
     appState.subscribe(isActive => isActive && presenceReporter.sendHeartbeat()),
     channel.subscribe({
       onSession: listeners.onSession,
-      onPresenceDocuments(documents) {
-        documents.forEach(document => membership.observeServerTime(document.storedAtMs));
-        membership.setPresence(readPresence(documents));
-      },
+      onPresenceDocuments: receivePresence,
       onEditDocuments(documents, { isSynced }) {
         draftSync.receiveDocuments(documents, { isSynced });
         monitor.setIsSynced(isSynced);
@@ -95,6 +108,7 @@ export function openSessionConnection({
 
   return {
     sendEdits: editWriter.requestWrite,
+    sendPing,
     sendPresence: presenceReporter.reportChange,
     stop() {
       isStopped = true;

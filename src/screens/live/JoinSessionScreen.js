@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   Avatar,
-  Banner,
   Button,
   Card,
   Header,
@@ -34,12 +33,17 @@ export function JoinSessionScreen({ navigation, route: { params = {} } }) {
     }
   }
 
+  const footer = (
+    <>
+      {errors.root && (
+        <InlineMessage message={`${getErrorText(errors.root)}. ${getErrorHint(errors.root)}`} />
+      )}
+      <Button label={t('submit')} isLoading={isSubmitting} onPress={submitForm} />
+    </>
+  );
+
   return (
-    <Screen
-      background="card"
-      header={<Header title={t('header')} />}
-      footer={<Button label={t('submit')} isLoading={isSubmitting} onPress={submitForm} />}
-    >
+    <Screen background="card" header={<Header title={t('header')} />} footer={footer}>
       <Introduction icon="people-outline" title={t('title')} lead={t('lead')} />
       <CodeInput
         ref={fields.code.ref}
@@ -53,14 +57,6 @@ export function JoinSessionScreen({ navigation, route: { params = {} } }) {
       {errors.code && <InlineMessage message={getErrorText(errors.code)} />}
       {errors.code && errors.code.type !== 'incompleteCode' && (
         <Text variant="secondary">{getErrorHint(errors.code)}</Text>
-      )}
-      {errors.root && (
-        <Banner
-          isInset
-          tone="error"
-          title={getErrorText(errors.root)}
-          message={getErrorHint(errors.root)}
-        />
       )}
       {isMember ? (
         <Card isPadded={false}>

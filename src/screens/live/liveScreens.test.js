@@ -61,12 +61,27 @@ describe('Session Host', () => {
   test('Submit warns about a participant who is still sending', async () => {
     const { host, guest } = await renderSessionWithGuest();
     guest.enterValues({ 'photos.a': buildPhoto() });
-    await screen.findByText('Guest · sending…', {}, { timeout: 5000 });
+    await screen.findByText('Guest · sending…');
 
     await pressButton(host, 'Back to form');
     await pressButton(host, 'Submit');
 
     expect(await screen.findByText(/Luca Rossi is still sending/)).toBeOnTheScreen();
+  });
+
+  test('Submit stops when an answer changes during the warning', async () => {
+    const { host, guest } = await renderSessionWithGuest();
+    guest.enterValues({ 'photos.a': buildPhoto() });
+    await pressButton(host, 'Back to form');
+    await pressButton(host, 'Submit');
+    await screen.findByText('Submit and end the session?');
+    guest.enterValues({ tenant: 'Rossi' });
+    await screen.findByDisplayValue('Rossi');
+
+    await pressButton(host, 'Submit anyway');
+
+    expect(await screen.findByText(/has just changed an answer/)).toBeOnTheScreen();
+    expect(host.services.drafts.getDraft(host.editor.draftId).status).toBe('editing');
   });
 });
 
@@ -106,7 +121,7 @@ describe('Join', () => {
 
     await joinSession();
 
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(await screen.findByText(expectedText, { exact: false })).toBeOnTheScreen();
   });
 
   test("a pasted link opens the form with each answer's last editor", async () => {

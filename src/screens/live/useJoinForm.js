@@ -51,7 +51,8 @@ export function useJoinForm(params) {
         navigation.reset({ routes: [homeRoute, { name: 'FormFill', params: { draftId } }] });
       }
     } catch (error) {
-      setError(FIELD_NAMES_BY_ERROR_CODE[error.code] ?? 'root', { type: error.code ?? 'unknown' });
+      const fieldName = FIELD_NAMES_BY_ERROR_CODE[error.code] ?? 'root';
+      setError(fieldName, { type: error.code ?? 'unknown' }, { shouldFocus: true });
     }
   }
 

@@ -17,7 +17,7 @@ export function useSessionActions(draftId) {
   async function runConfirmedAction(key, { warning, ...params }, runAction) {
     const isConfirmed = await confirm({
       title: t(`${key}.title`, params),
-      message: [warning, t(`${key}.message`)].filter(Boolean).join('\n\n'),
+      message: warning ?? t(`${key}.message`),
       confirmLabel: t(`${key}.action`),
       isDestructive: true,
     });
@@ -32,15 +32,19 @@ export function useSessionActions(draftId) {
   return {
     isEnding,
 
-    endSession: () =>
-      runConfirmedAction('end', { warning: getEndWarning() }, async () => {
+    async endSession() {
+      setIsEnding(true);
+      const warning = await getEndWarning();
+      setIsEnding(false);
+      await runConfirmedAction('end', { warning }, async () => {
         setIsEnding(true);
         await liveSessions.endSession(draftId);
         showToast({ message: t('end.done') });
         if (navigation.isFocused()) {
           navigation.goBack();
         }
-      }),
+      });
+    },
 
     leaveSession: () =>
       runConfirmedAction('leave', {}, async () => {
