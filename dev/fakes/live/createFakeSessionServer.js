@@ -97,6 +97,7 @@ export function createFakeSessionServer(router) {
     isParticipant,
     notifyChange,
     getSession: sessionId => sessionsById.get(sessionId),
+    addSession: session => sessionsById.set(session.id, session),
     deleteSession: sessionId => sessionsById.delete(sessionId),
 
     /** Moves the server's clock relative to the phones' clock. */

@@ -169,6 +169,19 @@ describe('a queued draft', () => {
     expect(getDraft()).toMatchObject({ status: 'refused', failureCode: 'draftUnreadable' });
   });
 
+  test('is delivered after a new sign-in if the keychain entry is corrupt', async () => {
+    // The Auth SDK warns about the entry.
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    const { entries } = app.adapters.secureStorage;
+    entries.forEach((_text, key) => entries.set(key, '{'));
+    await restartOnline();
+
+    await signInMember(app);
+    await waitForRetries();
+
+    expectDeliveredOnce();
+  });
+
   test('is delivered after the token has expired', async () => {
     app.instance.auth.expireTokens();
 
