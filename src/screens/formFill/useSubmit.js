@@ -18,7 +18,7 @@ function groupPathsByFieldId(errors) {
 export function useSubmit(showField) {
   const { t } = useTranslation('formFill');
   const navigation = useNavigation();
-  const { submissions } = useServices();
+  const { media, submissions } = useServices();
   const handleStorageError = useStorageErrorHandler();
   const editor = useDraftEditor();
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -27,6 +27,7 @@ export function useSubmit(showField) {
   const confirmLiveSubmit = useLiveSubmitConfirmation(draftId);
 
   async function validateAndQueue() {
+    await media.waitForCaptures(draftId);
     const errors = await editor.validate();
     setErrorPathsByFieldId(groupPathsByFieldId(errors));
     if (errors.length > 0) {
