@@ -7,8 +7,8 @@ import { Badge, Card, IconButton, InlineMessage, Text, Touchable } from '../../c
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useIsDraftReadOnly } from '../../hooks/useDraftProperty';
 import { useEditorState } from '../../hooks/useEditorState';
+import { getRowState } from './getRowState';
 import { useRowActions } from './useRowActions';
-import { useTableRow } from './useTableRow';
 
 /** Returns the first answer of `row` as `title`, and the others with their labels as `details`. */
 function summarizeRow(row, columns, context) {
@@ -29,7 +29,9 @@ export function TableRowCard({ fieldPath }) {
   const navigation = useNavigation();
   const { draftId, form, listsById } = useDraftEditor();
   const isReadOnly = useIsDraftReadOnly();
-  const { tableField, row, rowNumber, columns } = useTableRow(fieldPath);
+  const { tableField, row, rowNumber, columns } = useEditorState(editor =>
+    getRowState(editor, fieldPath),
+  );
   const { duplicateRow, deleteRow } = useRowActions(tableField);
   const errorPath = useEditorState(editor => editor.getError(fieldPath)?.fieldPath);
   if (!row) {

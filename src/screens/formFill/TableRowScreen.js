@@ -4,16 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, EmptyState, Header, Screen } from '../../components';
 import { LiveBar } from '../../components/live';
+import { getRowState } from '../../fields/table/getRowState';
 import { useRowActions } from '../../fields/table/useRowActions';
-import { useTableRow } from '../../fields/table/useTableRow';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useIsDraftReadOnly } from '../../hooks/useDraftProperty';
+import { useEditorState } from '../../hooks/useEditorState';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
 import { ActionBar } from './ActionBar';
 import { SaveFailureNotice } from './DraftNotices';
 import { FieldList } from './FieldList';
 
-const isRowEmpty = row => !Object.values(row.cells).some(isValueFilled);
+/** Leaves out the cell values, so that a keystroke does not re-render the whole screen. */
+function getRowLayout(editor, rowPath) {
+  const { row, ...layout } = getRowState(editor, rowPath);
+  const isEmpty = row !== null && !Object.values(row.cells).some(isValueFilled);
+  return { ...layout, isDeleted: row === null, isEmpty };
+}
 
 /**
  * Edits the table row at the route's `fieldPath`. `focusFieldPath` names a cell to scroll to. With
@@ -25,7 +31,9 @@ export function TableRowScreen({ navigation, route }) {
   const localizeText = useLocalizeText();
   const editor = useDraftEditor();
   const isReadOnly = useIsDraftReadOnly();
-  const { tableField, row, rowNumber, columns } = useTableRow(fieldPath);
+  const { tableField, rowNumber, columns, isDeleted, isEmpty } = useEditorState(() =>
+    getRowLayout(editor, fieldPath),
+  );
   const { addRow } = useRowActions(tableField);
   const scrollTarget = useMemo(
     () => focusFieldPath && { fieldPath: focusFieldPath },
@@ -34,8 +42,7 @@ export function TableRowScreen({ navigation, route }) {
 
   useEffect(() => {
     return navigation.addListener('beforeRemove', () => {
-      const currentRow = editor.getValue(fieldPath);
-      if (isNewRow && currentRow && isRowEmpty(currentRow)) {
+      if (isNewRow && getRowLayout(editor, fieldPath).isEmpty) {
         editor.applyEdits([{ fieldPath, value: null }]);
       }
     });
@@ -51,7 +58,7 @@ export function TableRowScreen({ navigation, route }) {
   const tableLabel = localizeText(tableField.label);
   const closeScreen = () => navigation.goBack();
 
-  if (!row) {
+  if (isDeleted) {
     return (
       <Screen header={<Header title={tableLabel} />}>
         {navigation.isFocused() && (
@@ -88,7 +95,7 @@ export function TableRowScreen({ navigation, route }) {
             icon="add"
             variant="tinted"
             isCompact
-            isDisabled={isRowEmpty(row)}
+            isDisabled={isEmpty}
             style={styles.button}
             onPress={openNewRow}
           />

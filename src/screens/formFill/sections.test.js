@@ -118,3 +118,14 @@ describe('Mark the rest as in order', () => {
     expect(editor.getValues()).toEqual({ floor: null, walls: 'defect' });
   });
 });
+
+test('an answer chosen in Review opens its section', async () => {
+  const { user, editor } = await renderRooms();
+  loadValues(editor, { floor: 'ok', walls: 'ok' });
+  await user.press(getButton('Review answers'));
+
+  const [worktopEntry] = await screen.findAllByRole('button', { name: /worktop/ });
+  await user.press(worktopEntry);
+
+  expect(await screen.findByRole('tab', { name: /^Kitchen/, selected: true })).toBeOnTheScreen();
+});
