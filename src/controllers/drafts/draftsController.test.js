@@ -90,6 +90,15 @@ describe('with full storage', () => {
     expect(await readValuesAfterRestart(app, editor)).toEqual({ tenant: 'Rossi' });
   });
 
+  test('a failed repetition of a successful save leaves the status saved', async () => {
+    const { app, editor } = await startAppWithDraft(FIELDS, { tenant: 'Rossi' });
+    app.services.store.subscribe(() => app.adapters.keyValueStorage.setFull(true));
+
+    await Promise.allSettled([editor.save(), editor.save()]);
+
+    expect(editor.getSaveStatus()).toBe('saved');
+  });
+
   test('the edits of a closed form are stored once there is space', async () => {
     const { app, editor } = await editWithFullStorage();
     await editor.release();

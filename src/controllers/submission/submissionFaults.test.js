@@ -12,6 +12,7 @@ import {
 import { buildForm } from '../../../dev/testing/formBuilders';
 import { attachCapture } from '../../../dev/testing/mediaHarness';
 import { signInMember } from '../../../dev/testing/signInMember';
+import { ApiError } from '../../api/ApiError';
 
 const SUBMIT_ROUTE = 'PUT /responses/:id';
 const YEAR_MS = 365 * 24 * 3600000;
@@ -271,6 +272,22 @@ test('a correction after a cancelled submission is what the instance stores', as
   await waitForRetries();
 
   expect(app.instance.getResponses()).toMatchObject([{ values: { tenant: 'Favre' } }]);
+});
+
+test('a refusal of a cancelled attempt does not return the draft that was submitted again', async () => {
+  let rejectAttempt;
+  const firstAttempt = new Promise((_resolve, reject) => {
+    rejectAttempt = reject;
+  });
+  app.services.submissions.addPreparationStep(jest.fn().mockReturnValueOnce(firstAttempt));
+  await submitDraft();
+  await app.services.submissions.cancelSubmission(draftId);
+  await submitDraft();
+
+  rejectAttempt(new ApiError('invalidMedia'));
+  await waitForRetries();
+
+  expectDeliveredOnce();
 });
 
 test('a reply that arrives after sign-out reaches no listener', async () => {
