@@ -6,6 +6,7 @@ import {
   startAppWithDraft,
 } from '../../../dev/testing/draftHarness';
 import { buildForm } from '../../../dev/testing/formBuilders';
+import { ApiError } from '../../api/ApiError';
 
 const SUBMIT_ROUTE = 'PUT /responses/:id';
 const FIELDS = [
@@ -110,6 +111,39 @@ test('a submission without a reply cannot be cancelled, also after a restart', a
   const { services } = await app.restart({ isOnline: false });
 
   expect(await services.submissions.cancelSubmission(draftId)).toBe(false);
+});
+
+test('the refusal of a cancelled attempt does not affect the next submission', async () => {
+  const { app, draftId } = await submitNewDraft({ isOnline: false });
+  const { submissions } = app.services;
+  submissions.addPreparationStep(
+    jest.fn().mockImplementationOnce(async () => {
+      await submissions.cancelSubmission(draftId);
+      await submissions.submitDraft(draftId);
+      throw new ApiError('invalidMedia');
+    }),
+  );
+
+  app.adapters.connectivity.setOnline(true);
+  await jest.advanceTimersByTimeAsync(10000);
+
+  expect(listStoredValues(app)).toEqual([{ tenant: 'Rossi' }]);
+});
+
+test('a reply that arrives after sign-out reaches no listener', async () => {
+  const { app } = await submitNewDraft({ isOnline: false });
+  const onSubmitted = jest.fn();
+  app.services.submissions.onSubmitted(onSubmitted);
+  app.instance.addRoute(SUBMIT_ROUTE, async ({ params: { id } }) => {
+    await app.services.account.signOut();
+    return { id };
+  });
+
+  app.adapters.connectivity.setOnline(true);
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(app.instance.getRequests(SUBMIT_ROUTE)).toHaveLength(1);
+  expect(onSubmitted).not.toHaveBeenCalled();
 });
 
 describe('when the first of three queued drafts has a withdrawn form', () => {

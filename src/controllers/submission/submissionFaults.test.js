@@ -12,7 +12,6 @@ import {
 import { buildForm } from '../../../dev/testing/formBuilders';
 import { attachCapture } from '../../../dev/testing/mediaHarness';
 import { signInMember } from '../../../dev/testing/signInMember';
-import { ApiError } from '../../api/ApiError';
 
 const SUBMIT_ROUTE = 'PUT /responses/:id';
 const YEAR_MS = 365 * 24 * 3600000;
@@ -53,16 +52,6 @@ async function submitDraft({ isOnline = true } = {}) {
 async function restartOnline() {
   app = await app.restart({ isOnline: true });
   await waitForRetries();
-}
-
-/** Holds back the reply to `route` until the returned function is called with it. */
-function holdReply(route) {
-  let resolveReply;
-  const reply = new Promise(resolve => {
-    resolveReply = resolve;
-  });
-  app.instance.addRoute(route, () => reply);
-  return resolveReply;
 }
 
 function expectDeliveredOnce() {
@@ -272,33 +261,4 @@ test('a correction after a cancelled submission is what the instance stores', as
   await waitForRetries();
 
   expect(app.instance.getResponses()).toMatchObject([{ values: { tenant: 'Favre' } }]);
-});
-
-test('a refusal of a cancelled attempt does not return the draft that was submitted again', async () => {
-  let rejectAttempt;
-  const firstAttempt = new Promise((_resolve, reject) => {
-    rejectAttempt = reject;
-  });
-  app.services.submissions.addPreparationStep(jest.fn().mockReturnValueOnce(firstAttempt));
-  await submitDraft();
-  await app.services.submissions.cancelSubmission(draftId);
-  await submitDraft();
-
-  rejectAttempt(new ApiError('invalidMedia'));
-  await waitForRetries();
-
-  expectDeliveredOnce();
-});
-
-test('a reply that arrives after sign-out reaches no listener', async () => {
-  const sendReply = holdReply(SUBMIT_ROUTE);
-  const onSubmitted = jest.fn();
-  app.services.submissions.onSubmitted(onSubmitted);
-  await submitDraft();
-
-  await app.services.account.signOut();
-  sendReply({ id: draftId });
-  await waitForAttempt();
-
-  expect(onSubmitted).not.toHaveBeenCalled();
 });
