@@ -1,3 +1,4 @@
+import { getUploadBlobId } from '../functions/media/uploadStore.js';
 import { getResponse } from '../functions/responses/responseStore.js';
 import { expectSent } from './pages/confirmationPage.js';
 import { FormFillPage } from './pages/FormFillPage.js';
@@ -5,6 +6,7 @@ import { openForm } from './pages/formListPage.js';
 import { joinAsGuest, returnToForm, startSession, waitUntilLive } from './pages/liveSessionPage.js';
 import { addFromGallery } from './pages/mediaPage.js';
 import { createSamplePhoto } from './pages/sampleMedia.js';
+import { signField } from './pages/signaturePage.js';
 import { expect, test } from './support/fixtures.js';
 
 const HOST_PHOTO_WIDTH = 1200;
@@ -15,7 +17,12 @@ let host;
 let guest;
 
 test.beforeEach(async ({ createMember, openPhone, publishForm }) => {
-  form = await publishForm({ fields: [{ id: 'photos', type: 'photo' }] });
+  form = await publishForm({
+    fields: [
+      { id: 'photos', type: 'photo' },
+      { id: 'signature', type: 'signature' },
+    ],
+  });
   host = await openPhone({ member: await createMember() });
   guest = await openPhone();
   await openForm(host, 'Test form');
@@ -30,6 +37,14 @@ async function addPhoto(phone, width) {
   await addFromGallery(phone, getCard(phone), [await createSamplePhoto(0, { width })]);
 }
 
+async function submitAsHost(serverContext) {
+  await new FormFillPage(host).submit();
+  await expectSent(host);
+  const query = serverContext.firestore.collection('responses').where('formId', '==', form.id);
+  const { values } = await getResponse(serverContext, (await query.get()).docs[0].id);
+  return values;
+}
+
 test('photos that host and guest add concurrently reach both phones and the response', async ({
   serverContext,
 }) => {
@@ -37,11 +52,8 @@ test('photos that host and guest add concurrently reach both phones and the resp
   await expect(getCard(host).locator('img')).toHaveCount(2);
   await expect(getCard(guest).locator('img')).toHaveCount(2);
 
-  await new FormFillPage(host).submit();
-  await expectSent(host);
+  const values = await submitAsHost(serverContext);
 
-  const query = serverContext.firestore.collection('responses').where('formId', '==', form.id);
-  const { values } = await getResponse(serverContext, (await query.get()).docs[0].id);
   expect(new Set(values.photos.map(photo => photo.width))).toEqual(
     new Set([HOST_PHOTO_WIDTH, GUEST_PHOTO_WIDTH]),
   );
@@ -55,4 +67,20 @@ test("a guest's photo taken offline reaches the host when the connection returns
   await guest.setOffline(false);
 
   await expect(getCard(host).locator('img')).toHaveCount(1);
+});
+
+test("the guest signs, the host submits, the stored PNG is the guest's", async ({
+  serverContext,
+}) => {
+  const guestCard = await new FormFillPage(guest).showCard('signature');
+  await signField(guest, guestCard);
+  const guestBytes = await guestCard
+    .locator('img')
+    .evaluate(async ({ src }) => [...(await (await fetch(src)).bytes())]);
+  await expect(new FormFillPage(host).getCard('signature').locator('img')).toHaveCount(1);
+
+  const [{ remoteKey }] = (await submitAsHost(serverContext)).signature;
+
+  const storedBytes = await serverContext.blobStore.readBlob(getUploadBlobId(remoteKey));
+  expect(storedBytes).toEqual(Buffer.from(guestBytes));
 });
