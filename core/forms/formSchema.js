@@ -3,11 +3,13 @@ import { LIMITS } from '../limits.js';
 import { LANGUAGES } from '../text/index.js';
 import { idSchema, VALUE_TYPES } from './valueTypes.js';
 
+const textSchema = z.string().refine(text => !text.includes('\0'), 'contains a NUL character');
+
 const translationsSchema = z
-  .partialRecord(z.enum(LANGUAGES), z.string())
+  .partialRecord(z.enum(LANGUAGES), textSchema)
   .refine(texts => Object.values(texts).some(text => text.trim()), 'needs at least one language');
 
-const localizedTextSchema = z.union([z.string().trim().min(1), translationsSchema], {
+const localizedTextSchema = z.union([textSchema.trim().min(1), translationsSchema], {
   error: `must be a text, or an object with a text for any of ${LANGUAGES.join(', ')}`,
 });
 
