@@ -17,7 +17,7 @@ export async function createRedirectUrl(context, { memberId, hasSecondFactor, au
   const { state, codeChallenge } = authorization;
   const payload = { memberId, hasSecondFactor, codeChallenge };
   const code = await createMemberToken(context, 'authorizationCode', payload);
-  return `${REDIRECT_URI}?${new URLSearchParams({ code, state })}`;
+  return `${REDIRECT_URI}?${new URLSearchParams({ code, state, iss: context.config.baseUrl })}`;
 }
 
 /** The first attempt uses `code` up, even with a wrong `codeVerifier`. */

@@ -86,6 +86,12 @@ describe('the password', () => {
     expect(readRedirectQuery(redirect).state).toBe(AUTHORIZATION_QUERY.state);
   });
 
+  test('leads to a redirect that names the instance as its issuer', async () => {
+    const redirect = await driver.submitPassword(member);
+
+    expect(readRedirectQuery(redirect).iss).toBe(server.context.config.baseUrl);
+  });
+
   test('is accepted with an email in capitals and surrounded by spaces', async () => {
     const email = ` ${member.email.toUpperCase()} `;
 

@@ -19,7 +19,8 @@ function throwAsApiError(error) {
 }
 
 /** Creates the Firebase app of one identity, whose tokens are kept under `storageKey`. */
-export function createFirebaseClient({ firebaseConfig, storageKey, secureStorage, connection }) {
+export function createFirebaseClient({ firebaseConfig, storageKey, adapters }) {
+  const { secureStorage, connection, logger } = adapters;
   let isClosed = false;
   let firestorePromise = null;
 
@@ -27,14 +28,15 @@ export function createFirebaseClient({ firebaseConfig, storageKey, secureStorage
     name: `${storageKey}:${uuid.v4()}`,
     automaticDataCollectionEnabled: false,
   });
-  const auth = initializeAuth(app, {
-    persistence: createSecureStoragePersistence({
-      secureStorage,
-      storageKey,
-      isClosed: () => isClosed,
-    }),
+  const { persistence, restoreUser } = createSecureStoragePersistence({
+    secureStorage,
+    storageKey,
+    isClosed: () => isClosed,
   });
+  const auth = initializeAuth(app, { persistence });
   connection.configureAuth(auth);
+  // An unreadable keychain entry leaves the client signed out; the next sign-in replaces it.
+  const userRestoration = auth.authStateReady().then(restoreUser).catch(logger.logError);
 
   async function loadFirestore() {
     const { getFirestore } = await import('firebase/firestore');
@@ -45,12 +47,13 @@ export function createFirebaseClient({ firebaseConfig, storageKey, secureStorage
 
   return {
     async signIn(customToken) {
+      await userRestoration;
       const { user } = await signInWithCustomToken(auth, customToken).catch(throwAsApiError);
       return user.uid;
     },
 
     async getUserId() {
-      await auth.authStateReady();
+      await userRestoration;
       return auth.currentUser?.uid ?? null;
     },
 

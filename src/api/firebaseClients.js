@@ -10,14 +10,13 @@ function getTokenStorageKey({ type, instanceHost, sessionId }) {
 
 /** Keeps one Firebase client per identity, so that a guest sign-in never replaces the member's. */
 export function createFirebaseClients({ adapters, getInstance }) {
-  const { secureStorage, connection } = adapters;
   const clientsByStorageKey = new Map();
 
   async function getClient(identity) {
     const { firebaseConfig } = await getInstance(identity.instanceHost);
     const storageKey = getTokenStorageKey(identity);
     if (!clientsByStorageKey.has(storageKey)) {
-      const options = { firebaseConfig, storageKey, secureStorage, connection };
+      const options = { firebaseConfig, storageKey, adapters };
       clientsByStorageKey.set(storageKey, createFirebaseClient(options));
     }
     return clientsByStorageKey.get(storageKey);
@@ -37,12 +36,11 @@ export function createFirebaseClients({ adapters, getInstance }) {
     const storageKey = getTokenStorageKey(identity);
     const client = clientsByStorageKey.get(storageKey);
     clientsByStorageKey.delete(storageKey);
-    await Promise.all([client?.close(), secureStorage.removeItem(storageKey)]);
+    await Promise.all([client?.close(), adapters.secureStorage.removeItem(storageKey)]);
   }
 
   async function signIn(identity, customToken) {
-    // A client with a stored user would verify that user over the network first, and would keep
-    // that user's Firestore cache.
+    // An existing client would keep its previous user's Firestore cache.
     await signOut(identity);
     const client = await getClient(identity);
     return { ...identity, userId: await client.signIn(customToken) };

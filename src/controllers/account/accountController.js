@@ -79,7 +79,7 @@ export function createAccountController({
       if (!redirectUrl) {
         return { isCancelled: true };
       }
-      const code = readAuthorizationCode(redirectUrl, state);
+      const code = readAuthorizationCode(redirectUrl, { state, instanceHost: instance.host });
       const grant = await exchangeAuthorizationCode(getClient(instance.host), {
         code,
         codeVerifier,
@@ -95,9 +95,11 @@ export function createAccountController({
     },
 
     /** Ends the sign-in of `principal` after a refusal. Its drafts and cached forms are kept. */
-    expireSignIn: principal =>
-      runExclusively(async () => {
-        if (!isSignedIn(principal)) {
+    expireSignIn(principal) {
+      // A queued draft is also refused while a sign-in runs, which must not end that sign-in.
+      const wasSignedIn = isSignedIn(principal);
+      return runExclusively(async () => {
+        if (!wasSignedIn || !isSignedIn(principal)) {
           return;
         }
         store.dispatch(accountChanged({ ...selectAccount(store.getState()), member: null }));
@@ -105,7 +107,8 @@ export function createAccountController({
         refreshConnectedInstance(principal.instanceHost);
         await firebaseClients.signOutMember(principal);
         await accountStorage.writeAccount({ instanceHost: principal.instanceHost, member: null });
-      }),
+      });
+    },
 
     /** Deletes the member's tokens, drafts and caches. Needs no network. */
     signOut: () =>

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { createFakeCustomToken, decodeFakeToken } from '../../../dev/fakes/createFakeAuthServer';
 import { createErrorReply } from '../../../dev/fakes/createFakeRouter';
+import { LINK_BASE_URL } from '../../../dev/localInstance';
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import { signInMember, TEST_MEMBER } from '../../../dev/testing/signInMember';
 import { selectIsSignInExpired, selectMemberPrincipal } from '../../store/accountSlice';
@@ -11,6 +12,7 @@ const FORM = {
   title: 'Report',
   fields: [{ id: 'note', type: 'text', label: 'Note' }],
 };
+const LOOKUP_ROUTE = 'POST /v1/accounts:lookup';
 const REFRESH_ROUTE = 'POST /v1/token';
 const TOKEN_LIFETIME_MS = 3_600_000;
 
@@ -37,10 +39,11 @@ describe('browser sign-in', () => {
   let app;
   let pageQuery;
 
-  async function signInWithBrowser(getRedirectUrl) {
+  async function signInWithBrowser(redirectQuery) {
     app.adapters.authBrowser.setSessionHandler(url => {
       pageQuery = Object.fromEntries(new URL(url).searchParams);
-      return getRedirectUrl(pageQuery);
+      const query = { code: 'code-1', state: pageQuery.state, iss: LINK_BASE_URL };
+      return `constata://sign-in?${new URLSearchParams({ ...query, ...redirectQuery })}`;
     });
     const instance = await app.services.instances.findInstance(app.instance.host);
     return app.services.account.signInWithBrowser(instance, 'fr');
@@ -55,15 +58,19 @@ describe('browser sign-in', () => {
   });
 
   test('exchanges the code with the verifier behind the challenge', async () => {
-    await signInWithBrowser(({ state }) => `constata://sign-in?code=code-1&state=${state}`);
+    await signInWithBrowser();
 
     const [{ body }] = app.instance.getRequests('POST /sign-in/token');
     const codeChallenge = createHash('sha256').update(body.codeVerifier).digest('base64url');
     expect([body.code, codeChallenge]).toEqual(['code-1', pageQuery.code_challenge]);
   });
 
-  test('refuses a redirect with another state', async () => {
-    const signIn = signInWithBrowser(() => 'constata://sign-in?code=code-1&state=other');
+  test.each([
+    ['another state', { state: 'other' }],
+    ["another instance's code", { iss: 'https://other.example/api' }],
+    ['no issuer', { iss: '' }],
+  ])('refuses a redirect with %s', async (_description, redirectQuery) => {
+    const signIn = signInWithBrowser(redirectQuery);
 
     await expect(signIn).rejects.toMatchObject({ code: 'invalidRedirect' });
     expect(app.instance.getRequests('POST /sign-in/token')).toEqual([]);
@@ -93,6 +100,56 @@ describe('a signed-in member', () => {
 
     expect(selectMemberPrincipal(getState(app))).toEqual(app.principal);
     expect((await requestForms(app)).forms).toHaveLength(1);
+  });
+
+  test('stays signed in across a launch during an outage of Firebase Authentication', async () => {
+    const error = { code: 503, message: 'The service is currently unavailable.' };
+    app.instance.auth.addRoute(REFRESH_ROUTE, () => Response.json({ error }, { status: 503 }));
+    expireIdToken();
+    app = await app.restart();
+
+    await expect(requestForms(app)).rejects.toMatchObject({ code: 'networkFailure' });
+
+    expect(selectMemberPrincipal(getState(app))).toEqual(app.principal);
+    expect(app.adapters.secureStorage.entries.size).toBe(1);
+  });
+
+  test('uses an unexpired token after a launch without a request to Firebase', async () => {
+    const initialRequestCount = app.instance.auth.getRequests(LOOKUP_ROUTE).length;
+
+    await requestForms(await app.restart());
+
+    expect(app.instance.auth.getRequests(LOOKUP_ROUTE)).toHaveLength(initialRequestCount);
+  });
+
+  test('stays signed in when a request was refused during the sign-in', async () => {
+    const { account, instances } = app.services;
+    await account.expireSignIn(app.principal);
+    app.instance.addRoute('POST /sign-in/demo', () => ({
+      customToken: createFakeCustomToken(TEST_MEMBER.id),
+      member: TEST_MEMBER,
+    }));
+    app.instance.auth.addRoute(LOOKUP_ROUTE, async () => {
+      await expect(requestForms(app)).rejects.toMatchObject({ code: 'unauthenticated' });
+      return { users: [{ localId: TEST_MEMBER.id }] };
+    });
+
+    await account.signInWithDemoAccount(
+      await instances.getInstance(app.instance.host),
+      TEST_MEMBER.id,
+    );
+
+    expect((await requestForms(app)).forms).toHaveLength(1);
+    expect(selectMemberPrincipal(getState(app))).toEqual(app.principal);
+  });
+
+  test('must sign in again if the keychain entry is unreadable', async () => {
+    app = await app.restart();
+    app.adapters.secureStorage.getItem = () => Promise.reject(new Error('Decryption failed'));
+
+    await expect(requestForms(app)).rejects.toMatchObject({ code: 'unauthenticated' });
+
+    expect(selectIsSignInExpired(getState(app))).toBe(true);
   });
 
   test('gets an expired token refreshed silently', async () => {

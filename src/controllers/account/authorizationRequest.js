@@ -1,3 +1,4 @@
+import { parseInstanceAddress } from '@constata/core';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { base64urlnopad } from '@scure/base';
@@ -21,16 +22,22 @@ export function createAuthorizationRequest({ apiBaseUrl, redirectUri, language, 
   return { url: `${apiBaseUrl}/sign-in?${query}`, state, codeVerifier };
 }
 
-// `code` and `state` are base64url, so neither needs percent-decoding.
 function getQueryParameter(url, name) {
-  return new RegExp(`[?&]${name}=([\\w-]+)`).exec(url)?.[1];
+  return decodeURIComponent(new RegExp(`[?&]${name}=([^&#]*)`).exec(url)?.[1] ?? '');
 }
 
-/** Returns the code in `redirectUrl`, unless the redirect answers another request. */
-export function readAuthorizationCode(redirectUrl, expectedState) {
+/**
+ * Returns the code in `redirectUrl`, unless the redirect answers a request with another `state` or
+ * its issuer (RFC 9207) is not `instanceHost`. Without the issuer check, a host could forward the
+ * browser to another instance's sign-in page and then receive that instance's code and verifier.
+ */
+export function readAuthorizationCode(redirectUrl, { state, instanceHost }) {
   const code = getQueryParameter(redirectUrl, 'code');
-  if (!code || getQueryParameter(redirectUrl, 'state') !== expectedState) {
-    throw new ApiError('invalidRedirect', { message: 'redirectUrl lacks a code or expectedState' });
+  if (!code || getQueryParameter(redirectUrl, 'state') !== state) {
+    throw new ApiError('invalidRedirect', { message: 'redirectUrl lacks a code or the state' });
+  }
+  if (parseInstanceAddress(getQueryParameter(redirectUrl, 'iss')).host !== instanceHost) {
+    throw new ApiError('invalidRedirect', { message: `iss in redirectUrl is not ${instanceHost}` });
   }
   return code;
 }

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { createFakeCustomToken } from '../../../dev/fakes/createFakeAuthServer';
 import { createErrorReply } from '../../../dev/fakes/createFakeRouter';
+import { LINK_BASE_URL } from '../../../dev/localInstance';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { TEST_MEMBER } from '../../../dev/testing/signInMember';
 
@@ -24,9 +25,10 @@ async function submitAddress(address = app.instance.host) {
 }
 
 function completeBrowserSessions() {
-  app.adapters.authBrowser.setSessionHandler(
-    url => `constata://sign-in?code=code-1&state=${new URL(url).searchParams.get('state')}`,
-  );
+  app.adapters.authBrowser.setSessionHandler(url => {
+    const state = new URL(url).searchParams.get('state');
+    return `constata://sign-in?code=code-1&state=${state}&iss=${LINK_BASE_URL}`;
+  });
 }
 
 describe('Instance Entry', () => {
