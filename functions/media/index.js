@@ -58,7 +58,8 @@ function createRouter(context) {
     return upload;
   }
 
-  router.post('/media', requireUploader, async ({ caller, body }, response) => {
+  router.post('/media', requireUploader, async (request, response) => {
+    const { caller, body } = request;
     const input = parseInput(uploadSchema, body);
     const { fieldType, mime, bytes, sessionId } = input;
     if (findMediaErrorCode(fieldType, input)) {
@@ -75,7 +76,8 @@ function createRouter(context) {
         `The caller does not take part in session ${sessionId}`,
       );
     }
-    const upload = await startUpload(context, caller, input);
+    const clientKey = context.getClientKey(request);
+    const upload = await startUpload(context, caller, { ...input, clientKey });
     response.json({
       remoteKey: upload.remoteKey,
       chunkBytes: BLOB_CHUNK_BYTES,

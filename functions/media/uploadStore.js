@@ -6,6 +6,8 @@ import { SCHEMA_VERSION } from '../storage/documents.js';
 import { calculateSha256 } from '../storage/hashing.js';
 
 const UNUSED_UPLOAD_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
+// Bounds the number of uploads within a quota: each one takes three documents, whatever its size.
+const MIN_CHARGED_BYTES = 64 * 1024;
 
 export function getUploads({ firestore }) {
   return firestore.collection('uploads');
@@ -24,24 +26,30 @@ export async function findUpload(context, remoteKey) {
   return (await getUploads(context).doc(remoteKey).get()).data();
 }
 
-function consumeQuota({ rateLimiter }, caller, byteCount) {
-  if (caller.type === 'guest') {
-    return rateLimiter.consume('guestBytesPerSession', caller.sessionId, byteCount);
+async function consumeQuota({ rateLimiter }, caller, { clientKey, bytes }) {
+  const chargedBytes = Math.max(bytes, MIN_CHARGED_BYTES);
+  if (caller.type === 'member') {
+    await rateLimiter.consume('uploadBytesPerMember', caller.id, chargedBytes);
+  } else if (caller.type === 'guest') {
+    await rateLimiter.consume('guestBytesPerSession', caller.sessionId, chargedBytes);
+  } else {
+    // Checked first, so that one client cannot use up the quota that all respondents share.
+    await rateLimiter.consume('publicBytesPerClient', clientKey, chargedBytes);
+    await rateLimiter.consume('publicBytesPerToken', caller.id, chargedBytes);
   }
-  const limitName = caller.type === 'member' ? 'uploadBytesPerMember' : 'publicBytesPerToken';
-  return rateLimiter.consume(limitName, caller.id, byteCount);
 }
 
 /**
  * Returns the upload of a file, creating it if necessary. Its key derives from the caller, the
  * draft and the content, so a client resumes it without having stored anything.
  */
-export async function startUpload(context, caller, { draftId, sessionId, mime, bytes, sha256 }) {
+export async function startUpload(context, caller, input) {
+  const { draftId, sessionId, mime, bytes, sha256, clientKey } = input;
   const remoteKey = calculateSha256(JSON.stringify([caller.id, draftId, mime, bytes, sha256]));
   const reference = getUploads(context).doc(remoteKey);
   const existingUpload = await findUpload(context, remoteKey);
   if (!existingUpload) {
-    await consumeQuota(context, caller, bytes);
+    await consumeQuota(context, caller, { clientKey, bytes });
   }
   const properties = {
     schemaVersion: SCHEMA_VERSION,

@@ -62,22 +62,6 @@ describe('starting an upload', () => {
     await owner.startUpload({ ...describeContent(createPhoto()), sessionId }).expect(403);
   });
 
-  test('refuses the file that exceeds the daily quota of a public token', async () => {
-    const client = createMediaClient(server, await server.createAnonymousCaller(form));
-    const startVideo = () =>
-      client.startUpload({
-        ...describeContent(createPhoto(), 'video/mp4'),
-        fieldType: 'video',
-        bytes: LIMITS.videoBytes,
-      });
-    const allowedCount = Math.floor(RATE_LIMITS.publicBytesPerToken.maxAmount / LIMITS.videoBytes);
-    for (let count = 0; count < allowedCount; count += 1) {
-      await startVideo().expect(200);
-    }
-
-    await startVideo().expect(429);
-  });
-
   test('refuses a guest once the quota of the session is used', async () => {
     const sessionId = await server.createSession({ form, host: member });
     const guest = createMediaClient(server, await server.createGuest(sessionId));
@@ -85,6 +69,47 @@ describe('starting an upload', () => {
     await server.context.rateLimiter.consume('guestBytesPerSession', sessionId, maxAmount);
 
     await guest.startUpload(describeContent(createPhoto())).expect(429);
+  });
+});
+
+describe('the daily quota of a public token', () => {
+  const { publicBytesPerClient, publicBytesPerToken } = RATE_LIMITS;
+  let caller;
+
+  function startVideo(clientAddress, bytes = LIMITS.videoBytes) {
+    const headers = { ...caller.headers, 'X-Forwarded-For': clientAddress };
+    const video = { ...describeContent(createPhoto(), 'video/mp4'), fieldType: 'video', bytes };
+    return createMediaClient(server, { headers }).startUpload(video);
+  }
+
+  beforeEach(async () => {
+    caller = await server.createAnonymousCaller(form);
+  });
+
+  test('refuses the file that exceeds it', async () => {
+    const allowedCount = Math.floor(publicBytesPerToken.maxAmount / LIMITS.videoBytes);
+    for (let count = 0; count < allowedCount; count += 1) {
+      await startVideo(`192.0.2.${count}`).expect(200);
+    }
+
+    await startVideo('192.0.2.200').expect(429);
+  });
+
+  test('stays available to others once a client has used its share', async () => {
+    const allowedCount = Math.floor(publicBytesPerClient.maxAmount / LIMITS.videoBytes);
+    for (let count = 0; count < allowedCount; count += 1) {
+      await startVideo('198.51.100.1').expect(200);
+    }
+
+    await startVideo('198.51.100.1').expect(429);
+    await startVideo('198.51.100.2').expect(200);
+  });
+
+  test('charges a tiny file more than its size', async () => {
+    const usedBytes = publicBytesPerClient.maxAmount - 1000;
+    await server.context.rateLimiter.consume('publicBytesPerClient', '203.0.113.1', usedBytes);
+
+    await startVideo('203.0.113.1', 1).expect(429);
   });
 });
 
