@@ -32,6 +32,7 @@ export const RATE_LIMITS = {
   failedSignInsPerClient: { maxAmount: 50, windowMs: 15 * MINUTE_MS },
   wrongSessionCodesPerClient: { maxAmount: 10, windowMs: 10 * MINUTE_MS },
   publicResponsesPerClient: { maxAmount: 120, windowMs: HOUR_MS },
+  publicBytesPerClient: { maxAmount: GB, windowMs: DAY_MS },
   publicBytesPerToken: { maxAmount: 5 * GB, windowMs: DAY_MS },
   guestBytesPerSession: { maxAmount: 5 * GB, windowMs: DAY_MS },
   uploadBytesPerMember: { maxAmount: 20 * GB, windowMs: DAY_MS },
