@@ -1,4 +1,4 @@
-import { getPrincipalKey, getReferencedListIds } from '@constata/core';
+import { getPrincipalKey, getReferencedListIds, getSharedForm } from '@constata/core';
 import pLimit from 'p-limit';
 import { createFormsApi } from '../../api/formsApi';
 import { createFormStorage } from '../../storage/formStorage';
@@ -51,9 +51,10 @@ export function createFormsController({ store, storage, logger, getApiClient }) 
     return Promise.all(results).catch(logger.logError);
   }
 
+  /** Caches what a participant needs. The instance refuses them the lists of host-only fields. */
   async function cacheForm(principal, { formId, formVersion, sessionId }) {
     const form = await getForm(principal, formId, formVersion, sessionId);
-    await getLists(principal, form, sessionId);
+    await getLists(principal, getSharedForm(form), sessionId);
     await notifyFormsCached(principal, [form]);
     return form;
   }

@@ -23,6 +23,15 @@ test('an unchanged list is not downloaded again', async () => {
   expect(app.instance.getRequests('GET /lists/:id')).toHaveLength(initialRequestCount);
 });
 
+test("a session's form is cached without the list of a host-only field", async () => {
+  const { services, instance, principal } = await createTestServices();
+  instance.publishForm({ ...form, fields: [{ ...form.fields[0], isSessionHostOnly: true }] });
+
+  await services.forms.cacheForm(principal, { formId: form.id, formVersion: 1, sessionId: 's1' });
+
+  expect(instance.getRequests('GET /lists/:id')).toEqual([]);
+});
+
 test('a changed list replaces the cached one', async () => {
   const app = await startSyncedApp();
   const changedList = { ...list, version: 2, items: [{ id: 'worn', label: 'Worn' }] };
