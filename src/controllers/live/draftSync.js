@@ -45,7 +45,6 @@ export function createDraftSync({
     logger,
   });
 
-  // Without a delay: an edit in the stored draft but not in the stored outbox would be reverted.
   function saveOutbox() {
     autosave.recordChange();
     autosave.saveChanges().catch(logger.logError);
@@ -109,7 +108,8 @@ export function createDraftSync({
   }
 
   loadReplica(storedOutbox);
-  const unsubscribe = editor.onEdits(handleDraftEdits);
+  // An edit in the stored draft but not in the stored outbox would be reverted after a restart.
+  const unsubscribers = [editor.onEdits(handleDraftEdits), editor.onSave(autosave.saveChanges)];
   updateDraft(getFieldPaths(storedOutbox.edits));
 
   return {
@@ -118,7 +118,8 @@ export function createDraftSync({
 
     acknowledgeEdits(edits) {
       replica.acknowledgeEdits(edits);
-      saveOutbox();
+      // Saved with a delay, because replaying an acknowledged edit changes nothing.
+      autosave.recordChange();
     },
 
     receiveDocuments(documents, { isSynced }) {
@@ -154,7 +155,7 @@ export function createDraftSync({
     },
 
     stop() {
-      unsubscribe();
+      unsubscribers.forEach(unsubscribe => unsubscribe());
       autosave.cancelScheduledSave();
     },
   };

@@ -1,16 +1,10 @@
-import { installFakeTimers } from '../../../dev/testing/draftHarness';
+import { changePhoneClock, installFakeTimers } from '../../../dev/testing/draftHarness';
 import { advanceTime, startTwoPhones } from '../../../dev/testing/liveHarness';
 import { signInMember } from '../../../dev/testing/signInMember';
 
 const DAY_MS = 24 * 3600000;
 
 installFakeTimers();
-
-/** Sets the phones' clock off by `errorMs` while the server's clock stays right. */
-function changePhoneClock(phone, errorMs) {
-  jest.setSystemTime(Date.now() + errorMs);
-  phone.instance.sessions.advanceClock(-errorMs);
-}
 
 describe('outages', () => {
   test('the status is reconnecting as soon as the phone is offline', async () => {

@@ -50,7 +50,7 @@ export async function openLiveSession(dependencies, record, onClosed) {
   function returnQueuedDraft() {
     if (drafts.getDraft(draftId)?.status === 'queued') {
       const refusal = { status: 'refused', failureCode: 'changedInSession' };
-      drafts.updateDraft(draftId, refusal).catch(logger.logError);
+      drafts.stageDraftChanges(draftId, refusal);
     }
   }
 
