@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 function renderWelcome(languageTags = ['en-GB']) {
@@ -9,6 +9,7 @@ function renderWelcome(languageTags = ['en-GB']) {
 async function chooseItalian({ user }) {
   await user.press(screen.getByRole('button', { name: 'Language: English' }));
   await user.press(await screen.findByRole('radio', { name: 'Italiano' }));
+  await waitFor(() => expect(screen.queryByText('Deutsch')).not.toBeOnTheScreen());
 }
 
 test.each([
