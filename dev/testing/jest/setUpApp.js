@@ -1,8 +1,13 @@
 /* eslint-env jest */
+import { setTimeout as sleep } from 'node:timers/promises';
 import { configure } from '@testing-library/react-native';
 
 // The default of 1 s is shorter than the first render of a screen on a slow machine.
 configure({ asyncUtilTimeout: 15_000 });
+
+// A closing sheet has a 200 ms timer that unmounting does not cancel. After the environment's
+// teardown it would throw, and fail a test of the next file.
+afterAll(() => sleep(250));
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
