@@ -65,9 +65,11 @@ test('tables', async ({ createMember, openPhone }) => {
   await phone.page.getByRole('searchbox').fill('xyz');
   await captureScreenshot(phone, 'list-no-match');
   await formFill.getButton('common:close').click();
+  await expect(phone.page.getByRole('searchbox')).toBeHidden();
 
   await formFill.fillField('meterNumber', 'EWZ 408 117');
   await formFill.fillField('reading', phone.language === 'en' ? '18,240' : '18.240');
+  await formFill.showCard('reading');
   await captureScreenshot(phone, 'row-ambiguous-number');
   await formFill.fillField('reading', '18240');
   await formFill.closeRow();

@@ -12,7 +12,7 @@ import { FieldHeading } from './FieldHeading';
 import { FIELD_TYPES } from './registry';
 
 /** The card of the field or table cell at `fieldPath`. It subscribes to that value only. */
-export function FieldCard({ fieldPath, isHighlighted }) {
+export function FieldCard({ fieldPath, isHighlighted, onFocusChange }) {
   const styles = useStyles();
   const editor = useDraftEditor();
   const applyEdits = useApplyEdits();
@@ -27,9 +27,15 @@ export function FieldCard({ fieldPath, isHighlighted }) {
   const { icon, Editor, errorNamespace } = FIELD_TYPES[field.type];
   const hasError = Boolean(error);
 
+  function handleFocus() {
+    liveFocus.onFocus();
+    onFocusChange(fieldPath);
+  }
+
   function handleBlur() {
     editor.markTouched(fieldPath);
     liveFocus.onBlur();
+    onFocusChange(null);
   }
 
   return (
@@ -53,7 +59,7 @@ export function FieldCard({ fieldPath, isHighlighted }) {
         hasError={hasError}
         onChange={nextValue => applyEdits([{ fieldPath, value: nextValue }])}
         onEdits={applyEdits}
-        onFocus={liveFocus.onFocus}
+        onFocus={handleFocus}
         onBlur={handleBlur}
       />
       {hasError && (

@@ -8,18 +8,20 @@ import { useLocalizeText } from '../../hooks/useLocalizeText';
 const AVERAGE_CHARACTER_WIDTH = 8.6;
 const PAGE_AND_CARD_PADDING = 70;
 
-function canFitInRow(labels, { width, fontScale }) {
-  const wordLengths = labels.flatMap(label => label.split(' ')).map(word => word.length);
-  const minSegmentWidth = Math.max(...wordLengths) * AVERAGE_CHARACTER_WIDTH * fontScale;
-  return labels.length * minSegmentWidth <= width - PAGE_AND_CARD_PADDING;
+/** A label may wrap between words, so its longest word sets the width of its segment. */
+function estimateMinWidth(label) {
+  return Math.max(...label.split(' ').map(word => word.length + 1)) * AVERAGE_CHARACTER_WIDTH;
 }
 
 /** One-tap choices. A second tap on the chosen item clears an optional field. */
 export function ListItemSegments({ field, list, label, value, isReadOnly, onChange }) {
   const styles = useStyles();
   const localizeText = useLocalizeText();
+  const { width, fontScale } = useWindowDimensions();
   const itemLabels = list.items.map(item => localizeText(item.label));
-  const isRow = canFitInRow(itemLabels, useWindowDimensions());
+  const minWidths = itemLabels.map(itemLabel => estimateMinWidth(itemLabel) * fontScale);
+  const isRow =
+    minWidths.reduce((sum, minWidth) => sum + minWidth) <= width - PAGE_AND_CARD_PADDING;
 
   function selectItem(item) {
     Keyboard.dismiss();
@@ -39,7 +41,7 @@ export function ListItemSegments({ field, list, label, value, isReadOnly, onChan
           tone={getItemTone(item)}
           isSelected={item.id === value}
           isDisabled={isReadOnly}
-          style={isRow && styles.rowSegment}
+          style={isRow && [styles.rowSegment, { flexBasis: minWidths[index] }]}
           onPress={() => selectItem(item)}
         />
       ))}
@@ -83,7 +85,7 @@ const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
     borderColor: 'transparent',
     borderRadius: radii.input,
   },
-  rowSegment: { flex: 1 },
+  rowSegment: { flexGrow: 1, flexShrink: 1, minWidth: sizes.touchTarget },
   // The answer of a read-only draft keeps its full contrast.
   selected: { opacity: 1 },
   primary: { backgroundColor: colors.primary },

@@ -1,6 +1,6 @@
 import { splitFieldPath } from '@constata/core';
 import { makeStyles } from '@rneui/themed';
-import { memo, useDeferredValue } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { List } from '../../components';
@@ -25,15 +25,16 @@ function renderScrollView(props) {
 }
 
 /**
- * Cards added or removed above shift the visible ones until the list has corrected its offset. A
- * wider draw distance for that render keeps them mounted, so a focused input keeps its focus.
+ * Cards added or removed above the focused input shift it until the list has corrected its offset.
+ * A wider draw distance for that render keeps the input mounted, and therefore focused.
  */
-function useDrawDistance(cardCount) {
-  const shiftedCardCount = Math.abs(cardCount - useDeferredValue(cardCount));
+function useDrawDistance(fieldPaths, focusedPath) {
+  const previousIndex = useDeferredValue(fieldPaths).indexOf(focusedPath);
+  const shiftedCardCount = Math.abs(fieldPaths.indexOf(focusedPath) - previousIndex);
   return DRAW_DISTANCE * Math.min(Math.max(shiftedCardCount, 1), MAX_SHIFTED_CARD_COUNT);
 }
 
-const FieldListItem = memo(({ fieldPath, isHighlighted }) => {
+const FieldListItem = memo(({ fieldPath, ...cardProps }) => {
   const styles = useStyles();
   const isRow = isRowPath(fieldPath);
   return (
@@ -42,7 +43,7 @@ const FieldListItem = memo(({ fieldPath, isHighlighted }) => {
         {isRow ? (
           <TableRowCard fieldPath={fieldPath} />
         ) : (
-          <FieldCard fieldPath={fieldPath} isHighlighted={isHighlighted} />
+          <FieldCard fieldPath={fieldPath} {...cardProps} />
         )}
       </FieldErrorBoundary>
     </View>
@@ -55,7 +56,8 @@ const FieldListItem = memo(({ fieldPath, isHighlighted }) => {
  */
 export function FieldList({ fieldPaths, scrollTarget }) {
   const styles = useStyles();
-  const drawDistance = useDrawDistance(fieldPaths.length);
+  const [focusedPath, setFocusedPath] = useState(null);
+  const drawDistance = useDrawDistance(fieldPaths, focusedPath);
   const scrollProps = useScrollToIndex(scrollTarget, {
     index: fieldPaths.indexOf(scrollTarget?.fieldPath),
     animated: false,
@@ -67,6 +69,7 @@ export function FieldList({ fieldPaths, scrollTarget }) {
       key={fieldPath}
       fieldPath={fieldPath}
       isHighlighted={fieldPath === scrollTarget?.fieldPath}
+      onFocusChange={setFocusedPath}
     />
   );
 

@@ -17,13 +17,16 @@ const STATUS_ICONS = {
   invalid: { icon: 'alert-circle', iconColor: 'error' },
 };
 
+// The list measures the last tab too narrow if its label can wrap.
+const preventWrapping = text => text.replaceAll(' ', '\u00a0');
+
 const SectionTab = memo(
   ({ id, title, status, answeredCount, fieldCount, isSelected, onSelect }) => {
     const { t } = useTranslation('formFill');
     const name = useLocalizeText()(title);
     return (
       <Chip
-        label={isSelected ? `${name} ${answeredCount}/${fieldCount}` : name}
+        label={preventWrapping(isSelected ? `${name} ${answeredCount}/${fieldCount}` : name)}
         aria-label={t(`sectionStatus.${status}`, { name, answeredCount, fieldCount })}
         isSelected={isSelected}
         onPress={() => onSelect(id)}

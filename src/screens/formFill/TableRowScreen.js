@@ -92,7 +92,6 @@ export function TableRowScreen({ navigation, route }) {
         {!isReadOnly && (
           <Button
             label={t('table.addAnotherRow')}
-            icon="add"
             variant="tinted"
             isCompact
             isDisabled={isEmpty}
