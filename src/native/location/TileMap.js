@@ -2,7 +2,9 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView from 'react-native-maps';
 
-const MOVE_DURATION_MS = 250;
+// iOS reports no region from the start of an animated move until its end, and a move to the
+// current region has no end. The outline above the map would stop following it.
+const MOVE_DURATION_MS = 0;
 
 // The map widens whichever delta is too small for its shape, so the width alone sets the zoom.
 function convertToMapRegion({ lat, lon, lonSpan }) {

@@ -1,4 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
+import { Platform } from 'react-native';
 
 const ERROR_CODES = { 1: 'permissionDenied', 2: 'unavailable', 3: 'timeout' };
 
@@ -19,15 +20,18 @@ export function createGeolocation() {
           onFix({ lat, lon, accuracyM, timestampMs: timestamp });
         }
       }
+      function handleError({ code }) {
+        const errorCode = ERROR_CODES[code] ?? 'unavailable';
+        // iOS reports 'unavailable' while it has no fix yet, and keeps searching.
+        if (errorCode !== 'unavailable' || Platform.OS !== 'ios') {
+          onError(errorCode);
+        }
+      }
       // The default distanceFilter of 100 m would suppress every refinement of the first fix.
-      const watchId = Geolocation.watchPosition(
-        handlePosition,
-        ({ code }) => onError(ERROR_CODES[code] ?? 'unavailable'),
-        {
-          enableHighAccuracy: isHighAccuracy,
-          distanceFilter: 0,
-        },
-      );
+      const watchId = Geolocation.watchPosition(handlePosition, handleError, {
+        enableHighAccuracy: isHighAccuracy,
+        distanceFilter: 0,
+      });
       return () => Geolocation.clearWatch(watchId);
     },
   };

@@ -1,15 +1,18 @@
 import Geolocation from '@react-native-community/geolocation';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { createNativeLocationAdapters } from '.';
 
 jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
-  watchPosition: jest.fn(() => 1000),
+  watchPosition: jest.fn(),
   clearWatch: jest.fn(),
 }));
 jest.mock('react-native-maps', () => 'MapView');
 
 const { geolocation, TileMap } = createNativeLocationAdapters({ isMapAvailable: true });
+
+afterEach(() => jest.restoreAllMocks());
 
 function startWatch() {
   const callbacks = { onFix: jest.fn(), onError: jest.fn() };
@@ -52,7 +55,8 @@ test.each([
   [1, 'permissionDenied'],
   [2, 'unavailable'],
   [3, 'timeout'],
-])('the error code %d is reported as %s', (code, expected) => {
+])('the error code %d is reported as %s on Android', (code, expected) => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   const { emitError, onError } = startWatch();
 
   emitError({ code });
@@ -60,11 +64,22 @@ test.each([
   expect(onError).toHaveBeenCalledWith(expected);
 });
 
+test('a position that iOS does not know yet is no error', () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const { emitError, onError } = startWatch();
+
+  emitError({ code: 2 });
+
+  expect(onError).not.toHaveBeenCalled();
+});
+
 test('a watch reports fixes while the phone does not move', () => {
   expect(startWatch().options).toEqual({ enableHighAccuracy: true, distanceFilter: 0 });
 });
 
 test('stopping clears the native watch', () => {
+  Geolocation.watchPosition.mockReturnValueOnce(1000);
+
   startWatch().stopWatching();
 
   expect(Geolocation.clearWatch).toHaveBeenCalledWith(1000);
@@ -89,6 +104,17 @@ test('the region of the map is reported by its centre and width', () => {
   });
 
   expect(onRegionChange).toHaveBeenCalledWith({ lat: 47.1, lon: 8.2, lonSpan: 0.2 });
+});
+
+test('the map moves to targetRegion without an animation', () => {
+  const animateToRegion = jest.fn();
+  render(<TileMap targetRegion={{ lat: 47, lon: 8, lonSpan: 1 }} />, {
+    createNodeMock: () => ({ animateToRegion }),
+  });
+
+  fireEvent(screen.root, 'mapReady');
+
+  expect(animateToRegion).toHaveBeenCalledWith(expect.objectContaining({ latitude: 47 }), 0);
 });
 
 test('a build without a Maps key has no map view', () => {

@@ -56,7 +56,10 @@ export function AreaMapScreen({ navigation, route }) {
         style={styles.canvas}
         onLayout={event => setSize(event.nativeEvent.layout)}
       >
-        {size?.height > 0 && <AreaCanvas polygon={polygon} search={search} size={size} />}
+        {/* A rotation changes the map's span without moving it, so the canvas starts anew. */}
+        {size?.height > 0 && (
+          <AreaCanvas key={size.width} polygon={polygon} search={search} size={size} />
+        )}
       </View>
     </Screen>
   );

@@ -108,6 +108,7 @@ export function SignatureScreen({ navigation, route }) {
         style={[styles.content, isLandscape && styles.landscapeContent]}
       >
         <ScrollView
+          automaticallyAdjustKeyboardInsets
           keyboardShouldPersistTaps="handled"
           style={isLandscape ? styles.sideDetails : styles.topDetails}
           contentContainerStyle={styles.details}
