@@ -22,6 +22,7 @@ const SERVER_ONLY_PATHS = [
   'rateCounters/counter',
   'receipts/hash',
   'referenceData/banks',
+  'reports/report',
   'responses/response',
   'uploads/upload',
   'unknownCollection/document',

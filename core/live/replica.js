@@ -64,9 +64,10 @@ export function createReplica({ form, editorId, deviceId, clock, outbox = [] }) 
     addOwnEdit({ fieldPath, value, logicalTimestamp: clock.createTimestamp() });
   }
 
+  // After a kill, the stored outbox can be older than what this device has already sent.
   function isConfirmation(edit) {
     const unconfirmedEdit = unconfirmedEditsByPath.get(edit.fieldPath);
-    return isOwnEdit(edit) && unconfirmedEdit?.logicalTimestamp === edit.logicalTimestamp;
+    return isOwnEdit(edit) && unconfirmedEdit?.logicalTimestamp <= edit.logicalTimestamp;
   }
 
   outbox.forEach(addOwnEdit);

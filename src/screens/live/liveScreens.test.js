@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createErrorReply } from '../../../dev/fakes/createFakeRouter';
 import { renderFormFill } from '../../../dev/testing/formFillHarness';
 import { buildPhoto } from '../../../dev/testing/liveAttachments';
@@ -151,5 +151,39 @@ describe('Join', () => {
 
     expect(await screen.findByText('Session ended')).toBeOnTheScreen();
     expect(screen.queryByDisplayValue('Rossi')).toBeNull();
+  });
+
+  test('an unread explanation is shown again after a restart', async () => {
+    const { host, guest, joinSession } = await renderJoin();
+    await joinSession();
+    await screen.findByDisplayValue('Rossi');
+    await act(() => host.endSession());
+    await screen.findByText('Session ended');
+
+    await guest.restart();
+
+    expect(await screen.findByText('Session ended')).toBeOnTheScreen();
+  });
+
+  test('a guest resumes from Welcome after a restart', async () => {
+    const { guest, joinSession } = await renderJoin();
+    await joinSession();
+    await screen.findByDisplayValue('Rossi');
+
+    await pressButton(await guest.restart(), /Inspection/);
+
+    expect(await screen.findByDisplayValue('Rossi')).toBeOnTheScreen();
+  });
+
+  test('a guest leaves after a confirmation', async () => {
+    const { host, guest, joinSession } = await renderJoin();
+    await joinSession();
+    await pressButton(guest, 'Live session');
+    await pressButton(guest, 'Leave session');
+
+    await screen.findByText('Leave the session?');
+    await guest.user.press(screen.getAllByRole('button', { name: 'Leave session' }).at(-1));
+
+    await waitFor(() => expect(host.getParticipants()).toHaveLength(1));
   });
 });
