@@ -109,7 +109,7 @@ describe('the daily quota of a public token', () => {
     const usedBytes = publicBytesPerClient.maxAmount - 1000;
     await server.context.rateLimiter.consume('publicBytesPerClient', '203.0.113.1', usedBytes);
 
-    await startVideo('203.0.113.1', 1).expect(429);
+    await startVideo('203.0.113.1', 100).expect(429);
   });
 });
 
