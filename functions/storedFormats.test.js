@@ -88,6 +88,15 @@ test('the photo downloads after a clean-up years later', async () => {
   expect(calculateSha256(await requestBody(`/media/${photo.remoteKey}`))).toBe(photo.sha256);
 });
 
+test.each([
+  ['guestReceiptToken', values.building],
+  ['publicReceiptToken', 'Rue du Lac 12'],
+])('the %s opens its response', async (tokenName, expectedTitle) => {
+  const headers = { 'X-Receipt-Token': fixture[tokenName] };
+
+  expect((await requestBody('/receipt', { headers })).title).toBe(expectedTitle);
+});
+
 test("the session's code is answered as ended", async () => {
   const input = { code: fixture.sessionCode, displayName: 'Mia Steiner' };
 

@@ -43,7 +43,7 @@ export function createFakeInstance({
     listsById.set(list.id, { version: 1, ...list });
   }
 
-  function storeResponse({ params: { id }, body }) {
+  function storeResponse({ params: { id }, headers, body }) {
     if (!responses.has(id)) {
       if (!currentForms.has(body.formId)) {
         return createErrorReply(410, 'formWithdrawn');
@@ -51,8 +51,9 @@ export function createFakeInstance({
       responses.set(id, { ...body, id, submittedAt: new Date().toISOString() });
     }
     const { values, submittedAt } = responses.get(id);
+    const receiptToken = headers['x-public-token'] && `receipt-${id}`;
     return isEqual(values, body.values)
-      ? { id, submittedAt }
+      ? { id, submittedAt, receiptToken }
       : createErrorReply(409, 'responseConflict');
   }
 

@@ -1,6 +1,5 @@
-import { ApiError } from './ApiError';
+import { downloadFile } from './downloadFile';
 
-const DOWNLOAD_RANGE_BYTES = 1536 * 1024;
 // Enough for one chunk at about 70 kbit/s, and for the server to hash the largest video.
 const TRANSFER_TIMEOUT_MS = 120000;
 
@@ -33,21 +32,9 @@ export function createMediaStore({ httpClient, fileSystem }) {
   }
 
   /** Writes the file of an attachment to `localUri`, which must not exist. */
-  async function download({ remoteKey, bytes, sha256 }, localUri, { signal, onProgress } = {}) {
-    for (let offset = 0; offset < bytes; offset += DOWNLOAD_RANGE_BYTES) {
-      const endOffset = Math.min(offset + DOWNLOAD_RANGE_BYTES, bytes);
-      const blob = await httpClient.requestBlob(`/media/${remoteKey}`, {
-        headers: { Range: `bytes=${offset}-${endOffset - 1}` },
-        signal,
-        timeoutMs: TRANSFER_TIMEOUT_MS,
-      });
-      await fileSystem.appendBlob(localUri, blob);
-      onProgress?.(endOffset / bytes);
-    }
-    if ((await fileSystem.calculateSha256(localUri)) !== sha256) {
-      const message = `The download of ${remoteKey} does not have sha256 ${sha256}`;
-      throw new ApiError('invalidMedia', { message });
-    }
+  function download({ remoteKey, bytes, sha256 }, localUri, { signal, onProgress } = {}) {
+    const file = { path: `/media/${remoteKey}`, bytes, sha256, localUri };
+    return downloadFile(httpClient, fileSystem, { ...file, signal, onProgress });
   }
 
   /** Resolves to those of the uploaded `attachments` that the instance would refuse in the draft. */

@@ -1,3 +1,19 @@
-export function createReportServices() {
-  return {};
+import { createSentResponsesApi } from '../api/reportsApi';
+import { createReceiptsController } from '../controllers/reports/receiptsController';
+import { createReportsController } from '../controllers/reports/reportsController';
+import { createSentResponsesController } from '../controllers/reports/sentResponsesController';
+
+export function createReportServices(services) {
+  const { adapters, store, storage, forms, submissions, liveSessions } = services;
+  const { fileSystem, logger } = adapters;
+  const getApi = principal => createSentResponsesApi(services.getApiClient(principal), fileSystem);
+  const sentResponses = createSentResponsesController({ store, storage, logger, getApi });
+  const receipts = createReceiptsController({ adapters, store, storage });
+
+  forms.onCacheCleared(sentResponses.clearCache);
+  submissions.onSubmitted(sentResponses.cacheSubmission);
+  submissions.onSubmitted(receipts.addSubmissionReceipt);
+  liveSessions.onGuestJoined(receipts.addGuestReceipt);
+
+  return { sentResponses, receipts, reports: createReportsController({ adapters, getApi }) };
 }

@@ -5,6 +5,7 @@ import { draftsReducer } from './draftsSlice';
 import { formsReducer } from './formsSlice';
 import { liveSessionsReducer } from './liveSessionsSlice';
 import { preferencesReducer } from './preferencesSlice';
+import { receiptsReducer } from './receiptsSlice';
 import { submissionsReducer } from './submissionsSlice';
 import { uploadsReducer } from './uploadsSlice';
 
@@ -17,6 +18,7 @@ export function createStore() {
       forms: formsReducer,
       liveSessions: liveSessionsReducer,
       preferences: preferencesReducer,
+      receipts: receiptsReducer,
       submissions: submissionsReducer,
       uploads: uploadsReducer,
     },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, InlineMessage, Spinner } from '../../components';
+import { useDebouncedSearch } from '../../hooks/useDebouncedSearch';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useServices } from '../../hooks/useServices';
 import { selectIsOnline } from '../../store/connectivitySlice';
@@ -11,7 +12,6 @@ import { AnswerInput } from '../text/AnswerInput';
 import { LookupStatus } from './LookupStatus';
 import { ClearButton, PickedValue } from './PickedValue';
 import { SuggestionList } from './SuggestionList';
-import { useDebouncedSearch } from './useDebouncedSearch';
 
 function hasQueryLength(text) {
   const { length } = text.trim();

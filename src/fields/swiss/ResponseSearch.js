@@ -4,8 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, Button, EmptyState, List, ListRow, SearchInput, Skeleton } from '../../components';
+import { useDraftEditor } from '../../hooks/useDraftEditor';
+import { usePagedSearch } from '../../hooks/usePagedSearch';
+import { useServices } from '../../hooks/useServices';
 import { formatDateTime } from '../../i18n/timeFormats';
-import { useResponsePages } from './useResponsePages';
 
 const SKELETON_WIDTHS = ['70%', '55%', '65%'];
 
@@ -51,9 +53,13 @@ function EmptyResults({ search, hasQuery }) {
 export function ResponseSearch({ formId, selectedResponseId, onSelect }) {
   const styles = useStyles();
   const { t } = useTranslation('swiss');
+  const { lookups } = useServices();
+  const { principal } = useDraftEditor();
   const [text, setText] = useState('');
   const query = text.trim();
-  const { search, responses, nextPageStatus, loadNextPage } = useResponsePages(formId, query);
+  const { search, results, nextPageStatus, loadNextPage } = usePagedSearch(query, request =>
+    lookups.searchResponses(principal, { formId, ...request }),
+  );
 
   function renderResponse({ item: response }) {
     const submissionTime = formatDateTime(response.submittedAt);
@@ -89,7 +95,7 @@ export function ResponseSearch({ formId, selectedResponseId, onSelect }) {
       </View>
       <List
         key={query}
-        data={responses}
+        data={results}
         keyExtractor={response => response.id}
         renderItem={renderResponse}
         contentContainerStyle={styles.rows}

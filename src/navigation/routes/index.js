@@ -17,7 +17,7 @@ const ROUTES = [
   ...reviewRoutes,
   ...swissRoutes,
 ];
-const SIGNED_IN_ROUTE_NAMES = ['FormList', 'Sent', 'Settings'];
+const SIGNED_IN_ROUTE_NAMES = ['FormList', 'Sent', 'SentResponse', 'Settings'];
 const SIGNED_OUT_ROUTE_NAMES = ['Welcome', 'InstanceEntry', 'SignIn'];
 
 /** The navigation state that each account status starts with. */

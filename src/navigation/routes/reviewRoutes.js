@@ -1,5 +1,8 @@
 import { withDraftEditor } from '../../screens/formFill/withDraftEditor';
 import { ReviewScreen } from '../../screens/review/ReviewScreen';
+import { ReceiptsScreen } from '../../screens/sent/ReceiptsScreen';
+import { SentResponseScreen } from '../../screens/sent/SentResponseScreen';
+import { SentScreen } from '../../screens/sent/SentScreen';
 import { SignatureScreen } from '../../screens/signature/SignatureScreen';
 
 export const reviewRoutes = [
@@ -10,4 +13,7 @@ export const reviewRoutes = [
     component: withDraftEditor(SignatureScreen),
     options: { gestureEnabled: false },
   },
+  { name: 'Sent', component: SentScreen },
+  { name: 'SentResponse', component: SentResponseScreen },
+  { name: 'Receipts', component: ReceiptsScreen },
 ];

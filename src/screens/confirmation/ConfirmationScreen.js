@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, Header, ProgressBar, Screen, Text } from '../../components';
+import { SubmissionReportButton } from '../../components/reports/SubmissionReportButton';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDeliveryStatus } from '../../hooks/useDeliveryStatus';
 import { useServices } from '../../hooks/useServices';
@@ -49,6 +50,7 @@ export function ConfirmationScreen({ navigation, route }) {
 
   const footer = (
     <>
+      {status === 'sent' && <SubmissionReportButton draft={draft} />}
       {status === 'retrying' && (
         <Button variant="outline" label={t('delivery.sendNow')} onPress={submissions.retryNow} />
       )}

@@ -15,6 +15,7 @@ import { buildListItems } from './buildListItems';
 import { NoDrafts, NoForms, NoMatches } from './emptyStates';
 import { FormCard } from './FormCard';
 import { FormListHeader } from './FormListHeader';
+import { SentLink } from './SentLink';
 
 export function FormListScreen() {
   const styles = useStyles();
@@ -48,7 +49,13 @@ export function FormListScreen() {
   function renderRow(item) {
     switch (item.type) {
       case 'heading':
-        return <SectionHeading title={t(item.id)} badge={item.count} />;
+        return (
+          <SectionHeading
+            title={t(item.id)}
+            badge={item.count}
+            trailing={item.id === 'drafts' && <SentLink />}
+          />
+        );
       case 'draft':
         return <DraftCard draft={item.draft} onOpenMenu={openDraftMenu} />;
       case 'draftsToggle':

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, EmptyState, Header, Screen } from '../../components';
 import { EditSummary } from '../../components/live/EditSummary';
+import { GuestReceiptCard } from '../../components/reports/GuestReceiptCard';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
 import { useServices } from '../../hooks/useServices';
 
@@ -13,7 +14,7 @@ const REASON_ICONS = {
 
 /** Tells a participant why their session is over. Route params: the end `notice`. */
 export function SessionEndedScreen({ navigation, route }) {
-  const { draftId, reason, formTitle, hostName, unsentEdits } = route.params.notice;
+  const { draftId, principal, reason, formTitle, hostName, unsentEdits } = route.params.notice;
   const { t } = useTranslation('live');
   const localizeText = useLocalizeText();
   const { liveSessions } = useServices();
@@ -46,6 +47,7 @@ export function SessionEndedScreen({ navigation, route }) {
       {unsentEdits.map(description => (
         <EditSummary key={description.fieldPath} description={description} />
       ))}
+      {reason !== 'removed' && <GuestReceiptCard principal={principal} />}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Icon, Text } from '../../components';
+import { ReceiptsLink } from '../../components/reports/ReceiptsLink';
 import { useListedDrafts } from '../../hooks/useListedDrafts';
 import { SavedDrafts } from './SavedDrafts';
 import { WelcomeHero } from './WelcomeHero';
@@ -25,6 +26,7 @@ export function WelcomeScreen({ navigation }) {
           <View style={styles.content}>
             <View style={styles.introduction}>
               {drafts.length > 0 ? <SavedDrafts drafts={drafts} /> : <Tagline />}
+              <ReceiptsLink />
             </View>
             <View style={styles.actions}>
               <Button

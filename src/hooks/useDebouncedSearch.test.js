@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
-import { createStore } from '../../store/createStore';
+import { createStore } from '../store/createStore';
 import { useDebouncedSearch } from './useDebouncedSearch';
 
 beforeEach(() => jest.useFakeTimers());

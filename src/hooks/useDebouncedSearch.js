@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { selectIsOnline } from '../../store/connectivitySlice';
+import { selectIsOnline } from '../store/connectivitySlice';
 
 const DEBOUNCE_MS = 200;
 

@@ -1,18 +1,12 @@
 import { useState } from 'react';
-import { useDraftEditor } from '../../hooks/useDraftEditor';
-import { useServices } from '../../hooks/useServices';
 import { useDebouncedSearch } from './useDebouncedSearch';
 
 /**
- * Searches the responses to `formId`. `search` is the state of the first page; `nextPageStatus`
- * is `idle`, `loading` or `failed`.
+ * Pages through `fetchPage({ query, cursor, signal })`, which resolves to `{ results, nextCursor }`.
+ * `search` is the state of the first page; `nextPageStatus` is `idle`, `loading` or `failed`.
  */
-export function useResponsePages(formId, query) {
-  const { lookups } = useServices();
-  const { principal } = useDraftEditor();
-  const search = useDebouncedSearch(query, (text, signal) =>
-    lookups.searchResponses(principal, { formId, query: text, signal }),
-  );
+export function usePagedSearch(query, fetchPage) {
+  const search = useDebouncedSearch(query, (text, signal) => fetchPage({ query: text, signal }));
 
   // Further pages count only as long as the first page that they continue is shown.
   const firstPage = search.reply;
@@ -29,7 +23,7 @@ export function useResponsePages(formId, query) {
     }
     const request = { pages, status: 'loading' };
     setContinuation(request);
-    const outcome = await lookups.searchResponses(principal, { formId, query, cursor }).then(
+    const outcome = await fetchPage({ query, cursor }).then(
       page => ({ pages: [...pages, page], status: 'idle' }),
       () => ({ pages, status: 'failed' }),
     );
@@ -38,7 +32,7 @@ export function useResponsePages(formId, query) {
 
   return {
     search,
-    responses: pages.flatMap(page => page.results),
+    results: pages.flatMap(page => page.results),
     nextPageStatus: status,
     loadNextPage,
   };

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { selectReceipts } from '../../store/receiptsSlice';
+import { Card } from '../Card';
+import { ListRow } from '../ListRow';
+
+/** Leads to the copies of forms that were filled in without an account, if there are any. */
+export function ReceiptsLink() {
+  const { t } = useTranslation('sent');
+  const navigation = useNavigation();
+  const count = useSelector(selectReceipts).length;
+  if (count === 0) {
+    return null;
+  }
+  return (
+    <Card isPadded={false}>
+      <ListRow
+        icon="documents-outline"
+        title={t('receipts.title')}
+        subtitle={t('receipts.count', { count })}
+        onPress={() => navigation.navigate('Receipts')}
+      />
+    </Card>
+  );
+}

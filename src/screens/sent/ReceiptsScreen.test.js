@@ -1,0 +1,74 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { addReportRoutes } from '../../../dev/fakes/addReportRoutes';
+import { createErrorReply } from '../../../dev/fakes/createFakeRouter';
+import { WORKSPACE_HOST } from '../../../dev/localInstance';
+import { buildForm } from '../../../dev/testing/formBuilders';
+import { startHostPhone, startParticipantPhone } from '../../../dev/testing/liveHarness';
+import { mountApp, renderApp } from '../../../dev/testing/renderApp';
+
+const form = buildForm([{ id: 'damage', type: 'text' }]);
+
+let app;
+
+async function pressButton(name) {
+  await app.user.press(await screen.findByRole('button', { name }));
+}
+
+describe('an anonymous respondent', () => {
+  beforeEach(async () => {
+    const initialUrl = `constata://open/${WORKSPACE_HOST}/public/token`;
+    app = await renderApp({ forms: [form], isSignedIn: false, initialUrl });
+    addReportRoutes(app.instance, form);
+    await app.user.paste(await screen.findByLabelText('damage'), 'Broken lamp');
+    await pressButton('Submit');
+    await screen.findByText('Form sent');
+  });
+
+  test('saves their copy from the confirmation with the receipt token', async () => {
+    await pressButton('Save PDF copy');
+
+    await waitFor(() => expect(app.adapters.sharing.sharedFiles).toHaveLength(1));
+    const [{ headers }] = app.instance.getRequests('GET /receipt/reports/en');
+    expect(headers['x-receipt-token']).toBe(`receipt-${app.instance.getResponses()[0].id}`);
+  });
+
+  test('finds their copy from Welcome after a restart', async () => {
+    app = await app.restart();
+
+    await pressButton('Your copies');
+
+    expect(await screen.findByText('Broken lamp')).toBeOnTheScreen();
+  });
+
+  test('is told when the copy has been revoked', async () => {
+    app.instance.addRoute('GET /receipt', () => createErrorReply(403, 'receiptRevoked'));
+    await pressButton('Done');
+
+    await pressButton('Your copies');
+
+    expect(await screen.findByText(/This copy is not available/)).toBeOnTheScreen();
+  });
+
+  test('can remove their copy from the phone', async () => {
+    await pressButton('Done');
+    await pressButton('Your copies');
+
+    await pressButton('Remove copy');
+    await pressButton('Remove');
+
+    await screen.findByText('No copies');
+    expect(await app.services.storage.listKeys('receipts/')).toEqual([]);
+  });
+});
+
+test("a guest's copy becomes available when the host submits after the session", async () => {
+  const host = await startHostPhone({ remarks: 'Walk-through' });
+  addReportRoutes(host.instance, host.editor.form);
+  app = await mountApp(await startParticipantPhone(host));
+  await act(() => host.endSession());
+  await screen.findByText(/ready as soon as the form has been submitted/);
+
+  await act(() => host.services.submissions.submitDraft(host.draftId));
+
+  expect(await screen.findByText('Save PDF copy', {}, { timeout: 20000 })).toBeOnTheScreen();
+});
