@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createFakeMediaContent } from '../dev/fakes/media/fakeMediaContent.js';
+import sharp from 'sharp';
 import { startTestServer } from '../dev/testing/serverHarness.js';
 import { createMediaClient } from '../dev/testing/serverUploads.js';
 import { AUTHORIZATION_QUERY } from '../dev/testing/signInDriver.js';
@@ -61,13 +61,14 @@ const STATUSES_BY_ROUTE = {
 };
 
 const STORED_ANSWER = 'Seefeldstrasse 41';
-const PHOTO_CONTENT = createFakeMediaContent('image/jpeg');
+const PHOTO = { width: 4, height: 3, channels: 3, background: 'gray' };
 
 let server;
 let form;
 let publicToken;
 let memberWithoutAccess;
 let memberWithAccess;
+let photoContent;
 let photoFile;
 
 beforeAll(async () => {
@@ -85,8 +86,9 @@ beforeAll(async () => {
   memberWithoutAccess = await server.createMember();
   memberWithAccess = await server.createMember({ roles: ['inspector'] });
 
+  photoContent = await sharp({ create: PHOTO }).jpeg().toBuffer();
   const mediaClient = createMediaClient(server, memberWithAccess);
-  photoFile = await mediaClient.uploadFile({ draftId: 'stored', content: PHOTO_CONTENT });
+  photoFile = await mediaClient.uploadFile({ draftId: 'stored', content: photoContent });
   const values = {
     address: STORED_ANSWER,
     photos: [{ id: 'a', width: 4, height: 3, ...photoFile }],
@@ -114,7 +116,7 @@ async function createScenario() {
       ...draft,
       ...photoFile,
       attachments: [photoFile],
-      base64: PHOTO_CONTENT.toString('base64'),
+      base64: photoContent.toString('base64'),
       chunkIndex: 0,
       code,
       displayName: 'Mia Steiner',
