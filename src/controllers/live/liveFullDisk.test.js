@@ -1,0 +1,54 @@
+import { installFakeTimers } from '../../../dev/testing/draftHarness';
+import { advanceTime, startTwoPhones } from '../../../dev/testing/liveHarness';
+
+installFakeTimers();
+
+test('an edit that reaches a queued draft on a full disk is not submitted unconfirmed', async () => {
+  const { host, guest } = await startTwoPhones({ tenant: 'Confirmed' });
+  host.setOnline(false);
+  await host.services.submissions.submitDraft(host.draftId);
+  guest.enterValues({ tenant: 'Unconfirmed' });
+  await advanceTime();
+
+  host.adapters.keyValueStorage.setFull(true);
+  host.setOnline(true);
+  await advanceTime();
+  host.adapters.keyValueStorage.setFull(false);
+  await advanceTime(30000);
+
+  expect(host.instance.getResponses()).toEqual([]);
+  expect((await host.restart()).getDraft().failureCode).toBe('changedInSession');
+});
+
+test('an offline edit that is saved once there is space again survives a kill', async () => {
+  const { host, guest } = await startTwoPhones({ tenant: 'Old' });
+  guest.setOnline(false);
+  guest.adapters.keyValueStorage.setFull(true);
+  guest.enterValues({ tenant: 'New' });
+  await advanceTime();
+  guest.adapters.keyValueStorage.setFull(false);
+  await guest.editor.save();
+
+  await guest.restart({ isOnline: true });
+  await advanceTime();
+
+  expect(host.editor.getValue('tenant')).toBe('New');
+});
+
+test('an outbox that could not be rewritten does not undo a later edit that was sent', async () => {
+  const { host, guest } = await startTwoPhones();
+  guest.setOnline(false);
+  guest.enterValues({ tenant: 'Old' });
+  await advanceTime();
+  guest.adapters.keyValueStorage.setFull(true);
+  guest.setOnline(true);
+  guest.enterValues({ tenant: 'New' });
+  await advanceTime();
+
+  await guest.restart();
+  await advanceTime();
+  const restartedHost = await host.restart();
+  await advanceTime();
+
+  expect(restartedHost.editor.getValue('tenant')).toBe('New');
+});
