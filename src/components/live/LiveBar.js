@@ -54,7 +54,13 @@ export function LiveBar({ draftId }) {
           {t(`bar.${status}`)}
         </Text>
         {status === 'connected' && (
-          <Text variant="secondary" color="text" isTabular {...SINGLE_LINE_PROPS}>
+          <Text
+            variant="secondary"
+            color="text"
+            isTabular
+            style={styles.text}
+            {...SINGLE_LINE_PROPS}
+          >
             {formatSessionCode(session.code)}
           </Text>
         )}
