@@ -2,14 +2,14 @@ import { createContext, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Button } from './Button';
-import { Sheet } from './Sheet';
+import { Sheet, SheetRegistryContext } from './Sheet';
 import { Text } from './Text';
 
 const ConfirmContext = createContext(null);
 
 /**
  * Returns `confirm({ title, message, confirmLabel, cancelLabel?, isDestructive? })`, which asks in
- * a sheet and resolves to the answer. Close any other sheet first: iOS shows one modal at a time.
+ * a sheet and resolves to the answer. It waits for other sheets: iOS shows one modal at a time.
  */
 export function useConfirm() {
   return useContext(ConfirmContext);
@@ -18,7 +18,13 @@ export function useConfirm() {
 export function ConfirmProvider({ children }) {
   const [requests, setRequests] = useState([]);
   const [answerCount, setAnswerCount] = useState(0);
+  const [otherSheetCount, setOtherSheetCount] = useState(0);
   const [currentRequest] = requests;
+
+  const registerSheet = useCallback(() => {
+    setOtherSheetCount(count => count + 1);
+    return () => setOtherSheetCount(count => count - 1);
+  }, []);
 
   const confirm = useCallback(question => {
     Keyboard.dismiss();
@@ -33,8 +39,8 @@ export function ConfirmProvider({ children }) {
 
   return (
     <ConfirmContext value={confirm}>
-      {children}
-      {currentRequest && (
+      <SheetRegistryContext value={registerSheet}>{children}</SheetRegistryContext>
+      {currentRequest && otherSheetCount === 0 && (
         <ConfirmSheet key={answerCount} {...currentRequest.question} onAnswer={resolveRequest} />
       )}
     </ConfirmContext>

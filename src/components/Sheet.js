@@ -1,5 +1,8 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent, useState } from 'react';
 import { SheetPanel } from './SheetPanel';
+
+/** Holds `registerSheet()`, which counts a sheet as shown until the returned function is called. */
+export const SheetRegistryContext = createContext(null);
 
 /**
  * A bottom sheet, mounted only while it is on screen. `onClose` asks the owner to set `isOpen` to
@@ -12,6 +15,9 @@ export function Sheet({ isOpen, onHidden, ...panelProps }) {
   if (isOpen && !isMounted) {
     setIsMounted(true);
   }
+
+  const registerSheet = useContext(SheetRegistryContext);
+  useEffect(() => (isMounted ? registerSheet?.() : undefined), [isMounted, registerSheet]);
 
   const notifyHidden = useEffectEvent(() => onHidden?.());
   useEffect(() => {

@@ -1,7 +1,7 @@
 import { makeStyles } from '@rneui/themed';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, useWindowDimensions, View } from 'react-native';
+import { Modal, Platform, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { IconButton } from './IconButton';
@@ -31,6 +31,7 @@ export function SheetPanel({
   const styles = useStyles();
   const { t } = useTranslation();
   const sheetRef = useRef(null);
+  const [isModalVisible, setIsModalVisible] = useState(true);
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
 
   // ActionSheet keeps the callbacks of an earlier render, and also calls them for `hide()`.
@@ -48,15 +49,20 @@ export function SheetPanel({
     }
   }, [isOpen]);
 
+  // iOS dismisses a modal asynchronously, and would present a picker on it until `onDismiss`.
+  const hideModal = Platform.OS === 'ios' ? () => setIsModalVisible(false) : onHidden;
+
   // ActionSheet's own Modal cannot be given an accessible name.
   return (
     <Modal
       aria-label={title}
+      visible={isModalVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={ORIENTATIONS}
       onRequestClose={requestClose}
+      onDismiss={onHidden}
     >
       <GestureHandlerRootView>
         <ActionSheet
@@ -69,7 +75,7 @@ export function SheetPanel({
           containerStyle={styles.container}
           indicatorStyle={styles.indicator}
           onBeforeClose={requestClose}
-          onClose={onHidden}
+          onClose={hideModal}
         >
           <View
             onAccessibilityEscape={requestClose}

@@ -91,6 +91,24 @@ test('a menu action runs only after its sheet is gone', async () => {
   await waitFor(() => expect(findModal).toHaveReturnedWith(null));
 });
 
+test('a confirmation waits until another sheet is closed', async () => {
+  const wrapper = ({ children }) => (
+    <Providers>
+      <OpenMenu />
+      {children}
+    </Providers>
+  );
+  const confirm = renderHook(useConfirm, { wrapper }).result.current;
+  act(() => {
+    confirm({ title: 'Delete?', confirmLabel: 'Yes' });
+  });
+  expect(screen.queryByText('Delete?')).not.toBeOnTheScreen();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Close' }));
+
+  expect(await screen.findByText('Delete?')).toBeOnTheScreen();
+});
+
 test("a toast's action runs once and hides the toast", async () => {
   const onPress = jest.fn();
   renderComponent(<ToastHost />);

@@ -16,3 +16,16 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The preset's Modal never calls `onDismiss`, which iOS does once `visible` is false.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const PresetModal = require('@react-native/jest-preset/jest/mocks/Modal').default;
+  class DismissingModal extends PresetModal {
+    componentDidUpdate(previousProps) {
+      if (previousProps.visible && !this.props.visible) {
+        this.props.onDismiss();
+      }
+    }
+  }
+  return { __esModule: true, default: DismissingModal };
+});
