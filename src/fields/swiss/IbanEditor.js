@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { InlineMessage, Text } from '../../components';
+import { CODE_KEYBOARD_TYPE } from '../../components/codeKeyboardType';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useServices } from '../../hooks/useServices';
 import { AnswerInput } from '../text/AnswerInput';
@@ -101,6 +102,7 @@ export function IbanEditor({ label, value, isReadOnly, hasError, onChange, onFoc
         autoComplete="off"
         autoCorrect={false}
         spellCheck={false}
+        keyboardType={CODE_KEYBOARD_TYPE}
         enterKeyHint="done"
         inputStyle={[styles.input, { fontSize }]}
         isReadOnly={isReadOnly}
