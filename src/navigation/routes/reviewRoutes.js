@@ -1,4 +1,5 @@
 import { withDraftEditor } from '../../screens/formFill/withDraftEditor';
+import { withVisibleField } from '../../screens/formFill/withVisibleField';
 import { ReviewScreen } from '../../screens/review/ReviewScreen';
 import { ReceiptsScreen } from '../../screens/sent/ReceiptsScreen';
 import { SentResponseScreen } from '../../screens/sent/SentResponseScreen';
@@ -10,7 +11,7 @@ export const reviewRoutes = [
   // The back swipe would compete with signing.
   {
     name: 'Signature',
-    component: withDraftEditor(SignatureScreen),
+    component: withDraftEditor(withVisibleField(SignatureScreen)),
     options: { gestureEnabled: false },
   },
   { name: 'Sent', component: SentScreen },
