@@ -1,11 +1,9 @@
 import { parseSessionCodeInput, SESSION_CODE_LENGTH } from '@constata/core';
 import { makeStyles, useTheme } from '@rneui/themed';
 import { useState } from 'react';
-import { Platform, TextInput, View } from 'react-native';
+import { TextInput, View } from 'react-native';
+import { CODE_KEYBOARD_TYPE } from '../../components/codeKeyboardType';
 import { CodeBoxes } from './CodeBoxes';
-
-// Both keyboards have Latin letters and no word suggestions.
-const KEYBOARD_TYPE = Platform.select({ ios: 'ascii-capable', android: 'visible-password' });
 
 /**
  * One invisible input over the boxes, so that pasting and screen readers work as in any input.
@@ -39,7 +37,7 @@ export function CodeInput({ code, hasError, onChange, ...inputProps }) {
         autoCorrect={false}
         caretHidden
         keyboardAppearance={mode}
-        keyboardType={KEYBOARD_TYPE}
+        keyboardType={CODE_KEYBOARD_TYPE}
         style={styles.input}
         onChangeText={handleTextChange}
         onFocus={() => setIsFocused(true)}
