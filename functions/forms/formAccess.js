@@ -1,4 +1,4 @@
-import { getReferencedListIds } from '@constata/core';
+import { getReferencedListIds, getSharedForm } from '@constata/core';
 import { HttpError } from '../http/HttpError.js';
 import { canReadSession, findSession } from '../sessions/sessionAccess.js';
 import { getFormSummary, getFormVersion, listFormSummaries } from './formStore.js';
@@ -14,7 +14,7 @@ function isFormVisible(caller, summary) {
   return caller.type === 'anonymous' && caller.formId === summary.id;
 }
 
-/** Returns `{ formId, formVersion }` of the live session that `caller` takes part in, or null. */
+/** Returns `{ formId, formVersion, hostUserId? }` of the live session of `caller`, or null. */
 async function findSessionForm(context, caller, sessionId) {
   if (caller.type === 'guest') {
     return caller;
@@ -37,7 +37,8 @@ export async function getFillableForm(context, caller, { formId, formVersion }) 
     getFormSummary(context, formId),
     getFormVersion(context, formId, formVersion),
   ]);
-  if (!form || !isFormVisible(caller, summary)) {
+  const isInternalVersion = caller.type === 'anonymous' && !form?.isPublic;
+  if (!form || isInternalVersion || !isFormVisible(caller, summary)) {
     const message = `Version ${formVersion} of form "${formId}" is not visible to the caller`;
     throw new HttpError(403, 'formNotVisible', message);
   }
@@ -47,23 +48,31 @@ export async function getFillableForm(context, caller, { formId, formVersion }) 
   return form;
 }
 
-/** Like `getFillableForm`, but a participant of a live session may also read its pinned version. */
+/**
+ * Like `getFillableForm`, but a participant of a live session may also read its pinned version. A
+ * guest receives it without host-only fields.
+ */
 export async function getReadableForm(context, caller, { formId, formVersion, sessionId }) {
   const sessionForm = await findSessionForm(context, caller, sessionId);
-  return sessionForm?.formId === formId && sessionForm.formVersion === formVersion
-    ? getFormVersion(context, formId, formVersion)
-    : getFillableForm(context, caller, { formId, formVersion });
+  if (sessionForm?.formId !== formId || sessionForm.formVersion !== formVersion) {
+    return getFillableForm(context, caller, { formId, formVersion });
+  }
+  const form = await getFormVersion(context, formId, formVersion);
+  return caller.type === 'guest' ? getSharedForm(form) : form;
 }
 
 /**
  * Returns `{ id, version, title, updatedAt, isPublic, listIds }` for each form that `caller` may
- * fill in. For a guest, or a participant of `sessionId`, that is the session's pinned version.
+ * fill in. For a guest, or a participant of `sessionId`, that is the session's pinned version,
+ * and only the host gets the lists of its host-only fields.
  */
 export async function listReadableForms(context, caller, sessionId) {
   const sessionForm = await findSessionForm(context, caller, sessionId);
   if (sessionForm) {
     const form = await getFormVersion(context, sessionForm.formId, sessionForm.formVersion);
-    return [{ ...form, isPublic: form.isPublic ?? false, listIds: getReferencedListIds(form) }];
+    const isHost = sessionForm.hostUserId === caller.id;
+    const listIds = getReferencedListIds(isHost ? form : getSharedForm(form));
+    return [{ ...form, isPublic: form.isPublic ?? false, listIds }];
   }
   const summaries = await listFormSummaries(context);
   return summaries.filter(summary => !summary.isWithdrawn && isFormVisible(caller, summary));

@@ -128,6 +128,28 @@ describe('GET /forms', () => {
   });
 });
 
+test('a guest receives the form without its host-only fields', async () => {
+  const form = await server.publishForm({
+    fields: [
+      { id: 'note', type: 'text' },
+      { id: 'internalNote', type: 'text', isSessionHostOnly: true },
+    ],
+  });
+  const guest = await server.createGuest(await server.createSession({ form, host: member }));
+
+  const { body } = await requestForm(guest, form);
+
+  expect(body.fields.map(field => field.id)).toEqual(['note']);
+});
+
+test('a public token cannot read a version from before the form was public', async () => {
+  const internalVersion = await server.publishForm({ id: 'damage' });
+  const publicVersion = await server.publishForm({ id: 'damage', isPublic: true });
+  const caller = await server.createAnonymousCaller(publicVersion);
+
+  expect((await requestForm(caller, internalVersion)).status).toBe(403);
+});
+
 describe("a session's form outside the member's roles", () => {
   let form;
   let sessionId;

@@ -11,6 +11,8 @@ const REFUSED_TOKEN_CODES = [
   'auth/user-disabled',
   'auth/user-not-found',
 ];
+// The Admin SDK also reports a failed download of Google's signing keys as `auth/argument-error`.
+const KEY_DOWNLOAD_FAILURE_PATTERN = /^Error (fetching public keys|while making request)/;
 
 function createUnauthenticatedError(message) {
   return new HttpError(401, 'unauthenticated', message);
@@ -20,6 +22,9 @@ async function verifyIdToken({ auth }, idToken) {
   try {
     return await auth.verifyIdToken(idToken);
   } catch (error) {
+    if (KEY_DOWNLOAD_FAILURE_PATTERN.test(error.message)) {
+      throw new HttpError(503, 'unavailable', 'The keys that verify an ID token are unavailable');
+    }
     throw REFUSED_TOKEN_CODES.includes(error.code)
       ? createUnauthenticatedError('The ID token is invalid or expired')
       : error;

@@ -28,6 +28,17 @@ test.each([{}, { Authorization: 'Bearer invalid' }, { Authorization: 'Basic YTpi
   },
 );
 
+test.each([
+  'Error fetching public keys for Google certs: Service Unavailable',
+  'Error while making request: socket hang up. Error code: ECONNRESET',
+])('a token is not refused when its verification fails with "%s"', async message => {
+  const member = await server.createMember();
+  const error = Object.assign(new Error(message), { code: 'auth/argument-error' });
+  jest.spyOn(server.context.auth, 'verifyIdToken').mockRejectedValueOnce(error);
+
+  expect(await getRefusalCode(member)).toBe('unavailable');
+});
+
 describe('a member', () => {
   test('is refused as soon as they are disabled', async () => {
     const member = await server.createMember();

@@ -76,6 +76,34 @@ test('a public token cannot read a list that its form does not use', async () =>
   expect((await requestList(caller)).status).toBe(403);
 });
 
+describe('a list that only a host-only field uses', () => {
+  let host;
+  let sessionId;
+
+  beforeEach(async () => {
+    const sessionForm = await server.publishForm({
+      visibleToRoles: ['manager'],
+      fields: [{ ...fields[0], isSessionHostOnly: true }],
+    });
+    host = await server.createMember({ roles: ['manager'] });
+    sessionId = await server.createSession({ form: sessionForm, host });
+  });
+
+  test('is served to the host', async () => {
+    expect((await requestList(host).query({ sessionId })).status).toBe(200);
+  });
+
+  test('is refused to a guest', async () => {
+    expect((await requestList(await server.createGuest(sessionId))).status).toBe(403);
+  });
+
+  test('is not opened to a member by joining', async () => {
+    await server.addParticipant(sessionId, member);
+
+    expect((await requestList(member).query({ sessionId })).status).toBe(403);
+  });
+});
+
 test('a list at the item limit is served whole', async () => {
   const items = buildItems(LIMITS.referenceListItemCount);
   await saveItems(items);
