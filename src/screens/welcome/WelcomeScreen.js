@@ -2,9 +2,11 @@ import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 import { Button, Icon, Text } from '../../components';
 import { ReceiptsLink } from '../../components/reports/ReceiptsLink';
 import { useListedDrafts } from '../../hooks/useListedDrafts';
+import { selectReceipts } from '../../store/receiptsSlice';
 import { SavedDrafts } from './SavedDrafts';
 import { WelcomeHero } from './WelcomeHero';
 
@@ -17,6 +19,8 @@ export function WelcomeScreen({ navigation }) {
   const { height, fontScale } = useWindowDimensions();
   const drafts = useListedDrafts();
   const isCompact = height / fontScale < MIN_HEIGHT_FOR_ILLUSTRATION || drafts.length > 1;
+  const hasReceipts = useSelector(selectReceipts).length > 0;
+  const hasRoomForTagline = drafts.length === 0 && !(isCompact && hasReceipts);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -25,7 +29,8 @@ export function WelcomeScreen({ navigation }) {
         <View style={[styles.panel, isCompact && styles.grow, { paddingBottom: insets.bottom }]}>
           <View style={styles.content}>
             <View style={styles.introduction}>
-              {drafts.length > 0 ? <SavedDrafts drafts={drafts} /> : <Tagline />}
+              {hasRoomForTagline && <Tagline />}
+              {drafts.length > 0 && <SavedDrafts drafts={drafts} />}
               <ReceiptsLink />
             </View>
             <View style={styles.actions}>
