@@ -79,3 +79,28 @@ test('review and signature', async ({ createMember, openPhone }) => {
   await expect(page.getByTestId('review-list')).toBeVisible();
   await captureScreenshot(phone, 'incomplete');
 });
+
+test('a signature field that another participant hides', async ({
+  createMember,
+  openPhone,
+  publishForm,
+}) => {
+  const { label } = HANDOVER.fields.find(field => field.id === 'tenantSignature');
+  const condition = { fieldId: 'tenant', op: 'filled' };
+  await publishForm({
+    fields: [
+      { id: 'tenant', type: 'text' },
+      { id: 'signature', type: 'signature', label, condition },
+    ],
+  });
+  const phone = await openPhone({ member: await createMember() });
+  await openForm(phone, 'Test form');
+  await new FormFillPage(phone).fillField('tenant', 'Luca Rossi');
+  await getReviewButton(phone, 'signature.sign').click();
+  await expect(getPad(phone)).toBeVisible();
+
+  await applyRemoteValues(phone, { tenant: null });
+
+  await expect(phone.page.getByText(phone.t('fields:hiddenField.title'))).toBeVisible();
+  await captureScreenshot(phone, 'pad-field-hidden');
+});
