@@ -1,4 +1,4 @@
-/** Resizing and importing files goes on for seconds after the picker has closed. */
+/** Importing picked files or finding a position goes on for seconds while the user continues. */
 export function createCaptureTracker({ drafts }) {
   const draftIdsByCapture = new Map();
 
@@ -12,7 +12,7 @@ export function createCaptureTracker({ drafts }) {
   }
 
   return {
-    /** Runs `task`, which attaches files, and keeps the draft open if the user leaves it meanwhile. */
+    /** Runs `task`, which stores an answer, and keeps the draft open if the user leaves it meanwhile. */
     trackCapture(draftId, task) {
       const capture = runWithOpenEditor(draftId, task);
       draftIdsByCapture.set(capture, draftId);

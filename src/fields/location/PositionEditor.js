@@ -4,20 +4,26 @@ import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, Spinner, Text } from '../../components';
 import { AccuracyBadge } from '../../components/location/AccuracyBadge';
 import { PositionSearchError } from '../../components/location/PositionSearchError';
+import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { usePositionSearch } from '../../hooks/usePositionSearch';
+import { useServices } from '../../hooks/useServices';
 import { RemoveButton } from './RemoveButton';
 import { ValueBox } from './ValueBox';
 
 export function PositionEditor({ value, isReadOnly, onChange }) {
   const { t } = useTranslation('location');
+  const { media } = useServices();
+  const { draftId } = useDraftEditor();
   const search = usePositionSearch();
   const canSearch = !isReadOnly && search.permissionStatus !== 'denied';
 
-  async function recordPosition() {
-    const position = await search.findPosition();
-    if (position) {
-      onChange(position);
-    }
+  function recordPosition() {
+    return media.trackCapture(draftId, async () => {
+      const position = await search.findPosition();
+      if (position) {
+        await onChange(position);
+      }
+    });
   }
 
   if (search.isSearching) {

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderFormFill } from '../../../dev/testing/formFillHarness';
 
 const POSITION = { lat: 47.3769, lon: 8.5417, accuracyM: 4 };
@@ -46,4 +46,16 @@ test('the field is enabled again once the permission is granted in Settings', as
   await act(async () => app.adapters.appState.setActive(true));
 
   expect(await screen.findByRole('button', { name: 'Use my position' })).toBeEnabled();
+});
+
+test('Submit waits for a position that is still being searched', async () => {
+  const app = await renderPositionField();
+  await pressButton(app, 'Use my position');
+  await screen.findByText('Finding your position…');
+  await pressButton(app, 'Submit');
+
+  app.adapters.geolocation.emitFix(POSITION);
+
+  await waitFor(() => expect(app.instance.getResponses()).toHaveLength(1));
+  expect(app.instance.getResponses()[0].values.site).toEqual(POSITION);
 });
