@@ -30,9 +30,9 @@ export const STRINGS = {
   it: {
     openInApp: 'Apri in Constata',
     formIntroduction: 'Compili questo modulo nell’app. Non serve un account.',
-    recipient: 'Le sue risposte vengono inviate solo a',
+    recipient: 'Le Sue risposte vengono inviate solo a',
     installTitle: 'Non ha ancora l’app?',
-    installHint: 'Installi Constata sul suo telefono e apra di nuovo questo link.',
+    installHint: 'Installi Constata sul Suo telefono e apra di nuovo questo link.',
     joinTitle: 'Partecipi alla sessione live',
     joinIntroduction: 'Compili il modulo insieme agli altri. Non serve un account.',
     sessionCode: 'Codice della sessione',

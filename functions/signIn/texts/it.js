@@ -20,9 +20,9 @@ export const getItalianTexts = ({ minPasswordLength, lockoutMinutes }) => ({
   pages: {
     password: {
       title: 'Accesso',
-      lead: 'Usi l’account che la sua organizzazione ha creato per Lei.',
+      lead: 'Usi l’account che la Sua organizzazione ha creato per Lei.',
       submit: 'Accedi',
-      hint: 'Ha dimenticato la password? Chieda un nuovo link al suo amministratore.',
+      hint: 'Ha dimenticato la password? Chieda un nuovo link al Suo amministratore.',
     },
     secondFactor: {
       title: 'Inserisca il codice',
@@ -33,12 +33,12 @@ export const getItalianTexts = ({ minPasswordLength, lockoutMinutes }) => ({
       title: 'Recuperi l’accesso',
       lead: 'Inserisca uno dei codici di recupero che ha salvato. Ognuno vale una volta.',
       alternative: 'Usa l’app di autenticazione',
-      hint: 'Non ha più codici? Chieda un nuovo link al suo amministratore.',
+      hint: 'Non ha più codici? Chieda un nuovo link al Suo amministratore.',
     },
     enrolment: {
       title: 'Configuri il secondo fattore',
       lead: 'D’ora in poi accederà con la password e un codice di un’app di autenticazione.',
-      addAccount: '1. Aggiunga il suo account',
+      addAccount: '1. Aggiunga il Suo account',
       openAuthenticator: 'Apri l’app di autenticazione',
       hint: 'Oppure scansioni il codice QR o inserisca la chiave nell’app.',
       qrCode: 'Codice QR per l’app di autenticazione',
@@ -62,7 +62,7 @@ export const getItalianTexts = ({ minPasswordLength, lockoutMinutes }) => ({
     },
     linkExpired: {
       title: 'Questo link non è più valido',
-      lead: 'È già stato usato o è scaduto. Chieda un nuovo link al suo amministratore.',
+      lead: 'È già stato usato o è scaduto. Chieda un nuovo link al Suo amministratore.',
     },
     invalidRequest: {
       title: 'Inizi dall’app',
