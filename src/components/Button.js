@@ -1,4 +1,5 @@
 import { makeStyles } from '@rneui/themed';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
@@ -25,6 +26,7 @@ export function Button({
   ...props
 }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const color = CONTENT_COLORS[variant];
   return (
     <Touchable
@@ -40,7 +42,9 @@ export function Button({
       {...props}
     >
       {isLoading && <Spinner color={color} />}
-      {icon && !isLoading && <Icon name={icon} color={color} size={isCompact ? 18 : 20} />}
+      {icon && !isLoading && !isLargeText && (
+        <Icon name={icon} color={color} size={isCompact ? 18 : 20} />
+      )}
       <Text
         variant={isCompact ? 'secondary' : 'label'}
         weight="semiBold"

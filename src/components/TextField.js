@@ -49,7 +49,8 @@ export function TextField({
         style={[
           styles.box,
           boxStyle,
-          isFocused && !isReadOnly && styles.focused,
+          isFocused && styles.focused,
+          isReadOnly && styles.readOnly,
           hasError && styles.invalid,
         ]}
       >
@@ -63,12 +64,7 @@ export function TextField({
           cursorColor={theme.colors.primary}
           onFocus={handleFocus}
           onBlur={handleBlur}
-          style={[
-            styles.input,
-            inputProps.multiline && styles.multiline,
-            isReadOnly && styles.readOnly,
-            inputStyle,
-          ]}
+          style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
           {...inputProps}
         />
         {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
@@ -93,6 +89,8 @@ const useStyles = makeStyles(({ colors, fonts, radii, sizes, spacing, typography
     borderColor: colors.inputBackground,
   },
   focused: { backgroundColor: colors.card, borderColor: colors.primary },
+  // Grey text would look like a placeholder, so the box loses its fill instead.
+  readOnly: { backgroundColor: colors.card, borderColor: colors.inputBackground },
   invalid: { borderColor: colors.error },
   icon: { marginLeft: spacing.md, marginRight: -spacing.xs },
   input: {
@@ -109,6 +107,5 @@ const useStyles = makeStyles(({ colors, fonts, radii, sizes, spacing, typography
     outlineWidth: 0,
   },
   multiline: { minHeight: 92, paddingTop: spacing.md, textAlignVertical: 'top' },
-  readOnly: { color: colors.secondaryText },
   trailing: { minWidth: sizes.touchTarget, alignItems: 'center' },
 }));

@@ -1,20 +1,28 @@
-import { makeStyles, useTheme } from '@rneui/themed';
+import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { Button } from './Button';
+import { AppThemeProvider } from '../theme/AppThemeProvider';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TONE_ICONS } from './toneIcons';
+import { Touchable } from './Touchable';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
 // Toasts appear under the header, so that its actions stay reachable.
 const HEADER_HEIGHT = 60;
+// At the largest text size, a toast would cover the field that it refers to.
+const TEXT_PROPS = { variant: 'secondary', maxFontSizeMultiplier: 1.3 };
 
+// A dark toast stands out from the cards under it.
 const TOAST_CONFIG = {
-  notice: ({ isVisible, props }) => <ToastContent isVisible={isVisible} {...props} />,
+  notice: ({ isVisible, props }) => (
+    <AppThemeProvider isAlwaysDark>
+      <ToastContent isVisible={isVisible} {...props} />
+    </AppThemeProvider>
+  ),
 };
 
 /** Shows `message` at the top of the screen. `action` is `{ label, onPress }`. */
@@ -27,9 +35,8 @@ export function showToast({ message, tone = 'success', action }) {
 }
 
 export function ToastHost() {
-  const { spacing } = useTheme().theme;
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_HEIGHT + spacing.sm} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_HEIGHT} />;
 }
 
 function ToastContent({ isVisible, message, tone, action }) {
@@ -48,10 +55,16 @@ function ToastContent({ isVisible, message, tone, action }) {
   return (
     <View role="status" aria-live="polite" style={styles.toast}>
       <Icon name={TONE_ICONS[tone]} size={22} color={tone} />
-      <Text variant="secondary" weight="medium" color="text" style={styles.message}>
+      <Text {...TEXT_PROPS} weight="medium" color="text" style={styles.message}>
         {message}
       </Text>
-      {action && <Button variant="tinted" isCompact label={action.label} onPress={runAction} />}
+      {action && (
+        <Touchable style={styles.action} onPress={runAction}>
+          <Text {...TEXT_PROPS} weight="bold" color="primary">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -59,18 +72,21 @@ function ToastContent({ isVisible, message, tone, action }) {
 const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   toast: {
     ...shadows.floating,
-    width: '92%',
+    width: '96%',
     maxWidth: sizes.contentMaxWidth,
-    minHeight: sizes.button,
+    minHeight: sizes.input,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    padding: 6,
-    paddingLeft: spacing.md,
-    backgroundColor: colors.card,
-    borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: colors.border,
+    paddingHorizontal: spacing.md,
+    backgroundColor: colors.inverse,
+    borderRadius: radii.button,
   },
-  message: { flex: 1, paddingVertical: spacing.xs },
+  message: { flex: 1, paddingVertical: 6 },
+  action: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+  },
 }));

@@ -17,7 +17,7 @@ export function PickedValue({ label, title, subtitle, placeholder, isReadOnly, o
   const text = hasValue ? title : placeholder;
 
   return (
-    <View style={styles.box}>
+    <View style={[styles.box, isReadOnly && styles.readOnly]}>
       <Touchable
         aria-label={`${label}: ${[text, subtitle].filter(Boolean).join(', ')}`}
         isDisabled={isReadOnly}
@@ -27,7 +27,7 @@ export function PickedValue({ label, title, subtitle, placeholder, isReadOnly, o
         <View style={styles.texts}>
           <Text
             weight={hasValue ? 'medium' : 'regular'}
-            color={hasValue && !isReadOnly ? 'text' : 'secondaryText'}
+            color={hasValue ? 'text' : 'secondaryText'}
           >
             {text}
           </Text>
@@ -47,6 +47,7 @@ const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.input,
     backgroundColor: colors.inputBackground,
   },
+  readOnly: { backgroundColor: colors.card, borderWidth: 2, borderColor: colors.inputBackground },
   button: {
     flex: 1,
     minHeight: sizes.input,
