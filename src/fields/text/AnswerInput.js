@@ -10,6 +10,7 @@ export function AnswerInput({ value, formatText, onChangeText, onBlur, ...props 
   const shownTextRef = useRef(value);
   const selectionRef = useRef(null);
   const typedCursorIndexRef = useRef(undefined);
+  const isCursorPendingRef = useRef(false);
   // The selection is controlled only from an outside change until the user's next input.
   const [restoredSelection, setRestoredSelection] = useState(undefined);
 
@@ -24,6 +25,10 @@ export function AnswerInput({ value, formatText, onChangeText, onBlur, ...props 
       setRestoredSelection(selectionRef.current);
     }
   }, [value]);
+
+  useLayoutEffect(() => {
+    isCursorPendingRef.current = false;
+  });
 
   function recordSelection(selection) {
     selectionRef.current = selection;
@@ -42,9 +47,17 @@ export function AnswerInput({ value, formatText, onChangeText, onBlur, ...props 
       setRestoredSelection(undefined);
     } else {
       const cursorIndex = formatText(typedText.slice(0, typedCursorIndexRef.current)).length;
+      isCursorPendingRef.current = true;
       setRestoredSelection({ start: cursorIndex, end: cursorIndex });
     }
     onChangeText(text);
+  }
+
+  // A phone reports the cursor in the unformatted text in the same batch as the change.
+  function handleSelectionChange({ nativeEvent }) {
+    if (!isCursorPendingRef.current) {
+      recordSelection(nativeEvent.selection);
+    }
   }
 
   function handleBlur() {
@@ -58,7 +71,7 @@ export function AnswerInput({ value, formatText, onChangeText, onBlur, ...props 
       selection={restoredSelection}
       onChange={recordTypedCursor}
       onChangeText={handleChangeText}
-      onSelectionChange={event => recordSelection(event.nativeEvent.selection)}
+      onSelectionChange={handleSelectionChange}
       onBlur={handleBlur}
       {...props}
     />
