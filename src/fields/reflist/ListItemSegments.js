@@ -81,6 +81,7 @@ const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
   segment: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
+    paddingHorizontal: 3,
     borderWidth: 1.5,
     borderColor: 'transparent',
     borderRadius: radii.input,

@@ -19,7 +19,8 @@ export function TableEditor({ field, value, isReadOnly }) {
   const isFull = rowCount >= getMaxItemCount(field);
 
   async function openNewRow() {
-    const fieldPath = await addRow();
+    // After a double tap, the first new row is open already.
+    const fieldPath = navigation.isFocused() && (await addRow());
     if (fieldPath) {
       navigation.navigate('TableRow', { draftId, fieldPath, isNewRow: true });
     }

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { roomFields, roomSections } from '../../../dev/seed/forms/handoverRooms';
 import { applyRemoteEdit, loadValues, renderFormFill } from '../../../dev/testing/formFillHarness';
 
 const buildConditionField = id => ({ id, type: 'reflist', listId: 'condition', required: true });
@@ -88,6 +89,20 @@ describe('Mark the rest as in order', () => {
     await user.press(getButton('Mark the rest as in order'));
 
     expect(editor.getValues()).toEqual({ floor: 'defect', walls: 'ok' });
+  });
+
+  test('answers an 8-room flat without defects in two taps a room', async () => {
+    const { user, editor } = await renderFormFill(roomFields, {
+      formProperties: { sections: roomSections },
+    });
+
+    await user.press(getButton('Mark the rest as in order'));
+    for (const room of roomSections.slice(1)) {
+      await user.press(getButton(`Next: ${room.title.en}`));
+      await user.press(getButton('Mark the rest as in order'));
+    }
+
+    expect(await act(editor.validate)).toEqual([]);
   });
 
   test('is not offered when every condition choice is answered', async () => {

@@ -79,6 +79,22 @@ describe('Submit', () => {
     expect(getButton('Submit')).toBeEnabled();
   });
 
+  test('is abandoned if the user leaves while captures are pending', async () => {
+    const { user, services, editor } = await renderFilledForm();
+    let finishCaptures;
+    const captures = new Promise(resolve => {
+      finishCaptures = resolve;
+    });
+    jest.spyOn(services.media, 'waitForCaptures').mockReturnValue(captures);
+    await user.press(getButton('Submit'));
+    await user.press(getButton('Back'));
+
+    await act(async () => finishCaptures());
+
+    expect(await screen.findByRole('heading', { name: 'Drafts' })).toBeOnTheScreen();
+    expect(services.drafts.getDraft(editor.draftId).status).toBe('editing');
+  });
+
   test('is not offered to a session participant', async () => {
     const { services, editor } = await renderFormFill([SITE_FIELD]);
 

@@ -29,6 +29,10 @@ export function useSubmit(showField) {
   async function validateAndQueue() {
     await media.waitForCaptures(draftId);
     const errors = await editor.validate();
+    // The user may have left the form while a photo was still being processed.
+    if (!navigation.isFocused()) {
+      return;
+    }
     setErrorPathsByFieldId(groupPathsByFieldId(errors));
     if (errors.length > 0) {
       showField(errors[0].fieldPath);
