@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Icon, Spinner, Text, Touchable } from '../../components';
 import { MediaGridCell } from '../../components/media/MediaGrid';
 
-export function AddTile({ icon, label, isLoading, onPress }) {
+/** With `isFullWidth` the tile has room to show `label`, its accessible name. */
+export function AddTile({ icon, label, isFullWidth, isLoading, onPress }) {
   const styles = useStyles();
   const { t } = useTranslation('media');
   return (
-    <MediaGridCell>
+    <MediaGridCell isFullWidth={isFullWidth}>
       <Touchable
         aria-label={label}
         aria-busy={isLoading}
@@ -16,8 +17,13 @@ export function AddTile({ icon, label, isLoading, onPress }) {
         onPress={onPress}
       >
         {isLoading ? <Spinner /> : <Icon name={icon} size={24} color="primary" />}
-        <Text variant="caption" weight="semiBold" color="primary" maxFontSizeMultiplier={1.2}>
-          {t('add')}
+        <Text
+          variant={isFullWidth ? 'secondary' : 'caption'}
+          weight="semiBold"
+          color="primary"
+          maxFontSizeMultiplier={1.2}
+        >
+          {isFullWidth ? label : t('add')}
         </Text>
       </Touchable>
     </MediaGridCell>

@@ -82,6 +82,7 @@ export function MediaGridEditor({ field, fieldPath, label, value, isReadOnly, ..
           <AddTile
             icon={isCameraDenied ? GALLERY_ICON : CAMERA_ICONS[field.type]}
             label={t(`${field.type}.add`)}
+            isFullWidth={attachments.length === 0}
             isLoading={isAdding}
             onPress={isCameraDenied ? () => addFrom('gallery') : openMenu}
           />

@@ -1,22 +1,23 @@
 import { makeStyles } from '@rneui/themed';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { IconTile, Text } from '../../components';
 
 // At a larger scale, a long German word no longer fits on one line.
 const MAX_TITLE_SCALE = 1.4;
+// On a lower screen, the icon would push the inputs out of view.
+const MIN_HEIGHT_FOR_ICON = 640;
 
 export function Introduction({ icon, title, lead }) {
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <View style={styles.container}>
-      <IconTile icon={icon} size={56} />
-      <Text
-        role="heading"
-        aria-level={2}
-        variant="title"
-        maxFontSizeMultiplier={MAX_TITLE_SCALE}
-        style={styles.title}
-      >
+      {height / fontScale >= MIN_HEIGHT_FOR_ICON && (
+        <View style={styles.icon}>
+          <IconTile icon={icon} size={56} />
+        </View>
+      )}
+      <Text role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
         {title}
       </Text>
       <Text color="secondaryText">{lead}</Text>
@@ -26,5 +27,5 @@ export function Introduction({ icon, title, lead }) {
 
 const useStyles = makeStyles(({ spacing }) => ({
   container: { gap: spacing.xs, paddingVertical: spacing.sm },
-  title: { marginTop: spacing.md },
+  icon: { marginBottom: spacing.md },
 }));
