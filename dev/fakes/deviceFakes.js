@@ -71,6 +71,9 @@ export function createFakeSharing() {
     async shareFile(file) {
       sharedFiles.push(file);
     },
+    async deleteSharedCopy() {
+      sharedFiles.length = 0;
+    },
     sharedTexts,
     sharedFiles,
   };

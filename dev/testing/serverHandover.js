@@ -49,10 +49,10 @@ export async function publishHandover({ context }) {
 }
 
 /**
- * Submits a signed handover with one defect as `member`, and returns its id. The JPEG files in
- * `photoContents` are spread over the rooms; `answers` replaces default answers.
+ * Submits a signed handover with one defect as `member`, and returns its id. Its `photos`, each
+ * `{ content, annotations? }`, are spread over the rooms; `answers` replaces default answers.
  */
-export async function submitHandover(server, { member, form, photoContents = [], answers }) {
+export async function submitHandover(server, { member, form, photos = [], answers }) {
   const draftId = randomUUID();
   const values = { ...ANSWERS, ...answers };
 
@@ -63,8 +63,8 @@ export async function submitHandover(server, { member, form, photoContents = [],
     return { id: randomUUID(), width, height, ...file };
   }
 
-  await pLimit(PARALLEL_UPLOAD_COUNT).map(photoContents, async (content, index) => {
-    const photo = await uploadImage('photo', content);
+  await pLimit(PARALLEL_UPLOAD_COUNT).map(photos, async ({ content, annotations }, index) => {
+    const photo = { ...(await uploadImage('photo', content)), annotations };
     const { id } = roomPhotoFields[index % roomPhotoFields.length];
     values[id] = [...(values[id] ?? []), photo];
   });
@@ -74,7 +74,8 @@ export async function submitHandover(server, { member, form, photoContents = [],
     tenantSignature: values.tenantName,
     managerSignature: member.displayName,
   };
-  for (const [path, signerName] of Object.entries(signerNamesByPath)) {
+  for (const { id: path } of form.fields.filter(field => field.type === 'signature')) {
+    const signerName = signerNamesByPath[path];
     const contentHash = calculateContentHash(form, values, path);
     const signedAt = new Date().toISOString();
     values[path] = [

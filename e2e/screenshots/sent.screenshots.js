@@ -4,7 +4,15 @@ import { RESOURCES } from '../../functions/resources.js';
 import { submitResponse } from '../../functions/responses/submitResponse.js';
 import { closeConfirmation, expectSent } from '../pages/confirmationPage.js';
 import { FormFillPage } from '../pages/FormFillPage.js';
-import { getButton, getText } from '../pages/liveSessionPage.js';
+import { openForm } from '../pages/formListPage.js';
+import {
+  endSession,
+  getButton,
+  getText,
+  joinAsGuest,
+  startSession,
+  waitUntilLive,
+} from '../pages/liveSessionPage.js';
 import { captureScreenshot, expect, test } from '../support/fixtures.js';
 
 const ADDRESSES = ['Via Nassa 5, Lugano', 'Rue du Lac 12, Vevey', 'Seefeldstrasse 41, Zürich'];
@@ -26,6 +34,8 @@ test('Sent', async ({ createMember, openPhone, publishForm, serverContext }) => 
   });
   const phone = await openPhone({ member });
   const { page } = phone;
+  await expect(getButton(phone, 'sent:title')).toBeVisible();
+  await captureScreenshot(phone, 'entry');
   await getButton(phone, 'sent:title').click();
   await expect(getText(phone, 'sent:empty.title')).toBeVisible();
   await captureScreenshot(phone, 'empty');
@@ -84,4 +94,18 @@ test('copies', async ({ openPhone }) => {
   await getText(phone, 'sent:receipts.title').click();
   await expect(getText(phone, 'sent:report.errors.receiptRevoked')).toBeVisible();
   await captureScreenshot(phone, 'copy-revoked');
+});
+
+test("a guest's copy", async ({ createMember, openPhone, publishForm }) => {
+  await publishForm({ title: 'Rue du Lac 12', fields: [{ id: 'remarks', type: 'text' }] });
+  const host = await openPhone({ member: await createMember() });
+  const guest = await openPhone();
+  await openForm(host, 'Rue du Lac 12');
+  await joinAsGuest(guest, await startSession(host));
+  await waitUntilLive(guest);
+
+  await endSession(host);
+
+  await getText(guest, 'sent:receipts.pending').scrollIntoViewIfNeeded();
+  await captureScreenshot(guest, 'guest-copy-pending');
 });

@@ -12,12 +12,13 @@ async function deleteSharedCopy() {
   }
 }
 
-/** Both methods also resolve when the user closes the share sheet. */
+/** `shareText` and `shareFile` also resolve when the user closes the share sheet. */
 export function createSharing(logger) {
   // A receiver may read the copy after the sheet closes, so it stays until the next share or launch.
   deleteSharedCopy().catch(logger.logError);
 
   return {
+    deleteSharedCopy,
     shareText: message => Share.open({ message, failOnCancel: false }),
 
     async shareFile({ uri, mime, fileName }) {

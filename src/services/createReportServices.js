@@ -9,11 +9,13 @@ export function createReportServices(services) {
   const getApi = principal => createSentResponsesApi(services.getApiClient(principal), fileSystem);
   const sentResponses = createSentResponsesController({ store, storage, logger, getApi });
   const receipts = createReceiptsController({ adapters, store, storage });
+  const reports = createReportsController({ adapters, getApi });
 
+  forms.onCacheCleared(reports.clearCache);
   forms.onCacheCleared(sentResponses.clearCache);
   submissions.onSubmitted(sentResponses.cacheSubmission);
   submissions.onSubmitted(receipts.addSubmissionReceipt);
   liveSessions.onGuestJoined(receipts.addGuestReceipt);
 
-  return { sentResponses, receipts, reports: createReportsController({ adapters, getApi }) };
+  return { sentResponses, receipts, reports };
 }

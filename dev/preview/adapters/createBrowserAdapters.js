@@ -40,7 +40,7 @@ export function createBrowserAdapters({ initialUrl }) {
       subscribe: onUrl => subscribeToEvents(window, ['openlink'], event => onUrl(event.detail)),
     },
     clipboard: { setText: copyText },
-    sharing: { shareText: copyText, shareFile: downloadFile },
+    sharing: { shareText: copyText, shareFile: downloadFile, deleteSharedCopy: async () => {} },
     random: { getRandomBytes: count => crypto.getRandomValues(new Uint8Array(count)) },
     fetch: (url, options) => fetch(url, options),
     logger: { logError: error => console.error(error) },

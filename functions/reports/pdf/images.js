@@ -3,8 +3,8 @@ import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { getUploadBlobId } from '../../media/uploadStore.js';
 
-// About 400 dpi at the printed size, so that a reader can zoom in.
-const LONG_EDGE_PIXELS = 900;
+// 360 dpi at the printed size. At under a third of a photo's edge, libjpeg decodes at half size.
+const LONG_EDGE_PIXELS = 800;
 const JPEG_QUALITY = 72;
 const PARALLEL_IMAGE_COUNT = 6;
 const IMAGE_FIELD_TYPES = ['photo', 'signature'];

@@ -23,6 +23,12 @@ export function createReportsController({ adapters, getApi }) {
   return {
     start: () => fileSystem.deletePath(DOWNLOAD_DIRECTORY).catch(logger.logError),
 
+    async clearCache(principal) {
+      if (principal.type === 'member') {
+        await sharing.deleteSharedCopy().catch(logger.logError);
+      }
+    },
+
     /** `source` is `{ principal, responseId }` or `{ receipt }`; `title` names the file. */
     async shareReport(source, { language, title, signal, onProgress }) {
       const localUri = `${DOWNLOAD_DIRECTORY}/${uuid.v4()}.pdf`;

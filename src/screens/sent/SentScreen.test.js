@@ -121,6 +121,16 @@ test('a title with a path stays a plain file name', async () => {
   );
 });
 
+test('sign-out deletes the copy that was handed to the share sheet', async () => {
+  await openResponse();
+  await sharePdf('English');
+  await waitFor(() => expect(app.adapters.sharing.sharedFiles).toHaveLength(1));
+
+  await act(() => app.services.account.signOut());
+
+  expect(app.adapters.sharing.sharedFiles).toEqual([]);
+});
+
 test('a damaged download is reported, and neither shared nor kept', async () => {
   await openResponse();
   app.instance.addRoute('GET /responses/:id/reports/:language', () => new Response('damaged'));
