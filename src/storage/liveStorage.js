@@ -7,6 +7,8 @@ const EMPTY_OUTBOX = { edits: [], conflicts: [], lastTimestamp: 0 };
 export function createLiveStorage(storage, logger) {
   // Writes run one at a time, so that a late outbox write cannot undo a removal.
   const enqueueWrite = pLimit(1);
+  // Outlives the running session, which an expired sign-in stops while the disk may still be full.
+  const unsavedOutboxesByDraftId = new Map();
   const getOutboxKey = draftId => `liveOutboxes/${draftId}`;
   const addSchemaVersion = item => ({ schemaVersion: SCHEMA_VERSION, ...item });
 
@@ -23,6 +25,14 @@ export function createLiveStorage(storage, logger) {
     };
   }
 
+  async function writeOutbox(draftId, outbox) {
+    unsavedOutboxesByDraftId.set(draftId, outbox);
+    await enqueueWrite(() => storage.setLargeItem(getOutboxKey(draftId), addSchemaVersion(outbox)));
+    if (unsavedOutboxesByDraftId.get(draftId) === outbox) {
+      unsavedOutboxesByDraftId.delete(draftId);
+    }
+  }
+
   const memberships = createCollection('liveMemberships/');
 
   return {
@@ -31,13 +41,22 @@ export function createLiveStorage(storage, logger) {
     pendingDiscards: createCollection('livePendingDiscards/'),
 
     async readOutbox(draftId) {
-      const outbox = await storage.getLargeItem(getOutboxKey(draftId)).catch(logger.logError);
+      const outbox =
+        unsavedOutboxesByDraftId.get(draftId) ??
+        (await storage.getLargeItem(getOutboxKey(draftId)).catch(logger.logError));
       return outbox?.edits ? outbox : EMPTY_OUTBOX;
     },
-    writeOutbox: (draftId, outbox) =>
-      enqueueWrite(() => storage.setLargeItem(getOutboxKey(draftId), addSchemaVersion(outbox))),
+    writeOutbox,
+
+    /** Repeats the last writeOutbox of `draftId`, unless it has succeeded. */
+    async flushOutbox(draftId) {
+      if (unsavedOutboxesByDraftId.has(draftId)) {
+        await writeOutbox(draftId, unsavedOutboxesByDraftId.get(draftId));
+      }
+    },
 
     async removeMembership(draftId) {
+      unsavedOutboxesByDraftId.delete(draftId);
       await enqueueWrite(() => storage.removeByPrefix(getOutboxKey(draftId)));
       await memberships.removeItem(draftId);
     },

@@ -109,7 +109,7 @@ export function createDraftSync({
 
   loadReplica(storedOutbox);
   // An edit in the stored draft but not in the stored outbox would be reverted after a restart.
-  const unsubscribers = [editor.onEdits(handleDraftEdits), editor.onSave(autosave.saveChanges)];
+  const unsubscribe = editor.onEdits(handleDraftEdits);
   updateDraft(getFieldPaths(storedOutbox.edits));
 
   return {
@@ -155,7 +155,7 @@ export function createDraftSync({
     },
 
     stop() {
-      unsubscribers.forEach(unsubscribe => unsubscribe());
+      unsubscribe();
       autosave.cancelScheduledSave();
     },
   };

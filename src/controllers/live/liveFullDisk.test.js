@@ -1,5 +1,6 @@
 import { installFakeTimers } from '../../../dev/testing/draftHarness';
 import { advanceTime, startTwoPhones } from '../../../dev/testing/liveHarness';
+import { signInMember } from '../../../dev/testing/signInMember';
 
 installFakeTimers();
 
@@ -51,4 +52,19 @@ test('an outbox that could not be rewritten does not undo a later edit that was 
   await advanceTime();
 
   expect(restartedHost.editor.getValue('tenant')).toBe('New');
+});
+
+test('an offline edit survives a sign-in that expires while the disk is full', async () => {
+  const { host, guest } = await startTwoPhones({ tenant: 'Old' });
+  host.setOnline(false);
+  host.adapters.keyValueStorage.setFull(true);
+  host.enterValues({ tenant: 'New' });
+  await expect(host.services.account.expireSignIn(host.principal)).rejects.toThrow('disk is full');
+
+  host.adapters.keyValueStorage.setFull(false);
+  host.setOnline(true);
+  await signInMember(host);
+  await advanceTime();
+
+  expect(guest.editor.getValue('tenant')).toBe('New');
 });

@@ -65,6 +65,7 @@ export function createLiveSessionsController(dependencies) {
   submissions.addPreparationStep(endSessionBeforeSubmission);
   drafts.onDraftDeleted(exit.handleDraftDeleted);
   drafts.onDraftOpened(registry.updateSessions);
+  drafts.onDraftOpened(editor => editor.onSave(() => liveStorage.flushOutbox(editor.draftId)));
 
   return {
     startSession: draftId => runExclusively(entry.startSession, draftId),
