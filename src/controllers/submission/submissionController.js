@@ -105,6 +105,10 @@ export function createSubmissionController({ store, drafts, getApiClient, appSta
       throw new Error(`Draft ${draftId} has mode "shared": only the session host submits`);
     }
     const editor = await drafts.openDraft(draftId);
+    let hasRemoteEdit = false;
+    const unsubscribe = editor.onEdits(({ origin }) => {
+      hasRemoteEdit ||= origin === 'remote';
+    });
     try {
       await editor.save();
       await drafts.updateDraft(draftId, ({ status, submitCount = 0 }) =>
@@ -112,8 +116,13 @@ export function createSubmissionController({ store, drafts, getApiClient, appSta
           ? {}
           : { status: 'queued', failureCode: null, submitCount: submitCount + 1 },
       );
+      // The host has not seen a participant's edit that arrived during these writes.
+      if (hasRemoteEdit) {
+        drafts.stageDraftChanges(draftId, { status: 'refused', failureCode: 'changedInSession' });
+      }
       queue.processDraft(draftId);
     } finally {
+      unsubscribe();
       await editor.release();
     }
   }

@@ -130,6 +130,22 @@ test('the refusal of a cancelled attempt does not affect the next submission', a
   expect(listStoredValues(app)).toEqual([{ tenant: 'Rossi' }]);
 });
 
+test("a participant's edit that arrives while Submit is stored returns the draft", async () => {
+  const { app, editor } = await startAppWithDraft(FIELDS, { tenant: 'Rossi' });
+  const removeListener = editor.onSave(() => {
+    removeListener();
+    editor.applyEdits([{ fieldPath: 'tenant', value: 'Keller' }], 'remote');
+  });
+
+  await app.services.submissions.submitDraft(editor.draftId);
+  await jest.advanceTimersByTimeAsync(100);
+
+  const { services } = await app.restart();
+  expect(services.drafts.getDraft(editor.draftId)).toMatchObject({
+    failureCode: 'changedInSession',
+  });
+});
+
 test('a reply that arrives after sign-out reaches no listener', async () => {
   const { app } = await submitNewDraft({ isOnline: false });
   const onSubmitted = jest.fn();
