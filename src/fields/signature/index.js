@@ -1,5 +1,0 @@
-import { SignatureEditor } from './SignatureEditor';
-
-export const signatureFieldTypes = {
-  signature: { icon: 'pencil-outline', Editor: SignatureEditor },
-};

@@ -1,5 +1,0 @@
-import { createLocationController } from '../controllers/location/locationController';
-
-export function createLocationServices({ adapters }) {
-  return { location: createLocationController(adapters) };
-}
