@@ -18,7 +18,7 @@ const newMemberSchema = z.object({
 });
 
 const getCollection = ({ firestore }) => firestore.collection('members');
-const convertToMember = snapshot => ({ id: snapshot.id, ...snapshot.data() });
+const convertSnapshotToMember = snapshot => ({ id: snapshot.id, ...snapshot.data() });
 
 /** Creates a member without credentials. Firebase Authentication receives only the member's id. */
 export async function createMember(context, input) {
@@ -42,22 +42,22 @@ export async function createMember(context, input) {
 
 export async function findMember(context, memberId) {
   const snapshot = await getCollection(context).doc(memberId).get();
-  return snapshot.exists ? convertToMember(snapshot) : null;
+  return snapshot.exists ? convertSnapshotToMember(snapshot) : null;
 }
 
 export async function findMemberByEmail(context, email) {
   const { docs } = await getCollection(context).where('email', '==', normalizeEmail(email)).get();
-  return docs.map(convertToMember)[0] ?? null;
+  return docs.map(convertSnapshotToMember)[0] ?? null;
 }
 
 export async function listMembers(context) {
   const { docs } = await getCollection(context).orderBy('email').get();
-  return docs.map(convertToMember);
+  return docs.map(convertSnapshotToMember);
 }
 
 export async function listDemoMembers(context) {
   const { docs } = await getCollection(context).where('isDemoAccount', '==', true).get();
-  return docs.map(convertToMember).filter(member => !member.isDisabled);
+  return docs.map(convertSnapshotToMember).filter(member => !member.isDisabled);
 }
 
 export async function setMemberRoles(context, memberId, roles) {

@@ -11,7 +11,7 @@ function getLinks({ firestore }) {
   return firestore.collection('publicLinks');
 }
 
-function parseLink({ config }, snapshot) {
+function convertSnapshotToLink({ config }, snapshot) {
   const { formId, label, isRevoked, createdAt } = snapshot.data();
   const url = buildPublicFormLink({ baseUrl: config.baseUrl, publicToken: snapshot.id });
   return { token: snapshot.id, url, formId, label, isRevoked, createdAt: createdAt.toDate() };
@@ -23,7 +23,7 @@ export async function getPublicLink(context, token) {
     return null;
   }
   const snapshot = await getLinks(context).doc(token).get();
-  return snapshot.exists ? parseLink(context, snapshot) : null;
+  return snapshot.exists ? convertSnapshotToLink(context, snapshot) : null;
 }
 
 export async function getExistingPublicLink(context, token) {
@@ -36,7 +36,7 @@ export async function getExistingPublicLink(context, token) {
 
 export async function listPublicLinks(context) {
   const snapshot = await getLinks(context).orderBy('createdAt').get();
-  return snapshot.docs.map(document => parseLink(context, document));
+  return snapshot.docs.map(document => convertSnapshotToLink(context, document));
 }
 
 /**

@@ -9,7 +9,7 @@ function getResponses({ firestore }) {
   return firestore.collection('responses');
 }
 
-function parseResponse(snapshot) {
+function convertSnapshotToResponse(snapshot) {
   const { schemaVersion, searchPrefixes, valuesJson, submittedAt, ...fields } = snapshot.data();
   return {
     id: snapshot.id,
@@ -25,7 +25,7 @@ function parseResponse(snapshot) {
  */
 export async function getResponse(context, responseId) {
   const snapshot = await getResponses(context).doc(responseId).get();
-  return snapshot.exists ? parseResponse(snapshot) : null;
+  return snapshot.exists ? convertSnapshotToResponse(snapshot) : null;
 }
 
 /** Returns whether `caller` submitted `response` or has one of its form's reader roles. */
@@ -54,7 +54,7 @@ export async function* streamResponses(context, { formId, startTime, endTime }) 
     .limit(STREAM_PAGE_SIZE);
   let page = await query.get();
   while (!page.empty) {
-    yield* page.docs.map(parseResponse);
+    yield* page.docs.map(convertSnapshotToResponse);
     page = await query.startAfter(page.docs.at(-1)).get();
   }
 }

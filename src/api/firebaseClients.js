@@ -51,8 +51,7 @@ export function createFirebaseClients({ adapters, getInstance }) {
       signIn({ type: 'member', instanceHost }, customToken),
     signInGuest: ({ instanceHost, sessionId, customToken }) =>
       signIn({ type: 'guest', instanceHost, sessionId }, customToken),
-    signOutMember: signOut,
-    signOutGuest: signOut,
+    signOut,
 
     async getIdToken(principal, { forceRefresh }) {
       const client = await getSignedInClient(principal);

@@ -7,11 +7,11 @@ const accountSlice = createSlice({
   name: 'account',
   initialState,
   reducers: {
-    accountChanged: (_state, { payload: { instance, member } }) => ({ instance, member }),
+    setAccount: (_state, { payload: { instance, member } }) => ({ instance, member }),
   },
 });
 
-export const { accountChanged } = accountSlice.actions;
+export const { setAccount } = accountSlice.actions;
 export const accountReducer = accountSlice.reducer;
 
 /** Returns `{ instance: { host, name, … } | null, member: { id, displayName, email } | null }`. */

@@ -4,12 +4,12 @@ const preferencesSlice = createSlice({
   name: 'preferences',
   initialState: { language: 'en' },
   reducers: {
-    languageChanged(state, action) {
-      state.language = action.payload;
+    setLanguage(state, { payload: language }) {
+      state.language = language;
     },
   },
 });
 
 export const preferencesReducer = preferencesSlice.reducer;
-export const { languageChanged } = preferencesSlice.actions;
+export const { setLanguage } = preferencesSlice.actions;
 export const selectLanguage = state => state.preferences.language;

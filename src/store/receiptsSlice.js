@@ -2,22 +2,21 @@ import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
 
 // A receipt is `{ id, instanceHost, token, formTitle, title, createdAt, submittedAt, isRevoked }`.
 // `submittedAt` is null until the host of a guest's session has submitted.
-const adapter = createEntityAdapter({
+const receiptsAdapter = createEntityAdapter({
   sortComparer: (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
 });
 
 const receiptsSlice = createSlice({
   name: 'receipts',
-  initialState: adapter.getInitialState(),
+  initialState: receiptsAdapter.getInitialState(),
   reducers: {
-    setReceipts: adapter.setAll,
-    setReceipt: adapter.setOne,
-    removeReceipt: adapter.removeOne,
+    setReceipts: receiptsAdapter.setAll,
+    setReceipt: receiptsAdapter.setOne,
+    removeReceipt: receiptsAdapter.removeOne,
   },
 });
 
 export const receiptsReducer = receiptsSlice.reducer;
 export const { setReceipts, setReceipt, removeReceipt } = receiptsSlice.actions;
-export const { selectAll: selectReceipts, selectById: selectReceipt } = adapter.getSelectors(
-  state => state.receipts,
-);
+export const { selectAll: selectReceipts, selectById: selectReceipt } =
+  receiptsAdapter.getSelectors(state => state.receipts);

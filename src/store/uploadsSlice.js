@@ -5,16 +5,16 @@ const uploadsSlice = createSlice({
   name: 'uploads',
   initialState: {},
   reducers: {
-    uploadProgressed(state, { payload: { draftId, ...progress } }) {
+    setUploadProgress(state, { payload: { draftId, ...progress } }) {
       state[draftId] = progress;
     },
-    uploadEnded(state, { payload: draftId }) {
+    removeUploadProgress(state, { payload: draftId }) {
       delete state[draftId];
     },
   },
 });
 
-export const { uploadProgressed, uploadEnded } = uploadsSlice.actions;
+export const { setUploadProgress, removeUploadProgress } = uploadsSlice.actions;
 export const uploadsReducer = uploadsSlice.reducer;
 
 export const selectUploadProgress = (state, draftId) => state.uploads[draftId];

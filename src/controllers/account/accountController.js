@@ -7,7 +7,7 @@ import {
   fetchDemoAccounts,
   requestDemoSignIn,
 } from '../../api/signInApi';
-import { accountChanged, selectAccount, selectMemberPrincipal } from '../../store/accountSlice';
+import { selectAccount, selectMemberPrincipal, setAccount } from '../../store/accountSlice';
 import { createAuthorizationRequest, readAuthorizationCode } from './authorizationRequest';
 
 export function createAccountController({
@@ -38,7 +38,7 @@ export function createAccountController({
       const instance = await instances.refreshInstance(host);
       const account = selectAccount(store.getState());
       if (account.instance?.host === host) {
-        store.dispatch(accountChanged({ ...account, instance }));
+        store.dispatch(setAccount({ ...account, instance }));
       }
     } catch (error) {
       // While the instance is unreachable, its stored description stays in use.
@@ -52,7 +52,7 @@ export function createAccountController({
     return runExclusively(async () => {
       await firebaseClients.signInMember({ instanceHost: instance.host, customToken });
       await accountStorage.writeAccount({ instanceHost: instance.host, member });
-      store.dispatch(accountChanged({ instance, member }));
+      store.dispatch(setAccount({ instance, member }));
     });
   }
 
@@ -62,7 +62,7 @@ export function createAccountController({
       const account = await accountStorage.readAccount();
       const instance = account && (await accountStorage.readInstance(account.instanceHost));
       if (instance) {
-        store.dispatch(accountChanged({ instance, member: account.member }));
+        store.dispatch(setAccount({ instance, member: account.member }));
         refreshConnectedInstance(instance.host);
       }
     },
@@ -102,10 +102,10 @@ export function createAccountController({
         if (!wasSignedIn || !isSignedIn(principal)) {
           return;
         }
-        store.dispatch(accountChanged({ ...selectAccount(store.getState()), member: null }));
+        store.dispatch(setAccount({ ...selectAccount(store.getState()), member: null }));
         // The cause may be a changed setting, such as a newly required second factor.
         refreshConnectedInstance(principal.instanceHost);
-        await firebaseClients.signOutMember(principal);
+        await firebaseClients.signOut(principal);
         await accountStorage.writeAccount({ instanceHost: principal.instanceHost, member: null });
       });
     },
@@ -117,11 +117,11 @@ export function createAccountController({
         if (principal) {
           // Deleting a draft may end its live session, which needs the tokens.
           await drafts.deleteDrafts(principal);
-          await firebaseClients.signOutMember(principal);
+          await firebaseClients.signOut(principal);
           await forms.clearCache(principal);
         }
         await accountStorage.removeAccount();
-        store.dispatch(accountChanged({ instance: null, member: null }));
+        store.dispatch(setAccount({ instance: null, member: null }));
       }),
   };
 }

@@ -25,8 +25,8 @@ export async function openLiveSession(dependencies, record, onClosed) {
     api,
     membership,
     openChannel,
-    connect,
-    close,
+    createConnection,
+    closeSession,
     logger,
   });
   const draftSync = createDraftSync({
@@ -54,7 +54,7 @@ export async function openLiveSession(dependencies, record, onClosed) {
     }
   }
 
-  function connect({ channel, listeners, isClockVerified }) {
+  function createConnection({ channel, listeners, isClockVerified }) {
     const getFocusedPath = () => focusedPath;
     if (isClockVerified) {
       draftSync.correctTimestamps();
@@ -70,7 +70,7 @@ export async function openLiveSession(dependencies, record, onClosed) {
     });
   }
 
-  async function close({ reason, hasAccess }) {
+  async function closeSession({ reason, hasAccess }) {
     const documents = isHost && hasAccess ? await (await openChannel()).fetchEditDocuments() : [];
     if (isStopped) {
       return;

@@ -16,7 +16,7 @@ export function createSessionExit(dependencies, registry) {
       await drafts.deleteDraft(draftId);
     }
     if (principal.type === 'guest') {
-      await firebaseClients.signOutGuest(principal);
+      await firebaseClients.signOut(principal);
       await forms.clearCache(principal);
     }
     await liveStorage.removeMembership(draftId);

@@ -4,10 +4,17 @@ const RETRY_DELAY_MS = 5000;
 
 /**
  * Keeps a connection open until the server confirms that the session is over for this phone.
- * `connect(options)` returns a session connection. `close({ reason, hasAccess })` gets the reason
+ * `createConnection(options)` returns a session connection. `closeSession({ reason, hasAccess })` gets the reason
  * 'ended', 'expired' or 'removed', and is called again later if it rejects.
  */
-export function createSessionSupervisor({ api, membership, openChannel, connect, close, logger }) {
+export function createSessionSupervisor({
+  api,
+  membership,
+  openChannel,
+  createConnection,
+  closeSession,
+  logger,
+}) {
   const { id: sessionId, code, expiresAt } = membership.getSession();
   let connection = null;
   let retryTimer;
@@ -54,7 +61,7 @@ export function createSessionSupervisor({ api, membership, openChannel, connect,
     if (getStatus(session) === 'open') {
       membership.updateRecord({ session });
     } else {
-      runInBackground(() => close({ reason: 'ended', hasAccess: true }));
+      runInBackground(() => closeSession({ reason: 'ended', hasAccess: true }));
     }
   }
 
@@ -68,7 +75,7 @@ export function createSessionSupervisor({ api, membership, openChannel, connect,
     const channel = await openChannel();
     if (isCurrent()) {
       const listeners = { onSession: handleSession, onRefusal: handleRefusal };
-      connection = connect({ channel, listeners, isClockVerified });
+      connection = createConnection({ channel, listeners, isClockVerified });
     }
   }
 
@@ -96,7 +103,7 @@ export function createSessionSupervisor({ api, membership, openChannel, connect,
       membership.updateRecord({ session, clockOffsetMs });
       await openConnection(isCurrent, { isClockVerified: true });
     } else {
-      await close({ reason: status, hasAccess: !closeReason });
+      await closeSession({ reason: status, hasAccess: !closeReason });
     }
   }
 
@@ -104,7 +111,7 @@ export function createSessionSupervisor({ api, membership, openChannel, connect,
     const { closeReason } = await api
       .endSession(sessionId)
       .catch(error => ({ closeReason: getCloseReason(error) }));
-    await close({ reason: 'ended', hasAccess: !closeReason });
+    await closeSession({ reason: 'ended', hasAccess: !closeReason });
   }
 
   return {

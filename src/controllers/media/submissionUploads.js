@@ -1,5 +1,5 @@
 import { getVisibleValues, listAttachments } from '@constata/core';
-import { uploadEnded, uploadProgressed } from '../../store/uploadsSlice';
+import { removeUploadProgress, setUploadProgress } from '../../store/uploadsSlice';
 import { indexByUploadKey } from './uploader';
 
 function calculateProgress(fractionsByEntry) {
@@ -33,7 +33,7 @@ export function createUploadStep({ store, drafts, getMediaStore, uploadAttachmen
     );
     const reportProgress = () =>
       store.dispatch(
-        uploadProgressed({ draftId: editor.draftId, ...calculateProgress(fractionsByEntry) }),
+        setUploadProgress({ draftId: editor.draftId, ...calculateProgress(fractionsByEntry) }),
       );
 
     function uploadEntry(entry) {
@@ -70,7 +70,7 @@ export function createUploadStep({ store, drafts, getMediaStore, uploadAttachmen
     } finally {
       unsubscribe();
       abortController.abort();
-      store.dispatch(uploadEnded(draftId));
+      store.dispatch(removeUploadProgress(draftId));
     }
   };
 }

@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@constata/core';
-import { languageChanged } from '../../store/preferencesSlice';
+import { setLanguage } from '../../store/preferencesSlice';
 
 const STORAGE_KEY = 'preferences';
 const FALLBACK_LANGUAGE = 'en';
@@ -15,16 +15,16 @@ function findSupportedLanguage(languageTags) {
 
 /** The app follows the phone's language until the user chooses one. */
 export function createPreferencesController({ adapters, storage, store }) {
-  async function start() {
-    const preferences = await storage.getItem(STORAGE_KEY).catch(adapters.logger.logError);
-    const phoneLanguage = findSupportedLanguage(adapters.locale.getPreferredLanguages());
-    store.dispatch(languageChanged(preferences?.language ?? phoneLanguage ?? FALLBACK_LANGUAGE));
-  }
+  return {
+    async start() {
+      const preferences = await storage.getItem(STORAGE_KEY).catch(adapters.logger.logError);
+      const phoneLanguage = findSupportedLanguage(adapters.locale.getPreferredLanguages());
+      store.dispatch(setLanguage(preferences?.language ?? phoneLanguage ?? FALLBACK_LANGUAGE));
+    },
 
-  async function setLanguage(language) {
-    store.dispatch(languageChanged(language));
-    await storage.setItem(STORAGE_KEY, { schemaVersion: 1, language });
-  }
-
-  return { start, setLanguage };
+    async setLanguage(language) {
+      store.dispatch(setLanguage(language));
+      await storage.setItem(STORAGE_KEY, { schemaVersion: 1, language });
+    },
+  };
 }

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildForm } from '../../../dev/testing/formBuilders';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { uploadProgressed } from '../../store/uploadsSlice';
+import { setUploadProgress } from '../../store/uploadsSlice';
 
 const form = buildForm([{ id: 'note', type: 'text' }]);
 
@@ -27,7 +27,7 @@ test('a running upload shows its progress', async () => {
   const app = await renderApp({ forms: [form] });
   const { store, submissions } = app.services;
   submissions.addPreparationStep(({ draftId }) => {
-    store.dispatch(uploadProgressed({ draftId, uploadedCount: 1, totalCount: 4, fraction: 0.25 }));
+    store.dispatch(setUploadProgress({ draftId, uploadedCount: 1, totalCount: 4, fraction: 0.25 }));
     return new Promise(() => {});
   });
 
