@@ -1,3 +1,4 @@
+export * from './durations.js';
 export * from './limits.js';
 export * from './account/index.js';
 export * from './forms/index.js';

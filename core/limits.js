@@ -1,10 +1,8 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './durations.js';
+
 const KB = 1024;
 const MB = 1024 * KB;
 const GB = 1024 * MB;
-const SECOND_MS = 1000;
-const MINUTE_MS = 60 * SECOND_MS;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 
 /** Inclusive maximums. The app enforces them while editing, the server on every request. */
 export const LIMITS = {

@@ -26,3 +26,8 @@ export function readConfig(environment) {
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
   };
 }
+
+/** Returns the workspace address that members enter in the app. */
+export function getInstanceHost({ config }) {
+  return new URL(config.baseUrl).host;
+}

@@ -1,2 +1,3 @@
 export * from './instance.js';
 export * from './parseInstanceAddress.js';
+export * from './principal.js';

@@ -4,7 +4,6 @@ export * from './fieldPaths.js';
 export * from './formatValue.js';
 export * from './migrateValues.js';
 export * from './outline.js';
-export * from './principal.js';
 export * from './referenceLists.js';
 export * from './responseLimits.js';
 export * from './sharedForm.js';

@@ -4,4 +4,4 @@ export * from './logicalClock.js';
 export * from './participants.js';
 export * from './replica.js';
 export * from './sessionCode.js';
-export { listPendingUploadPaths } from './sharedValues.js';
+export { listPendingUploadPaths, listSharedAttachments } from './sharedValues.js';

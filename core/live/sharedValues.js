@@ -67,9 +67,15 @@ export function convertToDraftEdit(form, values, { fieldPath, value }) {
   return { fieldPath, value: { ...value, ...Object.fromEntries(localEntries) } };
 }
 
+/** Returns the entries of listAttachments that are visible and outside host-only fields. */
+export function listSharedAttachments(form, values) {
+  const entries = listAttachments(form, getVisibleValues(form, values));
+  return entries.filter(({ fieldPath }) => isPathShared(form, fieldPath));
+}
+
 /** Returns the paths of the shared attachments that still wait for their upload. */
 export function listPendingUploadPaths(form, values) {
-  return listAttachments(form, getVisibleValues(form, values))
-    .filter(({ fieldPath, attachment }) => !attachment.remoteKey && isPathShared(form, fieldPath))
+  return listSharedAttachments(form, values)
+    .filter(({ attachment }) => !attachment.remoteKey)
     .map(({ fieldPath }) => fieldPath);
 }

@@ -71,7 +71,7 @@ function parseMonth(monthText) {
   return matches.length === 1 ? MONTH_NAMES.indexOf(matches[0]) + 1 : 0;
 }
 
-function padToTwoDigits(number) {
+export function padToTwoDigits(number) {
   return String(number).padStart(2, '0');
 }
 
@@ -88,4 +88,10 @@ export function convertToDateString(date) {
 /** Formats `dateString` (YYYY-MM-DD) as DD.MM.YYYY, independent of the time zone. */
 export function formatDate(dateString) {
   return dateString.split('-').reverse().join('.');
+}
+
+/** Formats `durationMs` as m:ss. */
+export function formatDuration(durationMs) {
+  const totalSeconds = Math.round(durationMs / 1000);
+  return `${Math.floor(totalSeconds / 60)}:${padToTwoDigits(totalSeconds % 60)}`;
 }

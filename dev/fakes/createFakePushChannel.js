@@ -1,6 +1,8 @@
+import { createListenerSet } from '../../src/utils/createListenerSet.js';
+
 /** An in-memory PushChannel. `notifyFormsChanged` plays the instance's part. */
 export function createFakePushChannel() {
-  const listeners = new Set();
+  const listeners = createListenerSet();
   let registrationCount = 0;
 
   return {
@@ -11,14 +13,11 @@ export function createFakePushChannel() {
       };
     },
 
-    onMessage(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    onMessage: listeners.addListener,
 
     notifyFormsChanged() {
       if (registrationCount > 0) {
-        listeners.forEach(listener => listener({ type: 'formsChanged' }));
+        listeners.notifyListeners({ type: 'formsChanged' });
       }
     },
   };

@@ -1,41 +1,32 @@
-function createEmitter() {
-  const listeners = new Set();
-  return {
-    emit: value => listeners.forEach(listener => listener(value)),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
-}
+import { createListenerSet } from '../../src/utils/createListenerSet.js';
 
 export function createFakeConnectivity(initialIsOnline = true) {
-  const emitter = createEmitter();
+  const listeners = createListenerSet();
   let isOnline = initialIsOnline;
   return {
     subscribe(onIsOnline) {
       onIsOnline(isOnline);
-      return emitter.subscribe(onIsOnline);
+      return listeners.addListener(onIsOnline);
     },
     isOnline: () => isOnline,
     setOnline(nextIsOnline) {
       isOnline = nextIsOnline;
-      emitter.emit(isOnline);
+      listeners.notifyListeners(isOnline);
     },
   };
 }
 
 export function createFakeAppState() {
-  const emitter = createEmitter();
-  return { subscribe: emitter.subscribe, setActive: emitter.emit };
+  const listeners = createListenerSet();
+  return { subscribe: listeners.addListener, setActive: listeners.notifyListeners };
 }
 
 export function createFakeLinks(initialUrl = null) {
-  const emitter = createEmitter();
+  const listeners = createListenerSet();
   return {
     getInitialUrl: async () => initialUrl,
-    subscribe: emitter.subscribe,
-    openUrl: emitter.emit,
+    subscribe: listeners.addListener,
+    openUrl: listeners.notifyListeners,
   };
 }
 

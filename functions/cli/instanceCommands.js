@@ -1,9 +1,10 @@
+import { getInstanceHost } from '../config.js';
 import { getInstanceSettings, updateInstanceSettings } from '../instance/instanceStore.js';
 
-function formatSettings({ config }, { name, languages, requires2fa, isDemo }) {
+function formatSettings(context, { name, languages, requires2fa, isDemo }) {
   return [
     `Name:               ${name}`,
-    `Workspace address:  ${new URL(config.baseUrl).host}`,
+    `Workspace address:  ${getInstanceHost(context)}`,
     `Languages:          ${languages.join(', ')}`,
     `Second factor:      ${requires2fa ? 'required' : 'not required'}`,
     `Demo workspace:     ${isDemo ? 'yes' : 'no'}`,

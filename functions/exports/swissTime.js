@@ -1,4 +1,4 @@
-const HOUR_MS = 60 * 60 * 1000;
+import { HOUR_MS } from '@constata/core';
 
 // The Swedish locale writes dates in ISO order, which Excel reads in every regional setting.
 const timeFormat = new Intl.DateTimeFormat('sv-SE', {

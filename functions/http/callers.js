@@ -1,4 +1,5 @@
 import { getInstanceSettings } from '../instance/instanceStore.js';
+import { findMember } from '../members/memberStore.js';
 import { assertPublicLinkActive, getPublicLink } from '../publicLinks/publicLinkStore.js';
 import { findSession, getSessionStatus } from '../sessions/sessionAccess.js';
 import { calculateSha256 } from '../storage/hashing.js';
@@ -33,11 +34,10 @@ async function verifyIdToken({ auth }, idToken) {
 
 // Claims outlive a change to the account, so the member document decides on every request.
 async function identifyMember(context, claims) {
-  const [snapshot, settings] = await Promise.all([
-    context.firestore.collection('members').doc(claims.uid).get(),
+  const [member, settings] = await Promise.all([
+    findMember(context, claims.uid),
     getInstanceSettings(context),
   ]);
-  const member = snapshot.data();
   if (!member || member.isDisabled || claims.auth_time < member.signInValidAfterSeconds) {
     throw createUnauthenticatedError('The sign-in is no longer valid');
   }

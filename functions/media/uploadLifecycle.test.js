@@ -1,11 +1,10 @@
+import { DAY_MS } from '@constata/core';
 import { createFakeMediaContent } from '../../dev/fakes/media/fakeMediaContent.js';
 import { startTestServer } from '../../dev/testing/serverHarness.js';
 import { createMediaClient, describeContent } from '../../dev/testing/serverUploads.js';
 import { deleteResponse, getResponse } from '../responses/responseStore.js';
 import { mediaResource } from './index.js';
 import { getUploadBlobId } from './uploadStore.js';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 let server;
 let form;

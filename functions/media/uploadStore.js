@@ -1,11 +1,11 @@
 import { createHash } from 'node:crypto';
-import { MAGIC_NUMBER_BYTES, matchesMagicNumber } from '@constata/core';
+import { DAY_MS, MAGIC_NUMBER_BYTES, matchesMagicNumber } from '@constata/core';
 import { HttpError } from '../http/HttpError.js';
 import { BLOB_CHUNK_BYTES } from '../storage/blobStore.js';
 import { SCHEMA_VERSION } from '../storage/documents.js';
 import { calculateSha256 } from '../storage/hashing.js';
 
-const UNUSED_UPLOAD_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
+const UNUSED_UPLOAD_RETENTION_MS = 7 * DAY_MS;
 // Bounds the number of uploads within a quota: each one takes three documents, whatever its size.
 const MIN_CHARGED_BYTES = 64 * 1024;
 

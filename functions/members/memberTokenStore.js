@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { DAY_MS, MINUTE_MS } from '@constata/core';
 import {
   deleteExpiredDocuments,
   deleteMatchingDocuments,
@@ -8,8 +9,6 @@ import { calculateSha256 } from '../storage/hashing.js';
 
 const COLLECTION_NAME = 'memberTokens';
 const TOKEN_BYTE_COUNT = 32;
-const MINUTE_MS = 60 * 1000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 export const LINK_LIFETIME_DAYS = 7;
 

@@ -1,15 +1,12 @@
 import { buildAppLink, formatSessionCode, isSessionCode, localizeText } from '@constata/core';
 import { Router } from 'express';
+import { getInstanceHost } from '../config.js';
 import { getFormSummary } from '../forms/formStore.js';
 import { getInstanceSettings } from '../instance/instanceStore.js';
 import { getPageLanguage, sendPage } from '../pages/sendPage.js';
 import { getPublicLink } from './publicLinkStore.js';
 import { STRINGS } from './strings.js';
 import { INVALID_LINK_TEMPLATE, JOIN_SESSION_TEMPLATE, PUBLIC_FORM_TEMPLATE } from './templates.js';
-
-function getInstanceHost({ config }) {
-  return new URL(config.baseUrl).host;
-}
 
 async function buildPublicFormPage(context, { publicToken }, language) {
   const link = await getPublicLink(context, publicToken);

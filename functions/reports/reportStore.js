@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@constata/core';
 import { createDocumentOnce } from '../storage/documents.js';
 import { calculateSha256 } from '../storage/hashing.js';
 import { loadResponseContent } from './responseContent.js';
 
 // A report can be rendered again, so it is stored only for ranged downloads and early repeats.
-const REPORT_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
+const REPORT_RETENTION_MS = 7 * DAY_MS;
 
 function getReports({ firestore }) {
   return firestore.collection('reports');

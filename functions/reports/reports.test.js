@@ -1,3 +1,4 @@
+import { DAY_MS } from '@constata/core';
 import { extractPdfText } from '../../dev/testing/extractPdfText.js';
 import { startTestServer } from '../../dev/testing/serverHarness.js';
 import { startServerSession } from '../../dev/testing/serverSessions.js';
@@ -8,7 +9,7 @@ import { RESOURCES } from '../resources.js';
 import { deleteResponse } from '../responses/responseStore.js';
 import { calculateSha256 } from '../storage/hashing.js';
 
-const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+const YEAR_MS = 365 * DAY_MS;
 const FIELDS = [
   { id: 'note', type: 'text' },
   { id: 'internal', type: 'text', isSessionHostOnly: true },

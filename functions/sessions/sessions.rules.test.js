@@ -1,4 +1,4 @@
-import { MAX_CLOCK_LEAD_MS, MAX_ENCODED_VALUE_LENGTH } from '@constata/core';
+import { HOUR_MS, MAX_CLOCK_LEAD_MS, MAX_ENCODED_VALUE_LENGTH } from '@constata/core';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { serverTimestamp } from 'firebase/firestore';
 import {
@@ -7,7 +7,6 @@ import {
   installRulesEnvironment,
 } from '../../dev/testing/rulesHarness.js';
 
-const HOUR_MS = 3600000;
 const GUEST_ID = 'guest-luca';
 const SESSION_PATH = 'sessions/handover';
 

@@ -1,9 +1,7 @@
-import { isSessionCode, LIMITS } from '@constata/core';
+import { isSessionCode, LIMITS, MINUTE_MS } from '@constata/core';
 import { startTestServer } from '../../dev/testing/serverHarness.js';
 import { startServerSession } from '../../dev/testing/serverSessions.js';
 import { deleteExpiredData } from '../deleteExpiredData.js';
-
-const MINUTE_MS = 60000;
 
 let server;
 let session;

@@ -1,5 +1,6 @@
 // The pages behind an operator's links. Opening a link does not use it up, because mail filters
 // and messengers open links before their recipient does.
+import { getInstanceHost } from '../config.js';
 import { setPassword, setSecondFactor } from '../members/credentialStore.js';
 import { revokeSignIns } from '../members/memberStore.js';
 import { consumeMemberToken, findMemberToken } from '../members/memberTokenStore.js';
@@ -26,7 +27,7 @@ export async function submitPasswordLink(context, { token, password, passwordCon
   }
   await setPassword(context, link.memberId, password);
   await revokeSignIns(context, link.memberId);
-  return { page: 'passwordSaved', instanceHost: new URL(context.config.baseUrl).host };
+  return { page: 'passwordSaved', instanceHost: getInstanceHost(context) };
 }
 
 export async function openEnrolmentLink(context, { token }) {

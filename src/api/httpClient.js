@@ -52,7 +52,7 @@ export function createHttpClient({ fetch, baseUrl, getAuthHeaders }) {
   };
 }
 
-function buildQueryString(query = {}) {
+export function buildQueryString(query = {}) {
   const pairs = Object.entries(query)
     .filter(([, value]) => value !== undefined && value !== null)
     .map(([name, value]) => `${name}=${encodeURIComponent(value)}`);

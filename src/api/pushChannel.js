@@ -1,3 +1,5 @@
+import { createListenerSet } from '../utils/createListenerSet';
+
 /**
  * A PushChannel delivers messages from the instance to a member's open app:
  * - `register(principal)` starts delivery and resolves to the function that stops it.
@@ -9,7 +11,7 @@
  * This implementation listens to a document that the server writes, so it cannot wake a closed app.
  */
 export function createFirestorePushChannel({ getFirestore, logger }) {
-  const listeners = new Set();
+  const listeners = createListenerSet();
 
   async function register(principal) {
     const firestore = await getFirestore(principal);
@@ -19,14 +21,9 @@ export function createFirestorePushChannel({ getFirestore, logger }) {
 
   function deliverMessage(snapshot) {
     if (snapshot.exists()) {
-      listeners.forEach(listener => listener({ type: 'formsChanged' }));
+      listeners.notifyListeners({ type: 'formsChanged' });
     }
   }
 
-  function onMessage(listener) {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  }
-
-  return { register, onMessage };
+  return { register, onMessage: listeners.addListener };
 }

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@constata/core';
 import fc from 'fast-check';
 import { decodeFakeToken } from '../../dev/fakes/createFakeAuthServer';
 import { NETWORK_FAULT_NAMES } from '../../dev/fakes/createFakeNetwork';
@@ -11,7 +12,6 @@ import {
 const RUN_COUNT = Number(process.env.FAULT_RUN_COUNT ?? 30);
 const SEED = Number(process.env.FAULT_SEED ?? 20270108);
 const TIMEOUT_PER_RUN_MS = 10000;
-const DAY_MS = 24 * 3600000;
 // The longest request timeout, and the longest retry delay after it.
 const RECOVERY_DURATION_MS = 250000;
 

@@ -1,12 +1,11 @@
 // Swiss formats in the phone's time zone, the same in all four languages.
 // `timestamp` is a Date, an ISO string or milliseconds since the epoch.
 
-const padToTwoDigits = number => String(number).padStart(2, '0');
+import { convertToDateString, formatDate, padToTwoDigits } from '@constata/core';
 
 /** Returns `08.01.2027`. */
 export function formatDay(timestamp) {
-  const date = new Date(timestamp);
-  return [date.getDate(), date.getMonth() + 1, date.getFullYear()].map(padToTwoDigits).join('.');
+  return formatDate(convertToDateString(new Date(timestamp)));
 }
 
 /** Returns `09:32`. */

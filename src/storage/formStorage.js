@@ -27,9 +27,7 @@ export function createFormStorage(storage, logger) {
     /** Removes every form version of `principal` that is not among `keptForms`. */
     async removeOtherForms(principal, keptForms) {
       const keptPrefixes = keptForms.map(form => getFormKey(principal, form));
-      const keys = await storage.listKeys(getCacheKey(principal, 'forms', ''));
-      const staleKeys = keys.filter(key => !keptPrefixes.some(prefix => key.startsWith(prefix)));
-      await storage.removeItems(staleKeys);
+      await storage.removeByPrefix(getCacheKey(principal, 'forms', ''), keptPrefixes);
     },
 
     readList: (principal, listId) =>

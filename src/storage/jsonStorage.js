@@ -54,6 +54,13 @@ export function createJsonStorage(keyValueStorage) {
     return JSON.parse(chunkKeys.map(chunkKey => chunksByKey[chunkKey]).join(''));
   }
 
+  /** Removes every entry under `prefix`, except those under one of `keptPrefixes`. */
+  async function removeByPrefix(prefix, keptPrefixes = []) {
+    const isKept = key => keptPrefixes.some(keptPrefix => key.startsWith(keptPrefix));
+    const keys = await listKeys(prefix);
+    await keyValueStorage.removeMany(keys.filter(key => !isKept(key)));
+  }
+
   return {
     listKeys,
     listItems,
@@ -63,7 +70,7 @@ export function createJsonStorage(keyValueStorage) {
     setLargeItem,
     setItem: (key, value) => setItems({ [key]: value }),
     removeItems: keys => keyValueStorage.removeMany(keys),
-    removeByPrefix: async prefix => keyValueStorage.removeMany(await listKeys(prefix)),
+    removeByPrefix,
   };
 }
 

@@ -1,4 +1,4 @@
-import { getFileExtension, getPrincipalKey } from '@constata/core';
+import { DAY_MS, getFileExtension, getPrincipalKey } from '@constata/core';
 import { sha256 as calculateDigest } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import uuid from 'react-native-uuid';
@@ -6,7 +6,7 @@ import uuid from 'react-native-uuid';
 const DRAFTS_DIRECTORY = 'media/drafts';
 const CACHE_DIRECTORY = 'media/cache';
 const INCOMING_DIRECTORY = 'media/incoming';
-const CACHE_RETENTION_MS = 14 * 24 * 60 * 60 * 1000;
+const CACHE_RETENTION_MS = 14 * DAY_MS;
 
 function getDirectory({ principal, draftId }) {
   if (draftId) {

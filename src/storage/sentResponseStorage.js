@@ -19,10 +19,7 @@ export function createSentResponseStorage(storage, logger) {
     async writeSummaries(principal, summaries) {
       await storage.setItem(getSummariesKey(principal), summaries);
       const keptPrefixes = summaries.map(({ id }) => getResponseKey(principal, id));
-      const keys = await storage.listKeys(getCacheKey(principal, 'sent', 'responses', ''));
-      await storage.removeItems(
-        keys.filter(key => !keptPrefixes.some(prefix => key.startsWith(prefix))),
-      );
+      await storage.removeByPrefix(getCacheKey(principal, 'sent', 'responses', ''), keptPrefixes);
     },
 
     hasResponse: async (principal, responseId) =>

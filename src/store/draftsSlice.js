@@ -1,4 +1,4 @@
-import { getPrincipalKey } from '@constata/core';
+import { isSamePrincipal } from '@constata/core';
 import { createEntityAdapter, createSelector, createSlice } from '@reduxjs/toolkit';
 
 const draftsAdapter = createEntityAdapter({
@@ -25,8 +25,7 @@ export const { selectAll: selectAllDrafts, selectById: selectDraft } = draftsAda
 
 /** Returns whether a draft belongs to `memberPrincipal` (null when signed out) or to no account. */
 export function isDraftAccessible({ principal }, memberPrincipal) {
-  const memberKey = memberPrincipal && getPrincipalKey(memberPrincipal);
-  return principal.type !== 'member' || getPrincipalKey(principal) === memberKey;
+  return principal.type !== 'member' || isSamePrincipal(principal, memberPrincipal);
 }
 
 /** Selects the stored drafts that `memberPrincipal` may see, newest first. */

@@ -1,4 +1,5 @@
 import { generateSessionCode, GUEST_ID_PREFIX, LIMITS } from '@constata/core';
+import { createListenerSet } from '../../../src/utils/createListenerSet.js';
 import { createFakeCustomToken, decodeFakeToken } from '../createFakeAuthServer.js';
 import { createErrorReply } from '../createFakeRouter.js';
 
@@ -8,7 +9,7 @@ const getCallerId = ({ headers }) =>
 /** Adds the session routes to `router` and holds the documents that the fake channels share. */
 export function createFakeSessionServer(router) {
   const sessionsById = new Map();
-  const changeListeners = new Set();
+  const changeListeners = createListenerSet();
   let startCount = 0;
   let clockOffsetMs = 0;
 
@@ -16,7 +17,7 @@ export function createFakeSessionServer(router) {
   const isExpired = session => Date.parse(session.expiresAt) <= getTimeMs();
   const isOpen = session => session.status === 'open' && !isExpired(session);
   const isParticipant = (session, userId) => session.participants.some(({ id }) => id === userId);
-  const notifyChange = () => changeListeners.forEach(listener => listener());
+  const notifyChange = changeListeners.notifyListeners;
 
   function buildReply({ edits, presence, ...session }) {
     const status = session.status === 'open' && isExpired(session) ? 'expired' : session.status;
@@ -105,9 +106,6 @@ export function createFakeSessionServer(router) {
       clockOffsetMs += durationMs;
     },
 
-    onChange(listener) {
-      changeListeners.add(listener);
-      return () => changeListeners.delete(listener);
-    },
+    onChange: changeListeners.addListener,
   };
 }

@@ -1,5 +1,11 @@
 // `report` is the response's content with `language`, `strings` and `imagesByAttachment`.
-import { findListItem, formatValue, localizeText, projectOutline } from '@constata/core';
+import {
+  findListItem,
+  formatDuration,
+  formatValue,
+  localizeText,
+  projectOutline,
+} from '@constata/core';
 import { PDF_COLORS as COLORS } from '../../pages/createPdf.js';
 import {
   buildChoice,
@@ -75,8 +81,7 @@ function buildAreaRows(label, area, report, field) {
 
 function buildRecordingRows(label, recordings, { strings }, field) {
   return recordings.map(recording => {
-    const seconds = Math.round(recording.durationMs / 1000);
-    const duration = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+    const duration = formatDuration(recording.durationMs);
     const parts = [strings[field.type], duration, formatCaption(recording)];
     return buildLabelledRow(label, parts.filter(Boolean).join(' · '));
   });

@@ -1,10 +1,10 @@
+import { formatDuration } from '@constata/core';
 import { makeStyles } from '@rneui/themed';
 import { useEffect, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-import { formatDuration } from './formatDuration';
 
 /** Fills its parent. Only a video captured on this phone shows a frame: others load when opened. */
 export function VideoThumbnail({ attachment: { localUri, durationMs } }) {

@@ -1,4 +1,4 @@
-import { buildWaveform } from '@constata/core';
+import { buildWaveform, formatDuration } from '@constata/core';
 import { makeStyles } from '@rneui/themed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,6 @@ import { IconButton } from '../IconButton';
 import { InlineMessage } from '../InlineMessage';
 import { Spinner } from '../Spinner';
 import { Text } from '../Text';
-import { formatDuration } from './formatDuration';
 import { Waveform } from './Waveform';
 
 const WIDTH_PER_BAR = 5.5;

@@ -1,4 +1,4 @@
-import { getPrincipalKey } from '@constata/core';
+import { isSamePrincipal } from '@constata/core';
 import pLimit from 'p-limit';
 import { createUnauthenticatedClient } from '../../api/apiClients';
 import { ApiError } from '../../api/ApiError';
@@ -24,14 +24,7 @@ export function createAccountController({
 
   const getPrincipal = () => selectMemberPrincipal(store.getState());
   const getClient = host => createUnauthenticatedClient(adapters, host);
-
-  function isSignedIn(principal) {
-    const signedInPrincipal = getPrincipal();
-    return (
-      signedInPrincipal !== null &&
-      getPrincipalKey(signedInPrincipal) === getPrincipalKey(principal)
-    );
-  }
+  const isSignedIn = principal => isSamePrincipal(principal, getPrincipal());
 
   async function refreshConnectedInstance(host) {
     try {

@@ -3,6 +3,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { base64urlnopad } from '@scure/base';
 import { ApiError } from '../../api/ApiError';
+import { buildQueryString } from '../../api/httpClient';
 
 const SECRET_BYTE_COUNT = 32;
 
@@ -10,16 +11,14 @@ const SECRET_BYTE_COUNT = 32;
 export function createAuthorizationRequest({ apiBaseUrl, redirectUri, language, random }) {
   const codeVerifier = base64urlnopad.encode(random.getRandomBytes(SECRET_BYTE_COUNT));
   const state = base64urlnopad.encode(random.getRandomBytes(SECRET_BYTE_COUNT));
-  const query = Object.entries({
+  const query = buildQueryString({
     redirect_uri: redirectUri,
     state,
     code_challenge: base64urlnopad.encode(sha256(utf8ToBytes(codeVerifier))),
     code_challenge_method: 'S256',
     language,
-  })
-    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
-    .join('&');
-  return { url: `${apiBaseUrl}/sign-in?${query}`, state, codeVerifier };
+  });
+  return { url: `${apiBaseUrl}/sign-in${query}`, state, codeVerifier };
 }
 
 function getQueryParameter(url, name) {

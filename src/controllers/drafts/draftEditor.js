@@ -1,4 +1,4 @@
-import { createListenerSet } from '../createListenerSet';
+import { createListenerSet } from '../../utils/createListenerSet';
 import { createAutosave } from './autosave';
 import { createLimitChecker, findMalformedEditError } from './editLimits';
 import { createFormState } from './formState';

@@ -1,4 +1,4 @@
-import { getPrincipalKey, getResponseTitle } from '@constata/core';
+import { getResponseTitle, isSamePrincipal } from '@constata/core';
 import pLimit from 'p-limit';
 import uuid from 'react-native-uuid';
 import { createDraftStorage } from '../../storage/draftStorage';
@@ -9,7 +9,8 @@ import {
   setDraft,
   setDrafts,
 } from '../../store/draftsSlice';
-import { createListenerSet } from '../createListenerSet';
+import { selectLanguage } from '../../store/preferencesSlice';
+import { createListenerSet } from '../../utils/createListenerSet';
 import { loadDraftContent } from './draftContent';
 import { createDraftEditor } from './draftEditor';
 import { createEditorPool } from './editorPool';
@@ -30,7 +31,7 @@ export function createDraftsController({ store, storage, forms, appState, logger
   let unsubscribeFromAppState;
 
   const getDraft = draftId => selectDraft(store.getState(), draftId);
-  const getLanguage = () => store.getState().preferences.language;
+  const getLanguage = () => selectLanguage(store.getState());
 
   /** Resolves to the summary of a new draft. It is neither stored nor listed before its first change. */
   async function createDraft({ principal, formId, formVersion, mode, sessionId = null }) {
@@ -120,8 +121,8 @@ export function createDraftsController({ store, storage, forms, appState, logger
 
   /** Deletes every draft of `principal`, unreadable ones included. */
   async function deleteDrafts(principal) {
-    const drafts = selectAllDrafts(store.getState()).filter(
-      draft => getPrincipalKey(draft.principal) === getPrincipalKey(principal),
+    const drafts = selectAllDrafts(store.getState()).filter(draft =>
+      isSamePrincipal(draft.principal, principal),
     );
     await Promise.all(drafts.map(draft => deleteDraft(draft.id)));
     await draftStorage.removeDrafts(principal);

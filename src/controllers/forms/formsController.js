@@ -4,7 +4,7 @@ import { createFormsApi } from '../../api/formsApi';
 import { createFormStorage } from '../../storage/formStorage';
 import { selectAllDrafts } from '../../store/draftsSlice';
 import { removeCatalog, selectCatalog, updateCatalog } from '../../store/formsSlice';
-import { createListenerSet } from '../createListenerSet';
+import { createListenerSet } from '../../utils/createListenerSet';
 
 const PARALLEL_DOWNLOAD_COUNT = 4;
 

@@ -1,8 +1,7 @@
+import { DAY_MS } from '@constata/core';
 import { changePhoneClock, installFakeTimers } from '../../../dev/testing/draftHarness';
 import { advanceTime, startTwoPhones } from '../../../dev/testing/liveHarness';
 import { signInMember } from '../../../dev/testing/signInMember';
-
-const DAY_MS = 24 * 3600000;
 
 installFakeTimers();
 

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { ApiError } from '../../api/ApiError';
 import { selectMemberPrincipal } from '../../store/accountSlice';
 import { addEndNotice } from '../../store/liveSessionsSlice';
+import { subscribeToSelector } from '../../store/subscribeToSelector';
 import { createSessionEntry } from './sessionEntry';
 import { createSessionExit } from './sessionExit';
 import { createSessionRegistry } from './sessionRegistry';
@@ -38,17 +39,6 @@ export function createLiveSessionsController(dependencies) {
 
   function callLiveSession(draftId, callback) {
     registry.getLiveSession(draftId).then(session => session && callback(session), logError);
-  }
-
-  function subscribeToMember(onChange) {
-    let lastMember = selectMemberPrincipal(store.getState());
-    return store.subscribe(() => {
-      const member = selectMemberPrincipal(store.getState());
-      if (member !== lastMember) {
-        lastMember = member;
-        onChange();
-      }
-    });
   }
 
   // A kill during a start or a removal leaves a record without a matching draft.
@@ -95,7 +85,7 @@ export function createLiveSessionsController(dependencies) {
       notices.forEach(notice => store.dispatch(addEndNotice(notice)));
       await restoreMemberships();
       unsubscribers = [
-        subscribeToMember(registry.updateSessions),
+        subscribeToSelector(store, selectMemberPrincipal, registry.updateSessions),
         adapters.connectivity.subscribe(
           isOnline => isOnline && exit.sendPendingDiscards().catch(logError),
         ),

@@ -4,7 +4,7 @@ import { createUnauthenticatedClient } from '../../api/apiClients';
 import { createSessionsApi } from '../../api/sessionsApi';
 import { selectMemberPrincipal } from '../../store/accountSlice';
 import { selectCanActAs } from '../../store/liveSessionsSlice';
-import { createListenerSet } from '../createListenerSet';
+import { createListenerSet } from '../../utils/createListenerSet';
 
 const GUEST_KEY_BYTES = 32;
 

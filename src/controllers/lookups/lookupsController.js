@@ -1,11 +1,10 @@
-import { matchesSearchQuery } from '@constata/core';
+import { listFieldsAndColumns, matchesSearchQuery } from '@constata/core';
 import { createLookupsApi } from '../../api/lookupsApi';
 import { createLookupStorage } from '../../storage/lookupStorage';
 import { selectIsOnline } from '../../store/connectivitySlice';
 
 function listFieldsOfType(forms, type) {
-  const fields = forms.flatMap(form => form.fields);
-  return fields.flatMap(field => field.columns ?? field).filter(field => field.type === type);
+  return forms.flatMap(listFieldsAndColumns).filter(field => field.type === type);
 }
 
 /** Searches the instance's directories, and keeps the bank table and recent titles offline. */

@@ -1,4 +1,4 @@
-import { LIMITS, convertItemToEdits } from '@constata/core';
+import { convertItemToEdits, DAY_MS, LIMITS } from '@constata/core';
 import { createFakeMediaContent } from '../../../dev/fakes/media/fakeMediaContent';
 import {
   enterValues,
@@ -169,7 +169,7 @@ describe('the photo of a sent response', () => {
   });
 
   test('is removed at a launch 15 days later', async () => {
-    jest.setSystemTime(Date.now() + 15 * 24 * 60 * 60 * 1000);
+    jest.setSystemTime(Date.now() + 15 * DAY_MS);
 
     await app.restart();
 

@@ -1,16 +1,9 @@
-import { getVisibleValues, listAttachments, resolveFieldPath } from '@constata/core';
+import { listSharedAttachments } from '@constata/core';
 import { selectIsSessionOpen } from '../../store/liveSessionsSlice';
 
 // Bounds the cost of scanning the values while participants type.
 const SCAN_DELAY_MS = 200;
 const RETRY_INTERVAL_MS = 5000;
-
-function listSharedEntries({ form, getValues }) {
-  const entries = listAttachments(form, getVisibleValues(form, getValues()));
-  return entries.filter(
-    ({ fieldPath }) => !resolveFieldPath(form, fieldPath).rootField.isSessionHostOnly,
-  );
-}
 
 /** Uploads the shared captures of `editor` as they appear, until the returned function is called. */
 function startSharing(editor, { sessionId, uploadAttachment, logger }) {
@@ -43,7 +36,7 @@ function startSharing(editor, { sessionId, uploadAttachment, logger }) {
   function scanValues() {
     clearTimeout(scanTimer);
     scanTimer = null;
-    const pendingEntries = listSharedEntries(editor).filter(
+    const pendingEntries = listSharedAttachments(editor.form, editor.getValues()).filter(
       ({ attachment }) => attachment.localUri && !sharedRemoteKeys.has(attachment.remoteKey),
     );
     abortControllersByHash.forEach((abortController, sha256) => {

@@ -1,4 +1,4 @@
-import { getPrincipalKey } from '@constata/core';
+import { isSamePrincipal } from '@constata/core';
 import { ApiError } from '../../api/ApiError';
 import { selectDrafts } from '../../store/draftsSlice';
 
@@ -10,9 +10,8 @@ export function createPublicFormsController({ store, instances, forms, drafts })
 
   /** Returns the newest draft of `link` that can still be edited. */
   function findDraft(link) {
-    const principalKey = getPrincipalKey(getPrincipal(link));
     return selectDrafts(store.getState(), null).find(
-      draft => getPrincipalKey(draft.principal) === principalKey && draft.status !== 'queued',
+      draft => isSamePrincipal(draft.principal, getPrincipal(link)) && draft.status !== 'queued',
     );
   }
 

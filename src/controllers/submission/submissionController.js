@@ -2,7 +2,7 @@ import { getVisibleValues, omitLocalPropertiesFromValues } from '@constata/core'
 import { ApiError } from '../../api/ApiError';
 import { putResponse } from '../../api/responsesApi';
 import { setSubmission } from '../../store/submissionsSlice';
-import { createListenerSet } from '../createListenerSet';
+import { createListenerSet } from '../../utils/createListenerSet';
 import { createSubmissionQueue } from './submissionQueue';
 
 // The server answers with these before it stores anything.

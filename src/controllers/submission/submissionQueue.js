@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { selectMemberPrincipal } from '../../store/accountSlice';
 import { selectIsKnownOnline } from '../../store/connectivitySlice';
 import { isDraftAccessible, selectAllDrafts, selectDraft } from '../../store/draftsSlice';
+import { subscribeToSelector } from '../../store/subscribeToSelector';
 
 // One long upload or unanswered request must not hold up the other drafts.
 const PARALLEL_SUBMISSION_COUNT = 3;
@@ -57,17 +58,6 @@ export function createSubmissionQueue({ store, appState, sendDraft, logger }) {
     return Promise.all(selectAllDrafts(store.getState()).map(draft => processDraft(draft.id)));
   }
 
-  function processQueueOnChange(selectValue) {
-    let previousValue = selectValue(store.getState());
-    return store.subscribe(() => {
-      const value = selectValue(store.getState());
-      if (value !== previousValue) {
-        previousValue = value;
-        processQueue();
-      }
-    });
-  }
-
   return {
     processDraft,
     processQueue,
@@ -75,8 +65,8 @@ export function createSubmissionQueue({ store, appState, sendDraft, logger }) {
     start() {
       isRunning = true;
       unsubscribers = [
-        processQueueOnChange(selectIsKnownOnline),
-        processQueueOnChange(state => state.account.member),
+        subscribeToSelector(store, selectIsKnownOnline, processQueue),
+        subscribeToSelector(store, state => state.account.member, processQueue),
         appState.subscribe(isActive => isActive && processQueue()),
       ];
       processQueue();

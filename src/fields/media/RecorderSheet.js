@@ -1,9 +1,8 @@
-import { WAVEFORM_BAR_COUNT } from '@constata/core';
+import { formatDuration, WAVEFORM_BAR_COUNT } from '@constata/core';
 import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Sheet, Text } from '../../components';
-import { formatDuration } from '../../components/media/formatDuration';
 import { Waveform } from '../../components/media/Waveform';
 import { getLimitParams } from './getLimitParams';
 

@@ -5,3 +5,8 @@
 export function getPrincipalKey({ type, instanceHost, userId, publicToken }) {
   return [instanceHost, type, type === 'anonymous' ? publicToken : userId].join('|');
 }
+
+/** Returns whether both principals are the same identity. `otherPrincipal` may be null. */
+export function isSamePrincipal(principal, otherPrincipal) {
+  return Boolean(otherPrincipal) && getPrincipalKey(principal) === getPrincipalKey(otherPrincipal);
+}
