@@ -13,6 +13,7 @@ function assertAllowed(isAllowed) {
 export function createFakeSessionChannels({ server, connectivity }) {
   const writtenBatches = [];
   let isSilent = false;
+  let areListenersStalled = false;
 
   const isReachable = () => connectivity.isOnline() && !isSilent;
 
@@ -51,7 +52,7 @@ export function createFakeSessionChannels({ server, connectivity }) {
       let isSubscribed = true;
 
       function deliverChanges() {
-        if (!isSubscribed || !isReachable()) {
+        if (!isSubscribed || !isReachable() || areListenersStalled) {
           return;
         }
         if (!canRead()) {
@@ -79,13 +80,17 @@ export function createFakeSessionChannels({ server, connectivity }) {
 
     return {
       subscribe,
-      reconnect: async () => server.notifyChange(),
       writePresence: (id, presence) => writeDocuments('presence', [{ id, ...presence }]),
 
       writeEdits(edits) {
         writtenBatches.push(edits);
         const convertEdit = edit => ({ id: getEditDocumentId(edit), ...encodeEditDocument(edit) });
         return writeDocuments('edits', edits.map(convertEdit));
+      },
+
+      async reconnect() {
+        areListenersStalled = false;
+        server.notifyChange();
       },
 
       async fetchEditDocuments() {
@@ -98,6 +103,11 @@ export function createFakeSessionChannels({ server, connectivity }) {
   return {
     openChannel,
     writtenBatches,
+
+    /** Listeners receive nothing until the next `reconnect`; writes still succeed. */
+    stallListeners() {
+      areListenersStalled = true;
+    },
 
     /** While `nextIsSilent` is true, listeners and writes get no answer, and no error either. */
     setSilent(nextIsSilent) {

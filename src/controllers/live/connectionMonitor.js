@@ -1,6 +1,7 @@
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 5000;
 const BASE_RECONNECT_DELAY_MS = 10000;
 const MAX_RECONNECT_DELAY_MS = 40000;
+const STABLE_CONNECTION_MS = 90000;
 
 /**
  * Derives the status 'connecting', 'connected' or 'reconnecting'. Firestore notices a dead
@@ -13,6 +14,8 @@ export function createConnectionMonitor({ connectivity, reconnect, onStatusChang
   let isOnline = true;
   let isSynced = false;
   let reconnectTimer;
+  let backoffMs = 0;
+  let lastReconnectTimeMs = 0;
   let unsubscribe = null;
 
   function getNextStatus() {
@@ -25,13 +28,20 @@ export function createConnectionMonitor({ connectivity, reconnect, onStatusChang
     return status === 'connecting' ? status : 'reconnecting';
   }
 
-  // The delay grows, so that a large write on a slow link can finish between two attempts.
+  // The backoff outlasts a brief recovery: on a slow link, each new connection adds to the delay.
+  function getBackoffMs() {
+    const isStable = Date.now() - lastReconnectTimeMs > STABLE_CONNECTION_MS;
+    return isStable ? 0 : backoffMs;
+  }
+
   function scheduleReconnect(delayMs) {
     clearTimeout(reconnectTimer);
     if (unsubscribe && isOnline && status === 'reconnecting') {
       reconnectTimer = setTimeout(() => {
+        backoffMs = Math.min(getBackoffMs() * 2 || BASE_RECONNECT_DELAY_MS, MAX_RECONNECT_DELAY_MS);
+        lastReconnectTimeMs = Date.now();
         reconnect();
-        scheduleReconnect(Math.min(delayMs + BASE_RECONNECT_DELAY_MS, MAX_RECONNECT_DELAY_MS));
+        scheduleReconnect(backoffMs);
       }, delayMs);
     }
   }
@@ -40,7 +50,7 @@ export function createConnectionMonitor({ connectivity, reconnect, onStatusChang
     const nextStatus = getNextStatus();
     if (unsubscribe && nextStatus !== status) {
       status = nextStatus;
-      scheduleReconnect(BASE_RECONNECT_DELAY_MS);
+      scheduleReconnect(Math.max(getBackoffMs(), BASE_RECONNECT_DELAY_MS));
       onStatusChange(status);
     }
   }
@@ -68,7 +78,7 @@ export function createConnectionMonitor({ connectivity, reconnect, onStatusChang
         overdueRequests.add(request);
         if (status !== 'reconnecting') {
           updateStatus();
-          scheduleReconnect(0);
+          scheduleReconnect(getBackoffMs());
         }
       }, ACKNOWLEDGEMENT_TIMEOUT_MS);
       requestTimers.add(timer);

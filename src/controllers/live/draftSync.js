@@ -108,7 +108,6 @@ export function createDraftSync({
   }
 
   loadReplica(storedOutbox);
-  // An edit in the stored draft but not in the stored outbox would be reverted after a restart.
   const unsubscribe = editor.onEdits(handleDraftEdits);
   updateDraft(getFieldPaths(storedOutbox.edits));
 

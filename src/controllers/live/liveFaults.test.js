@@ -33,6 +33,16 @@ describe('outages', () => {
     expect(guest.getLiveSession().connectionStatus).toBe('reconnecting');
   });
 
+  test('a listener that has stalled while writes succeed is reconnected', async () => {
+    const { host, guest } = await startTwoPhones();
+    host.adapters.sessionChannels.stallListeners();
+
+    guest.enterValues({ tenant: 'Rossi' });
+    await advanceTime(16000);
+
+    expect(host.editor.getValue('tenant')).toBe('Rossi');
+  });
+
   test('nothing is resent while a write is pending', async () => {
     const { guest } = await startTwoPhones();
     guest.adapters.sessionChannels.setSilent(true);

@@ -55,6 +55,7 @@ export function createLiveSessionsController(dependencies) {
   submissions.addPreparationStep(endSessionBeforeSubmission);
   drafts.onDraftDeleted(exit.handleDraftDeleted);
   drafts.onDraftOpened(registry.updateSessions);
+  // An edit in the stored draft but not in the stored outbox would be reverted after a restart.
   drafts.onDraftOpened(editor => editor.onSave(() => liveStorage.flushOutbox(editor.draftId)));
 
   return {

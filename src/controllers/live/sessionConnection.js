@@ -22,9 +22,11 @@ export function openSessionConnection({
   adapters,
 }) {
   const { appState, connectivity, logger } = adapters;
+  const { userId } = editor.principal;
   const readPresence = createPresenceReader();
   // Every phone answers the host's ping by repeating its id.
   let pingId = 0;
+  let confirmPresence = null;
   let isStopped = false;
 
   const monitor = createConnectionMonitor({
@@ -64,10 +66,21 @@ export function openSessionConnection({
     );
   }
 
+  // Writes and listeners use separate streams, so a heartbeat also has to come back.
+  function writePresence(presence) {
+    const delivery = new Promise(resolve => {
+      confirmPresence = resolve;
+    });
+    return monitor.trackRequest(Promise.all([channel.writePresence(userId, presence), delivery]));
+  }
+
   function receivePresence(documents) {
     const presenceById = readPresence(documents);
     documents.forEach(document => membership.observeServerTime(document.storedAtMs));
     membership.setPresence(presenceById);
+    if (presenceById[userId]) {
+      confirmPresence?.();
+    }
     sendPing(presenceById[membership.getSession().hostUserId]?.pingId);
   }
 
@@ -86,8 +99,7 @@ export function openSessionConnection({
   });
   const presenceReporter = createPresenceReporter({
     getPresence: () => ({ fieldPath: getFocusedPath(), isSending: hasBacklog(), pingId }),
-    writePresence: presence =>
-      monitor.trackRequest(channel.writePresence(editor.principal.userId, presence)),
+    writePresence,
     onError: listeners.onRefusal,
   });
 

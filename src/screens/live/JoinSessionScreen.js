@@ -43,7 +43,12 @@ export function JoinSessionScreen({ navigation, route: { params = {} } }) {
   );
 
   return (
-    <Screen background="card" header={<Header title={t('header')} />} footer={footer}>
+    <Screen
+      background="card"
+      header={<Header title={t('header')} />}
+      footer={footer}
+      contentStyle={styles.content}
+    >
       <Introduction icon="people-outline" title={t('title')} lead={t('lead')} />
       <CodeInput
         ref={fields.code.ref}
@@ -59,7 +64,7 @@ export function JoinSessionScreen({ navigation, route: { params = {} } }) {
         <Text variant="secondary">{getErrorHint(errors.code)}</Text>
       )}
       {isMember ? (
-        <Card isPadded={false}>
+        <Card isPadded={false} style={styles.group}>
           <ListRow
             title={member.displayName}
             subtitle={t('asMember', { name: instance.name })}
@@ -79,6 +84,7 @@ export function JoinSessionScreen({ navigation, route: { params = {} } }) {
             autoComplete="name"
             autoCorrect={false}
             enterKeyHint="go"
+            style={styles.group}
             onChangeText={fields.displayName.onChange}
             onSubmitEditing={submitForm}
           />
@@ -93,6 +99,7 @@ export function JoinSessionScreen({ navigation, route: { params = {} } }) {
             autoComplete="off"
             autoCorrect={false}
             enterKeyHint="go"
+            style={styles.group}
             onChangeText={fields.address.onChange}
             onSubmitEditing={submitForm}
           />
@@ -110,5 +117,7 @@ export function JoinSessionScreen({ navigation, route: { params = {} } }) {
 }
 
 const styles = StyleSheet.create({
+  content: { paddingBottom: 0 },
+  group: { marginTop: 6 },
   scanButton: { marginTop: 'auto' },
 });

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Banner, Button, EmptyState, Header, Screen } from '../../components';
 import { EditSummary } from '../../components/live/EditSummary';
 import { GuestReceiptCard } from '../../components/reports/GuestReceiptCard';
@@ -28,11 +29,13 @@ export function SessionEndedScreen({ navigation, route }) {
     <Screen
       header={<Header variant="close" title={t('title')} subtitle={localizeText(formTitle)} />}
       footer={<Button label={t('common:done')} onPress={() => navigation.goBack()} />}
+      contentStyle={styles.content}
     >
       <EmptyState
         icon={REASON_ICONS[reason]}
         title={t(`ended.${reason}.title`)}
         hint={`${t(`ended.${reason}.hint`, { name: hostName })} ${t('ended.dataRemoved')}`}
+        style={styles.reason}
       />
       {unsentEdits.length === 0 ? (
         <Banner isInset tone="success" message={t('ended.allArrived')} />
@@ -51,3 +54,8 @@ export function SessionEndedScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+  reason: { flexGrow: 0, paddingVertical: 8 },
+});
