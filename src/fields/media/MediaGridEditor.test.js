@@ -14,6 +14,21 @@ async function takePhoto() {
   await pressButton('Take a photo');
 }
 
+/** Takes a photo that the picker returns only when the resolved function is called. */
+async function takePendingPhoto() {
+  const { mediaPicker } = app.adapters;
+  const captures = await mediaPicker.pickMedia({ mediaType: 'photo' });
+  let completePick;
+  jest.spyOn(mediaPicker, 'pickMedia').mockReturnValue(
+    new Promise(resolve => {
+      completePick = () => resolve(captures);
+    }),
+  );
+  await takePhoto();
+  await waitFor(() => expect(mediaPicker.pickMedia).toHaveBeenCalled());
+  return completePick;
+}
+
 test('the camera permission is requested at first use', async () => {
   app = await renderFormFill([PHOTOS]);
   expect(app.adapters.permissions.getRequestedNames()).toEqual([]);
@@ -105,20 +120,22 @@ test('the viewer says when another participant removes the shown photo', async (
 
 test('Submit waits for photos that the picker is still resizing', async () => {
   app = await renderFormFill([PHOTOS]);
-  const { mediaPicker } = app.adapters;
-  const captures = await mediaPicker.pickMedia({ mediaType: 'photo' });
-  let completePick;
-  jest.spyOn(mediaPicker, 'pickMedia').mockReturnValue(
-    new Promise(resolve => {
-      completePick = () => resolve(captures);
-    }),
-  );
-  await takePhoto();
-  await waitFor(() => expect(mediaPicker.pickMedia).toHaveBeenCalled());
+  const completePick = await takePendingPhoto();
   await pressButton('Submit');
 
   await act(async () => completePick());
 
   await waitFor(() => expect(app.instance.getResponses()).toHaveLength(1));
   expect(app.instance.getResponses()[0].values.photos).toHaveLength(1);
+});
+
+test('a new row that is left while its photo is being resized keeps the photo', async () => {
+  app = await renderFormFill([{ id: 'defects', type: 'table', columns: [PHOTOS] }]);
+  await pressButton('Add row');
+  const completePick = await takePendingPhoto();
+  await pressButton('Done');
+
+  await act(async () => completePick());
+
+  await waitFor(() => expect(app.editor.getValue('defects')[0]?.cells.photos).toHaveLength(1));
 });

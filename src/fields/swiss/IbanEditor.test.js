@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BANKS_BY_IID, createLookupInstance } from '../../../dev/fakes/createLookupInstance';
 import { buildForm } from '../../../dev/testing/formBuilders';
 import { openFromFormList } from '../../../dev/testing/formFillHarness';
@@ -59,6 +59,19 @@ test('the cursor follows a digit that regrouping moves into the next group', asy
     value: 'CH93 0076 2011',
     selection: { start: 6, end: 6 },
   });
+});
+
+test('the cursor is kept when selectionChange arrives in the batch of the change', async () => {
+  await renderSwissField('iban');
+  const nativeEvent = { text: 'CH930 0762 011', selection: { start: 5, end: 5 } };
+
+  act(() => {
+    fireEvent(getInput(), 'change', { nativeEvent });
+    fireEvent.changeText(getInput(), nativeEvent.text);
+    fireEvent(getInput(), 'selectionChange', { nativeEvent });
+  });
+
+  expect(getInput()).toHaveProp('selection', { start: 6, end: 6 });
 });
 
 test('an IBAN entered before the bank table has arrived gets its bank', async () => {

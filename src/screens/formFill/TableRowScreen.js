@@ -10,6 +10,7 @@ import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useIsDraftReadOnly } from '../../hooks/useDraftProperty';
 import { useEditorState } from '../../hooks/useEditorState';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
+import { useServices } from '../../hooks/useServices';
 import { ActionBar } from './ActionBar';
 import { SaveFailureNotice } from './DraftNotices';
 import { FieldList } from './FieldList';
@@ -29,6 +30,7 @@ export function TableRowScreen({ navigation, route }) {
   const { draftId, fieldPath, focusFieldPath, isNewRow } = route.params;
   const { t } = useTranslation('fields');
   const localizeText = useLocalizeText();
+  const { media } = useServices();
   const editor = useDraftEditor();
   const isReadOnly = useIsDraftReadOnly();
   const { tableField, rowNumber, columns, isDeleted, isEmpty } = useEditorState(() =>
@@ -41,12 +43,14 @@ export function TableRowScreen({ navigation, route }) {
   );
 
   useEffect(() => {
-    return navigation.addListener('beforeRemove', () => {
+    return navigation.addListener('beforeRemove', async () => {
+      // A photo or position can arrive after the user has left the row.
+      await media.waitForCaptures(editor.draftId);
       if (isNewRow && getRowLayout(editor, fieldPath).isEmpty) {
         editor.applyEdits([{ fieldPath, value: null }]);
       }
     });
-  }, [navigation, editor, fieldPath, isNewRow]);
+  }, [navigation, media, editor, fieldPath, isNewRow]);
 
   async function openNewRow() {
     const rowPath = await addRow();
