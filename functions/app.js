@@ -31,7 +31,6 @@ export function createApp(context) {
     }),
     disableCaching,
     express.json({ limit: MAX_BODY_SIZE }),
-    express.raw({ limit: MAX_BODY_SIZE }),
     express.urlencoded(),
   );
   // The function's own host strips `/api` from the path; a mapped domain keeps it.

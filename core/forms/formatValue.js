@@ -10,7 +10,7 @@ export function formatValue(field, value, context) {
 }
 
 /** Returns the field that titles a response: `titleFieldId`, else the first text or address field. */
-export function getTitleField(form) {
+function getTitleField(form) {
   return form.titleFieldId
     ? findField(form.fields, form.titleFieldId)
     : form.fields.find(

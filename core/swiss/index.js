@@ -1,3 +1,3 @@
 export { findCompanyQueryError, validateCompanyUid } from './companyUid.js';
-export { createIbanValue, findBank, formatIban, normalizeIban, validateIban } from './iban.js';
+export { createIbanValue, formatIban, normalizeIban, validateIban } from './iban.js';
 export { formatAddress, formatCityLine, formatStreetLine, LOOKUP_QUERY_LENGTH } from './lookups.js';

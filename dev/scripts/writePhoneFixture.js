@@ -95,7 +95,7 @@ function readStoredData({ keyValueStorage, secureStorage, fileSystem }) {
 }
 
 /** Runs the real services on fake adapters, and resolves to their stored data and its inputs. */
-export async function populatePhone() {
+async function populatePhone() {
   const instance = createFakeInstance({ forms: [FORM], lists: [LIST] });
   const adapters = createFakeAdapters({ instance });
   // The Node build of the Firebase Auth SDK keeps the global `fetch` that it finds when it loads.

@@ -18,7 +18,7 @@ export function getSessionStatus(context, session) {
 }
 
 /** Mirrors `canWrite` in firestore.rules. `session` may be null. */
-export function canWriteToSession(context, session, userId) {
+function canWriteToSession(context, session, userId) {
   return (
     Boolean(session?.participantIds.includes(userId)) &&
     getSessionStatus(context, session) === 'open'

@@ -8,7 +8,7 @@ import { retryTransfer } from './retryTransfer';
 const PARALLEL_UPLOAD_COUNT = 3;
 
 /** Returns a key that is equal for attachments of the same file and upload. */
-export function getUploadKey({ sha256, remoteKey = '' }) {
+function getUploadKey({ sha256, remoteKey = '' }) {
   return `${sha256}/${remoteKey}`;
 }
 
