@@ -9,6 +9,9 @@ import { receiptsReducer } from './receiptsSlice';
 import { submissionsReducer } from './submissionsSlice';
 import { uploadsReducer } from './uploadsSlice';
 
+// The development checks would otherwise warn whenever a busy machine makes them slow.
+const CHECK_OPTIONS = { warnAfter: Infinity };
+
 export function createStore() {
   return configureStore({
     reducer: {
@@ -22,5 +25,7 @@ export function createStore() {
       submissions: submissionsReducer,
       uploads: uploadsReducer,
     },
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({ immutableCheck: CHECK_OPTIONS, serializableCheck: CHECK_OPTIONS }),
   });
 }

@@ -9,6 +9,14 @@ configure({ asyncUtilTimeout: 15_000 });
 // teardown it would throw, and fail a test of the next file.
 afterAll(() => sleep(250));
 
+// @react-navigation/stack causes this warning on import, once in every file of screen tests.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) {
+    printWarning(message, ...details);
+  }
+};
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
