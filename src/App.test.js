@@ -1,6 +1,7 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 import { createFakeAdapters } from '../dev/fakes/createFakeAdapters';
 import { createFakeInstance } from '../dev/fakes/createFakeInstance';
+import { findButton, pressButton } from '../dev/testing/buttons';
 import { App } from './App';
 import { createServices } from './services/createServices';
 
@@ -11,7 +12,7 @@ test('a failed start can be retried', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   render(<App services={services} />);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
-  expect(await screen.findByRole('button', { name: 'Connect to my workspace' })).toBeOnTheScreen();
+  expect(await findButton('Connect to my workspace')).toBeOnTheScreen();
 });

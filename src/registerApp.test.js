@@ -1,6 +1,7 @@
 // Runs in the Jest projects `app` (iOS) and `android`.
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { AppRegistry, Platform } from 'react-native';
+import { findButton, pressButton } from '../dev/testing/buttons';
 import { installNativeModuleStubs } from '../dev/testing/installNativeModuleStubs';
 
 // Nitro's objects are created in C++.
@@ -36,7 +37,7 @@ describe(`index.js on ${Platform.OS}`, () => {
   test('starts on Welcome without a network request', async () => {
     renderRegisteredRoot();
 
-    await screen.findByRole('button', { name: 'Connect to my workspace' });
+    await findButton('Connect to my workspace');
 
     expect(fetch).not.toHaveBeenCalled();
   });
@@ -45,9 +46,9 @@ describe(`index.js on ${Platform.OS}`, () => {
     const user = userEvent.setup();
     renderRegisteredRoot();
 
-    await user.press(await screen.findByRole('button', { name: 'Connect to my workspace' }));
+    await pressButton('Connect to my workspace');
     await user.paste(await screen.findByLabelText('Workspace address'), 'http://forms.example.ch');
-    await user.press(screen.getByRole('button', { name: 'Continue' }));
+    await pressButton('Continue');
     await screen.findByText('Workspace not found');
 
     expect(fetch).toHaveBeenCalledWith('https://forms.example.ch/api/instance', expect.anything());

@@ -1,5 +1,9 @@
 import fc from 'fast-check';
-import { buildPhoto, buildSignature, REMOTE_KEY } from '../../dev/testing/liveAttachments.js';
+import {
+  buildPhoto,
+  buildUploadedSignature,
+  REMOTE_KEY,
+} from '../../dev/testing/liveAttachments.js';
 import { createReplicaSimulation } from '../../dev/testing/replicaSimulation.js';
 import { getVisibleValues } from '../forms/index.js';
 
@@ -35,7 +39,7 @@ const editArbitrary = fc.oneof(
     ['photos.a', 'photos.b', 'keys.A.photos.a'],
     textArbitrary.map(caption => buildPhoto({ caption, remoteKey: REMOTE_KEY })),
   ),
-  buildEditArbitrary(['signature.a'], fc.constantFrom(...EDITOR_IDS).map(buildSignature)),
+  buildEditArbitrary(['signature.a'], fc.constantFrom(...EDITOR_IDS).map(buildUploadedSignature)),
 );
 const stepArbitrary = fc.record({
   deviceIndex: fc.nat(EDITOR_IDS.length - 1),

@@ -1,6 +1,6 @@
 import {
   buildPhoto,
-  buildSignature,
+  buildUploadedSignature,
   LOCAL_PROPERTIES,
   REMOTE_KEY,
 } from '../../dev/testing/liveAttachments.js';
@@ -76,10 +76,10 @@ describe('attachments', () => {
 describe('signatures', () => {
   test.each([
     ['delete', null],
-    ['replace', buildSignature('guest-2')],
+    ['replace', buildUploadedSignature('guest-2')],
   ])("a guest cannot %s another person's signature", (_action, value) => {
     const { host, guest, otherGuest, syncDevices } = startSession();
-    guest.edit('signature.a', buildSignature('guest-1'));
+    guest.edit('signature.a', buildUploadedSignature('guest-1'));
     syncDevices();
 
     otherGuest.edit('signature.a', value);
@@ -91,7 +91,7 @@ describe('signatures', () => {
   test("a guest cannot sign under another person's id", () => {
     const { host, guest, syncDevices } = startSession();
 
-    guest.edit('signature.a', buildSignature('host'));
+    guest.edit('signature.a', buildUploadedSignature('host'));
     syncDevices();
 
     expect(getSignerIds(host)).toEqual([]);
@@ -99,7 +99,7 @@ describe('signatures', () => {
 
   test.each(['guest', 'host'])("the %s can delete the guest's signature", deviceName => {
     const session = startSession();
-    session.guest.edit('signature.a', buildSignature('guest-1'));
+    session.guest.edit('signature.a', buildUploadedSignature('guest-1'));
     session.syncDevices();
 
     session[deviceName].edit('signature.a', null);

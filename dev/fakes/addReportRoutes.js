@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto';
 import { getResponseTitle, matchesSearchQuery } from '@constata/core';
+import { calculateSha256 } from '../../functions/storage/hashing.js';
 
 const PAGE_SIZE = 30;
 
@@ -37,7 +37,7 @@ export function addReportRoutes(instance, form) {
     instance.addRoute(`GET ${path}`, request => new Response(getContent(request)));
     instance.addRoute(`POST ${path}`, request => ({
       bytes: getContent(request).length,
-      sha256: createHash('sha256').update(getContent(request)).digest('hex'),
+      sha256: calculateSha256(getContent(request)),
     }));
   }
   return instance;

@@ -1,4 +1,3 @@
-/* eslint-env jest */
 import { createTestServices } from './createTestServices.js';
 import { buildForm } from './formBuilders.js';
 
@@ -34,18 +33,4 @@ export function corruptEntry(app, keyPrefix, draftId) {
     name => name.startsWith(keyPrefix) && name.endsWith(draftId),
   );
   entries.set(key, entries.get(key).slice(0, -1));
-}
-
-/** Sets the phones' clock off by `errorMs` while the session server's clock stays right. */
-export function changePhoneClock({ instance }, errorMs) {
-  jest.setSystemTime(Date.now() + errorMs);
-  instance.sessions.advanceClock(-errorMs);
-}
-
-/** Runs each test of the calling file on Jest's fake clock. */
-export function installFakeTimers() {
-  beforeEach(() =>
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }),
-  );
-  afterEach(() => jest.useRealTimers());
 }

@@ -4,9 +4,9 @@ import { selectMemberPrincipal } from '../../src/store/accountSlice';
 import { selectDrafts } from '../../src/store/draftsSlice';
 import { addFakeUploadRoutes } from '../fakes/media/addFakeUploadRoutes.js';
 import { createTestServices } from './createTestServices.js';
-import { changePhoneClock, enterValues } from './draftHarness.js';
+import { enterValues } from './draftHarness.js';
+import { advanceTime, changePhoneClock } from './fakeClock.js';
 import { buildForm } from './formBuilders.js';
-import { advanceTime } from './liveHarness.js';
 import { attachCapture } from './mediaHarness.js';
 import { signInMember } from './signInMember.js';
 

@@ -9,7 +9,7 @@ export function buildForm(fields, properties) {
   };
 }
 
-function addDefaultLabel(field) {
+export function addDefaultLabel(field) {
   const columns = field.columns && { columns: field.columns.map(addDefaultLabel) };
   return { label: { en: field.id }, ...field, ...columns };
 }

@@ -10,7 +10,7 @@ export function buildPhoto(overrides) {
 }
 
 /** Returns the edit value of an uploaded signature by `signerId`. */
-export function buildSignature(signerId) {
+export function buildUploadedSignature(signerId) {
   const signedAt = '2027-01-08T09:00:00.000Z';
   return buildPhoto({
     mime: 'image/png',

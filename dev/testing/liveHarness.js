@@ -1,8 +1,8 @@
-/* eslint-env jest */
 import { listParticipantStates } from '../../src/controllers/live/participantStates';
 import { selectLiveSession, selectNextEndNotice } from '../../src/store/liveSessionsSlice';
 import { createTestServices } from './createTestServices.js';
 import { enterValues, startAppWithDraft } from './draftHarness.js';
+import { advanceTime } from './fakeClock.js';
 
 export const LIVE_FIELDS = [
   { id: 'remarks', type: 'text' },
@@ -12,9 +12,6 @@ export const LIVE_FIELDS = [
   { id: 'photos', type: 'photo' },
   { id: 'keys', type: 'table', columns: [{ id: 'name', type: 'text' }] },
 ];
-
-/** Advances Jest's fake clock; the default is enough for every phone to send and receive. */
-export const advanceTime = (durationMs = 1000) => jest.advanceTimersByTimeAsync(durationMs);
 
 /** Adds the open draft `draftId` and views of its session to `app`. */
 async function createPhone(app, draftId) {

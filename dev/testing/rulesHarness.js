@@ -1,10 +1,10 @@
 /* eslint-env jest */
-import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
 import { ROOT_DIRECTORY } from '../scripts/environment.js';
+import { createUniqueId } from './createUniqueId.js';
 
 export const SIGN_IN_TIME_SECONDS = 1000;
 export const ACTIVE_MEMBER = { isDisabled: false, roles: [], signInValidAfterSeconds: 0 };
@@ -18,7 +18,7 @@ export function installRulesEnvironment() {
     // The SDK logs every expected refusal.
     setLogLevel('silent');
     environment = await initializeTestEnvironment({
-      projectId: `demo-${randomUUID().slice(-12)}`,
+      projectId: createUniqueId('demo'),
       firestore: { rules: readFileSync(path.join(ROOT_DIRECTORY, 'firestore.rules'), 'utf8') },
     });
   });

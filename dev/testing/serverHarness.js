@@ -14,11 +14,9 @@ import { createPublicLink } from '../../functions/publicLinks/publicLinkStore.js
 import { SCHEMA_VERSION } from '../../functions/storage/documents.js';
 import { PROJECT_ID } from '../localInstance.js';
 import { EMULATOR_ENVIRONMENT } from '../scripts/environment.js';
+import { createUniqueId } from './createUniqueId.js';
+import { addDefaultLabel } from './formBuilders.js';
 import { deleteAllDocuments } from './serverDocuments.js';
-
-function createUniqueId(prefix) {
-  return `${prefix}-${randomUUID().slice(-12)}`;
-}
 
 /** Calls `accounts:<methodName>` of the Auth emulator as a client does, and returns the reply. */
 export async function callAuthEmulator(methodName, body) {
@@ -134,13 +132,12 @@ export async function startTestServer({ settings = {}, ...contextOverrides } = {
 
     /** Publishes a form with a unique id and returns it. Fields need only `id` and `type`. */
     publishForm({ fields = [{ id: 'note', type: 'text' }], ...properties } = {}) {
-      const addLabel = ({ columns, ...field }) => ({
-        label: { en: field.id },
-        ...field,
-        ...(columns && { columns: columns.map(addLabel) }),
-      });
       const defaults = { id: createUniqueId('form'), title: { en: 'Inspection' } };
-      return publishForm(context, { ...defaults, ...properties, fields: fields.map(addLabel) });
+      return publishForm(context, {
+        ...defaults,
+        ...properties,
+        fields: fields.map(addDefaultLabel),
+      });
     },
 
     /** Sends `values` as a response of `caller` to `form`, and returns the supertest request. */

@@ -1,7 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { test as baseTest, expect } from '@playwright/test';
 import { createEmulatorContext } from '../../dev/scripts/createEmulatorContext.js';
 import { LOCAL_SETTINGS } from '../../dev/seed/seedInstance.js';
+import { createUniqueId } from '../../dev/testing/createUniqueId.js';
+import { addDefaultLabel } from '../../dev/testing/formBuilders.js';
 import { publishForm } from '../../functions/forms/formStore.js';
 import { updateInstanceSettings } from '../../functions/instance/instanceStore.js';
 import { setPassword } from '../../functions/members/credentialStore.js';
@@ -11,16 +12,6 @@ import { launchPhone } from './launchPhone.js';
 
 export { expect };
 export { captureScreenshot } from './captureScreenshot.js';
-
-const createUniqueId = prefix => `${prefix}-${randomUUID().slice(0, 8)}`;
-
-function addDefaultLabel({ columns, ...field }) {
-  return {
-    label: { en: field.id },
-    ...field,
-    ...(columns && { columns: columns.map(addDefaultLabel) }),
-  };
-}
 
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from the pattern. */
 export const test = baseTest.extend({

@@ -11,6 +11,7 @@ import {
 import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Modal } from 'react-native';
+import { findButton, getButton } from '../../dev/testing/buttons';
 import { createI18n } from '../i18n/createI18n';
 import { AppThemeProvider } from '../theme/AppThemeProvider';
 import { ActionMenu, Avatar, ConfirmProvider, Header, showToast, ToastHost, useConfirm } from '.';
@@ -59,7 +60,7 @@ test('a header action that is too wide shrinks to its icon and keeps its name', 
   fireEvent(screen.getByLabelText('Join'), 'layout', { nativeEvent: { layout: { width: 2000 } } });
 
   expect(screen.queryByText('Join')).not.toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Join' })).toBeOnTheScreen();
+  expect(getButton('Join')).toBeOnTheScreen();
 });
 
 test("Android's back button answers a confirmation with no", async () => {
@@ -74,9 +75,9 @@ test("Android's back button answers a confirmation with no", async () => {
 test('concurrent confirmations are asked one after another', async () => {
   const answers = askQuestions(['First?', 'Second?']);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Cancel' }));
+  await userEvent.press(await findButton('Cancel'));
   await screen.findByText('Second?');
-  await userEvent.press(screen.getByRole('button', { name: 'Yes' }));
+  await userEvent.press(getButton('Yes'));
 
   await waitUntilHidden('Second?');
   expect(await Promise.all(answers)).toEqual([false, true]);
@@ -86,7 +87,7 @@ test('a menu action runs only after its sheet is gone', async () => {
   const findModal = jest.fn(() => screen.UNSAFE_queryByType(Modal));
   renderComponent(<OpenMenu onPress={findModal} />);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Take photo' }));
+  await userEvent.press(await findButton('Take photo'));
 
   await waitFor(() => expect(findModal).toHaveReturnedWith(null));
 });
@@ -104,7 +105,7 @@ test('a confirmation waits until another sheet is closed', async () => {
   });
   expect(screen.queryByText('Delete?')).not.toBeOnTheScreen();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Close' }));
+  await userEvent.press(await findButton('Close'));
 
   expect(await screen.findByText('Delete?')).toBeOnTheScreen();
 });
@@ -114,7 +115,7 @@ test("a toast's action runs once and hides the toast", async () => {
   renderComponent(<ToastHost />);
   act(() => showToast({ message: 'Row deleted', action: { label: 'Undo', onPress } }));
 
-  await userEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  await userEvent.press(getButton('Undo'));
 
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Row deleted')).not.toBeOnTheScreen();

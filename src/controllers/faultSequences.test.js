@@ -2,7 +2,7 @@ import { DAY_MS } from '@constata/core';
 import fc from 'fast-check';
 import { decodeFakeToken } from '../../dev/fakes/createFakeAuthServer';
 import { NETWORK_FAULT_NAMES } from '../../dev/fakes/createFakeNetwork';
-import { installFakeTimers } from '../../dev/testing/draftHarness';
+import { installFakeTimers } from '../../dev/testing/fakeClock';
 import {
   MEMBER_IDS,
   startFaultSimulation,

@@ -4,7 +4,7 @@ import { decodeEditDocument } from '@constata/core';
 import { createFakeInstance } from '../../dev/fakes/createFakeInstance';
 import fixture from '../../dev/fixtures/phone-v1.json';
 import { createTestServices } from '../../dev/testing/createTestServices';
-import { installFakeTimers } from '../../dev/testing/draftHarness';
+import { advanceTime, installFakeTimers } from '../../dev/testing/fakeClock';
 import { selectMemberPrincipal } from '../store/accountSlice';
 import { selectDrafts } from '../store/draftsSlice';
 import { selectLanguage } from '../store/preferencesSlice';
@@ -26,7 +26,7 @@ const findResponse = draft => app.instance.getResponses().find(({ id }) => id ==
 
 function goOnline() {
   app.adapters.connectivity.setOnline(true);
-  return jest.advanceTimersByTimeAsync(1000);
+  return advanceTime(1000);
 }
 
 installFakeTimers();

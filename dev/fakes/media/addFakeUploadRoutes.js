@@ -1,9 +1,7 @@
-import { createHash } from 'node:crypto';
+import { calculateSha256 } from '../../../functions/storage/hashing.js';
 
 // Half of a fake capture, so that every upload can be interrupted between two chunks.
 const CHUNK_BYTES = 32;
-
-const calculateSha256 = data => createHash('sha256').update(data).digest('hex');
 
 /** Adds the upload routes to the fake `instance`, so that the real MediaStore meets network faults. */
 export function addFakeUploadRoutes(instance) {

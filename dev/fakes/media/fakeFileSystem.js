@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { calculateSha256 } from '../../../functions/storage/hashing.js';
 
 /** An in-memory device with a documents directory and a cache directory. */
 export function createFakeFileSystem() {
@@ -32,7 +32,7 @@ export function createFakeFileSystem() {
     hasFile: async path => filesByPath.has(path),
     getUri: async path => `${documentsUri}/${path}`,
     getByteCount: async path => readFile(path).length,
-    calculateSha256: async path => createHash('sha256').update(readFile(path)).digest('hex'),
+    calculateSha256: async path => calculateSha256(readFile(path)),
     readBase64: async (path, { offset, length }) =>
       readFile(path).toString('base64', offset, offset + length),
 

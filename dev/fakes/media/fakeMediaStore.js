@@ -1,7 +1,5 @@
-import { createHash } from 'node:crypto';
+import { calculateSha256 } from '../../../functions/storage/hashing.js';
 import { ApiError } from '../../../src/api/ApiError.js';
-
-const calculateSha256 = data => createHash('sha256').update(data).digest('hex');
 
 /** A MediaStore that keeps its uploads in memory. */
 export function createFakeMediaStore({ fileSystem }) {

@@ -1,10 +1,10 @@
 import {
   corruptEntry,
   enterValues,
-  installFakeTimers,
   openNewDraft,
   startAppWithDraft,
 } from '../../../dev/testing/draftHarness';
+import { advanceTime, installFakeTimers } from '../../../dev/testing/fakeClock';
 import { buildForm } from '../../../dev/testing/formBuilders';
 import { selectDrafts } from '../../store/draftsSlice';
 
@@ -27,7 +27,7 @@ describe('autosave', () => {
   test('stores an edit within 500 ms', async () => {
     const { app, editor } = await startAppWithDraft(FIELDS, { tenant: 'Rossi' });
 
-    await jest.advanceTimersByTimeAsync(500);
+    await advanceTime(500);
 
     expect(await readValuesAfterRestart(app, editor)).toEqual({ tenant: 'Rossi' });
   });
@@ -37,7 +37,7 @@ describe('autosave', () => {
     const initialWriteCount = app.adapters.keyValueStorage.getWriteCount();
 
     ['R', 'Ro', 'Ros'].forEach(tenant => enterValues(editor, { tenant }));
-    await jest.advanceTimersByTimeAsync(2000);
+    await advanceTime(2000);
 
     expect(app.adapters.keyValueStorage.getWriteCount() - initialWriteCount).toBe(1);
   });
@@ -46,7 +46,7 @@ describe('autosave', () => {
     const { app, editor } = await startAppWithDraft(FIELDS, { tenant: 'Rossi' });
 
     app.adapters.appState.setActive(false);
-    await jest.advanceTimersByTimeAsync(0);
+    await advanceTime(0);
 
     expect(await readValuesAfterRestart(app, editor)).toEqual({ tenant: 'Rossi' });
   });
@@ -74,7 +74,7 @@ describe('with full storage', () => {
     await editor.save();
     app.adapters.keyValueStorage.setFull(true);
     enterValues(editor, { tenant: 'Favre' });
-    await jest.advanceTimersByTimeAsync(500);
+    await advanceTime(500);
     return { app, editor };
   }
 
@@ -104,7 +104,7 @@ describe('with full storage', () => {
     await editor.release();
 
     app.adapters.keyValueStorage.setFull(false);
-    await jest.advanceTimersByTimeAsync(5000);
+    await advanceTime(5000);
 
     expect(await readValuesAfterRestart(app, editor)).toEqual({ tenant: 'Favre' });
   });
@@ -146,7 +146,7 @@ test('a pending autosave does not recreate a deleted draft', async () => {
   const { app, editor } = await startAppWithDraft(FIELDS, { tenant: 'Rossi' });
 
   await app.services.drafts.deleteDraft(editor.draftId);
-  await jest.advanceTimersByTimeAsync(500);
+  await advanceTime(500);
 
   expect(listDrafts(await app.restart())).toEqual([]);
 });
@@ -166,7 +166,7 @@ test.each(['drafts/', 'draftValues/'])(
   async keyPrefix => {
     const { app, form, editor } = await startAppWithDraft(FIELDS, { tenant: 'Rossi' });
     const otherEditor = await openNewDraft(app, form, { tenant: 'Favre' });
-    await jest.advanceTimersByTimeAsync(500);
+    await advanceTime(500);
 
     corruptEntry(app, keyPrefix, editor.draftId);
 

@@ -1,6 +1,5 @@
-import { installFakeTimers } from '../../../dev/testing/draftHarness';
+import { advanceTime, installFakeTimers } from '../../../dev/testing/fakeClock';
 import {
-  advanceTime,
   startHostPhone,
   startParticipantPhone,
   startTwoPhones,

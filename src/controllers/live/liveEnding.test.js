@@ -1,8 +1,7 @@
 import { LIMITS } from '@constata/core';
-import { installFakeTimers } from '../../../dev/testing/draftHarness';
+import { advanceTime, installFakeTimers } from '../../../dev/testing/fakeClock';
 import { buildPhoto } from '../../../dev/testing/liveAttachments';
 import {
-  advanceTime,
   startHostPhone,
   startParticipantPhone,
   startTwoPhones,

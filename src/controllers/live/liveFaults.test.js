@@ -1,6 +1,6 @@
 import { DAY_MS } from '@constata/core';
-import { changePhoneClock, installFakeTimers } from '../../../dev/testing/draftHarness';
-import { advanceTime, startTwoPhones } from '../../../dev/testing/liveHarness';
+import { advanceTime, changePhoneClock, installFakeTimers } from '../../../dev/testing/fakeClock';
+import { startTwoPhones } from '../../../dev/testing/liveHarness';
 import { signInMember } from '../../../dev/testing/signInMember';
 
 installFakeTimers();

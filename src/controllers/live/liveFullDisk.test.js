@@ -1,5 +1,5 @@
-import { installFakeTimers } from '../../../dev/testing/draftHarness';
-import { advanceTime, startTwoPhones } from '../../../dev/testing/liveHarness';
+import { advanceTime, installFakeTimers } from '../../../dev/testing/fakeClock';
+import { startTwoPhones } from '../../../dev/testing/liveHarness';
 import { signInMember } from '../../../dev/testing/signInMember';
 
 installFakeTimers();

@@ -1,5 +1,5 @@
 import { createFakeLocationAdapters } from '../../../dev/fakes/location';
-import { installFakeTimers } from '../../../dev/testing/draftHarness';
+import { advanceTime, installFakeTimers } from '../../../dev/testing/fakeClock';
 import { createLocationController } from './locationController';
 
 const buildPosition = accuracyM => ({ lat: 47.3769, lon: 8.5417, accuracyM });
@@ -10,9 +10,8 @@ async function startSearch() {
   const resultPromise = createLocationController({ geolocation }).findPosition(
     abortController.signal,
   );
-  await jest.advanceTimersByTimeAsync(0);
-  const getResultAfter = durationMs =>
-    jest.advanceTimersByTimeAsync(durationMs).then(() => resultPromise);
+  await advanceTime(0);
+  const getResultAfter = durationMs => advanceTime(durationMs).then(() => resultPromise);
   return { geolocation, abortController, getResultAfter };
 }
 
@@ -46,7 +45,7 @@ test('the coarse source is watched when the accurate one is unavailable', async 
   const { geolocation } = await startSearch();
 
   geolocation.emitError('unavailable');
-  await jest.advanceTimersByTimeAsync(0);
+  await advanceTime(0);
 
   expect(geolocation.getWatches()).toMatchObject([{ isHighAccuracy: false }]);
 });

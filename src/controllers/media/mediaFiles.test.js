@@ -1,10 +1,7 @@
 import { convertItemToEdits, DAY_MS, LIMITS } from '@constata/core';
 import { createFakeMediaContent } from '../../../dev/fakes/media/fakeMediaContent';
-import {
-  enterValues,
-  installFakeTimers,
-  startAppWithDraft,
-} from '../../../dev/testing/draftHarness';
+import { enterValues, startAppWithDraft } from '../../../dev/testing/draftHarness';
+import { advanceTime, installFakeTimers } from '../../../dev/testing/fakeClock';
 import { attachCapture } from '../../../dev/testing/mediaHarness';
 import { FILE_DELETION_DELAY_MS } from './fileCleaner';
 
@@ -25,11 +22,11 @@ beforeEach(async () => {
 });
 
 const listFiles = () => fileSystem.listFilePaths('media');
-const waitForDeletion = () => jest.advanceTimersByTimeAsync(FILE_DELETION_DELAY_MS);
+const waitForDeletion = () => advanceTime(FILE_DELETION_DELAY_MS);
 
 async function submitDraft({ services } = app) {
   await services.submissions.submitDraft(editor.draftId);
-  await jest.advanceTimersByTimeAsync(0);
+  await advanceTime(0);
 }
 
 describe('a capture', () => {
@@ -99,7 +96,7 @@ describe('a file', () => {
     const photo = await attachCapture(app, editor, 'defects.row1.photos.a');
     const row = editor.getValue('defects.row1');
     enterValues(editor, { 'defects.row1': null });
-    await jest.advanceTimersByTimeAsync(8000);
+    await advanceTime(8000);
 
     editor.applyEdits(convertItemToEdits(FIELDS[2], 'defects', row));
     await waitForDeletion();
@@ -192,7 +189,7 @@ describe('the photo of a sent response', () => {
       .mockReturnValue(new Promise(() => {}));
     const views = [new AbortController(), new AbortController()];
     views.forEach(view => loadUri({ signal: view.signal }));
-    await jest.advanceTimersByTimeAsync(0);
+    await advanceTime(0);
     const { signal } = download.mock.lastCall[2];
 
     views[0].abort();

@@ -1,8 +1,5 @@
-import {
-  enterValues,
-  installFakeTimers,
-  startAppWithDraft,
-} from '../../../dev/testing/draftHarness';
+import { enterValues, startAppWithDraft } from '../../../dev/testing/draftHarness';
+import { advanceTime, installFakeTimers } from '../../../dev/testing/fakeClock';
 import { attachCapture } from '../../../dev/testing/mediaHarness';
 import { ApiError } from '../../api/ApiError';
 import { addLiveSession, removeLiveSession } from '../../store/liveSessionsSlice';
@@ -24,7 +21,7 @@ beforeEach(async () => {
   uploadSpy = jest.spyOn(app.adapters.mediaStore, 'upload');
 });
 
-const advanceSeconds = seconds => jest.advanceTimersByTimeAsync(seconds * 1000);
+const advanceSeconds = seconds => advanceTime(seconds * 1000);
 const getUploadOptions = () => uploadSpy.mock.lastCall[2];
 
 async function startSession() {

@@ -1,8 +1,5 @@
-import {
-  enterValues,
-  installFakeTimers,
-  startAppWithDraft,
-} from '../../../dev/testing/draftHarness';
+import { enterValues, startAppWithDraft } from '../../../dev/testing/draftHarness';
+import { advanceTime, installFakeTimers } from '../../../dev/testing/fakeClock';
 import { attachCapture } from '../../../dev/testing/mediaHarness';
 import { ApiError } from '../../api/ApiError';
 import { selectSubmission } from '../../store/submissionsSlice';
@@ -36,7 +33,7 @@ async function attachPhotos(count) {
 
 async function submitAndWait(durationMs = 0) {
   await app.services.submissions.submitDraft(editor.draftId);
-  await jest.advanceTimersByTimeAsync(durationMs);
+  await advanceTime(durationMs);
 }
 
 function delayUploads() {
@@ -52,7 +49,7 @@ const getStoredUploads = () => app.adapters.mediaStore.contentsByRemoteKey;
 test('a draft outside a session uploads nothing', async () => {
   await attachPhotos(1);
 
-  await jest.advanceTimersByTimeAsync(60000);
+  await advanceTime(60000);
 
   expect(uploadSpy).not.toHaveBeenCalled();
 });
@@ -124,7 +121,7 @@ test('regression 12: after photo 37 of 40 fails, the retry uploads only that pho
 
   uploadSpy.mockClear().mockImplementation(uploadFile);
   await app.restart();
-  await jest.advanceTimersByTimeAsync(0);
+  await advanceTime(0);
 
   expect(uploadSpy.mock.calls.map(([localUri]) => localUri)).toEqual([failingUri]);
   expect(app.instance.getResponses()[0].values.photos).toHaveLength(40);
@@ -156,7 +153,7 @@ test('cancelling the submission stops its uploads', async () => {
   await submitAndWait();
 
   await app.services.submissions.cancelSubmission(editor.draftId);
-  await jest.advanceTimersByTimeAsync(10 * UPLOAD_DURATION_MS);
+  await advanceTime(10 * UPLOAD_DURATION_MS);
 
   expect(getStoredUploads().size).toBe(0);
 });

@@ -1,8 +1,8 @@
 import { addReportRoutes } from '../../../dev/fakes/addReportRoutes';
 import { createTestServices } from '../../../dev/testing/createTestServices';
-import { installFakeTimers, openNewDraft } from '../../../dev/testing/draftHarness';
+import { openNewDraft } from '../../../dev/testing/draftHarness';
+import { advanceTime, installFakeTimers } from '../../../dev/testing/fakeClock';
 import { buildForm } from '../../../dev/testing/formBuilders';
-import { advanceTime } from '../../../dev/testing/liveHarness';
 import { CACHED_RESPONSE_COUNT } from './sentResponsesController';
 
 const form = buildForm([{ id: 'address', type: 'text' }]);

@@ -1,10 +1,6 @@
 import { createTestServices } from '../../../dev/testing/createTestServices';
-import {
-  enterValues,
-  installFakeTimers,
-  openNewDraft,
-  startAppWithDraft,
-} from '../../../dev/testing/draftHarness';
+import { enterValues, openNewDraft, startAppWithDraft } from '../../../dev/testing/draftHarness';
+import { advanceTime, installFakeTimers } from '../../../dev/testing/fakeClock';
 import { buildForm } from '../../../dev/testing/formBuilders';
 import { ApiError } from '../../api/ApiError';
 
@@ -23,7 +19,7 @@ async function submitNewDraft({ isOnline = true, faultName } = {}) {
     app.network.injectFault(faultName, { route: SUBMIT_ROUTE });
   }
   await app.services.submissions.submitDraft(editor.draftId);
-  await jest.advanceTimersByTimeAsync(100);
+  await advanceTime(100);
   return { app, editor, draftId: editor.draftId };
 }
 
@@ -45,7 +41,7 @@ test('a draft submitted offline is sent on reconnection', async () => {
   const { app } = await submitNewDraft({ isOnline: false });
 
   app.adapters.connectivity.setOnline(true);
-  await jest.advanceTimersByTimeAsync(100);
+  await advanceTime(100);
 
   expect(listStoredValues(app)).toEqual([{ tenant: 'Rossi' }]);
 });
@@ -54,7 +50,7 @@ test('a draft submitted offline is sent at the next launch', async () => {
   const { app } = await submitNewDraft({ isOnline: false });
 
   await app.restart({ isOnline: true });
-  await jest.advanceTimersByTimeAsync(100);
+  await advanceTime(100);
 
   expect(listStoredValues(app)).toEqual([{ tenant: 'Rossi' }]);
 });
@@ -64,7 +60,7 @@ test('regression 7: two concurrent submits send one request', async () => {
   const { submitDraft } = app.services.submissions;
 
   await Promise.all([submitDraft(editor.draftId), submitDraft(editor.draftId)]);
-  await jest.advanceTimersByTimeAsync(10000);
+  await advanceTime(10000);
 
   expect(app.instance.getRequests(SUBMIT_ROUTE)).toHaveLength(1);
 });
@@ -86,7 +82,7 @@ describe.each([
   test('regression 8: one response is stored without user action', async () => {
     const { app, draftId } = await submitNewDraft({ faultName });
 
-    await jest.advanceTimersByTimeAsync(120000);
+    await advanceTime(120000);
 
     expect(listStoredValues(app)).toEqual([{ tenant: 'Rossi' }]);
     expect(app.services.drafts.getDraft(draftId)).toBeUndefined();
@@ -125,7 +121,7 @@ test('the refusal of a cancelled attempt does not affect the next submission', a
   );
 
   app.adapters.connectivity.setOnline(true);
-  await jest.advanceTimersByTimeAsync(10000);
+  await advanceTime(10000);
 
   expect(listStoredValues(app)).toEqual([{ tenant: 'Rossi' }]);
 });
@@ -138,7 +134,7 @@ test("a participant's edit that arrives while Submit is stored returns the draft
   });
 
   await app.services.submissions.submitDraft(editor.draftId);
-  await jest.advanceTimersByTimeAsync(100);
+  await advanceTime(100);
 
   const { services } = await app.restart();
   expect(services.drafts.getDraft(editor.draftId)).toMatchObject({
@@ -156,7 +152,7 @@ test('a reply that arrives after sign-out reaches no listener', async () => {
   });
 
   app.adapters.connectivity.setOnline(true);
-  await jest.advanceTimersByTimeAsync(100);
+  await advanceTime(100);
 
   expect(app.instance.getRequests(SUBMIT_ROUTE)).toHaveLength(1);
   expect(onSubmitted).not.toHaveBeenCalled();
@@ -175,7 +171,7 @@ describe('when the first of three queued drafts has a withdrawn form', () => {
     }
     app.instance.withdrawForm('withdrawn');
     app.adapters.connectivity.setOnline(true);
-    await jest.advanceTimersByTimeAsync(100);
+    await advanceTime(100);
     return { app, firstDraft: app.services.drafts.getDraft(draftIds[0]) };
   }
 

@@ -1,20 +1,16 @@
+import { DAY_MS } from '@constata/core';
 import { NETWORK_FAULT_NAMES } from '../../../dev/fakes/createFakeNetwork';
 import { createErrorReply } from '../../../dev/fakes/createFakeRouter';
 import { addFakeUploadRoutes } from '../../../dev/fakes/media/addFakeUploadRoutes';
 import { createTestServices } from '../../../dev/testing/createTestServices';
-import {
-  changePhoneClock,
-  corruptEntry,
-  enterValues,
-  installFakeTimers,
-  openNewDraft,
-} from '../../../dev/testing/draftHarness';
+import { corruptEntry, enterValues, openNewDraft } from '../../../dev/testing/draftHarness';
+import { advanceTime, changePhoneClock, installFakeTimers } from '../../../dev/testing/fakeClock';
 import { buildForm } from '../../../dev/testing/formBuilders';
 import { attachCapture } from '../../../dev/testing/mediaHarness';
 import { signInMember } from '../../../dev/testing/signInMember';
 
 const SUBMIT_ROUTE = 'PUT /responses/:id';
-const YEAR_MS = 365 * 24 * 3600000;
+const YEAR_MS = 365 * DAY_MS;
 const FORM = buildForm([
   { id: 'tenant', type: 'text' },
   { id: 'floor', type: 'reflist', listId: 'floors' },
@@ -40,8 +36,8 @@ async function startWithSavedDraft() {
 }
 
 const getDraft = () => app.services.drafts.getDraft(draftId);
-const waitForAttempt = () => jest.advanceTimersByTimeAsync(100);
-const waitForRetries = () => jest.advanceTimersByTimeAsync(300000);
+const waitForAttempt = () => advanceTime(100);
+const waitForRetries = () => advanceTime(300000);
 
 async function submitDraft({ isOnline = true } = {}) {
   app.adapters.connectivity.setOnline(isOnline);

@@ -1,14 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { findButton, pressButton } from '../../../dev/testing/buttons';
 import { renderFormFill } from '../../../dev/testing/formFillHarness';
 
 const POSITION = { lat: 47.3769, lon: 8.5417, accuracyM: 4 };
 
 const renderPositionField = () => renderFormFill([{ id: 'site', type: 'gps' }]);
-const pressButton = async ({ user }, name) =>
-  user.press(await screen.findByRole('button', { name }));
 
 async function recordPosition(app) {
-  await pressButton(app, 'Use my position');
+  await pressButton('Use my position');
   await screen.findByText('Finding your position…');
   app.adapters.geolocation.emitFix(POSITION);
 }
@@ -30,8 +29,8 @@ test('Undo restores a removed position', async () => {
   const app = await renderPositionField();
   await recordPosition(app);
 
-  await pressButton(app, 'Remove position');
-  await pressButton(app, 'Undo');
+  await pressButton('Remove position');
+  await pressButton('Undo');
 
   expect(app.editor.getValue('site')).toEqual(POSITION);
 });
@@ -39,20 +38,20 @@ test('Undo restores a removed position', async () => {
 test('the field is enabled again once the permission is granted in Settings', async () => {
   const app = await renderPositionField();
   app.adapters.permissions.setStatus('location', 'denied');
-  await pressButton(app, 'Use my position');
-  await pressButton(app, 'Open Settings');
+  await pressButton('Use my position');
+  await pressButton('Open Settings');
 
   app.adapters.permissions.setStatus('location', 'granted');
   await act(async () => app.adapters.appState.setActive(true));
 
-  expect(await screen.findByRole('button', { name: 'Use my position' })).toBeEnabled();
+  expect(await findButton('Use my position')).toBeEnabled();
 });
 
 test('Submit waits for a position that is still being searched', async () => {
   const app = await renderPositionField();
-  await pressButton(app, 'Use my position');
+  await pressButton('Use my position');
   await screen.findByText('Finding your position…');
-  await pressButton(app, 'Submit');
+  await pressButton('Submit');
 
   app.adapters.geolocation.emitFix(POSITION);
 

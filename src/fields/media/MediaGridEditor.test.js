@@ -1,13 +1,11 @@
 import { LIMITS } from '@constata/core';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { findButton, pressButton, queryButton } from '../../../dev/testing/buttons';
 import { renderFormFill } from '../../../dev/testing/formFillHarness';
 
 const PHOTOS = { id: 'photos', type: 'photo' };
 
 let app;
-
-const findButton = name => screen.findByRole('button', { name });
-const pressButton = async name => app.user.press(await findButton(name));
 
 async function takePhoto() {
   await pressButton('Add a photo');
@@ -62,7 +60,7 @@ test('a gallery selection stops at maxCount', async () => {
 
   await screen.findByText(/The maximum for this field is 2/);
   expect(app.editor.getValue('photos')).toHaveLength(2);
-  expect(screen.queryByRole('button', { name: 'Add a photo' })).toBeNull();
+  expect(queryButton('Add a photo')).toBeNull();
 });
 
 test('a gallery video over the duration limit is refused with the limit', async () => {

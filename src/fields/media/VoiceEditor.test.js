@@ -1,5 +1,6 @@
 import { LIMITS } from '@constata/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { findButton, pressButton, queryButton } from '../../../dev/testing/buttons';
 import { renderFormFill } from '../../../dev/testing/formFillHarness';
 
 let app;
@@ -8,8 +9,6 @@ beforeEach(async () => {
   app = await renderFormFill([{ id: 'notes', type: 'voice' }]);
 });
 
-const findButton = name => screen.findByRole('button', { name });
-const pressButton = async name => app.user.press(await findButton(name));
 const listPlaybacks = () => app.adapters.audioPlayer.listPlaybacks();
 
 function emitProgress(durationMs) {
@@ -67,7 +66,7 @@ test('a denied microphone replaces the record button with a Settings link', asyn
   await pressButton('Record a voice note');
 
   expect(await findButton('Open Settings')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Record a voice note' })).toBeNull();
+  expect(queryButton('Record a voice note')).toBeNull();
 });
 
 test('playing a note stops the other one', async () => {

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../dev/testing/buttons';
 import {
   applyRemoteEdit,
   openFromFormList,
@@ -55,7 +56,7 @@ test.each([
   const { user, editor } = await renderNumberField();
   await user.type(getInput(), '1,234');
 
-  await user.press(screen.getByRole('button', { name }));
+  await pressButton(name);
 
   expect(editor.getValue('area')).toBe(expectedValue);
 });

@@ -1,5 +1,6 @@
 import { LIMITS } from '@constata/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../dev/testing/buttons';
 import { loadValues, renderFormFill } from '../../../dev/testing/formFillHarness';
 import { lightColors } from '../../theme/palettes';
 
@@ -10,7 +11,7 @@ function renderListField(properties, options) {
 const getRadio = name => screen.getByRole('radio', { name });
 
 async function searchInSheet(user, query) {
-  await user.press(screen.getByRole('button', { name: 'choice: Choose…' }));
+  await pressButton('choice: Choose…');
   fireEvent.changeText(await screen.findByPlaceholderText('Search'), query);
 }
 
@@ -67,19 +68,19 @@ describe('a long list', () => {
   });
 
   test('a choice can be cleared', async () => {
-    const { user, editor } = await renderListField({ listId: 'meter-types' });
+    const { editor } = await renderListField({ listId: 'meter-types' });
     loadValues(editor, { choice: 'gas' });
 
-    await user.press(screen.getByRole('button', { name: 'Clear choice' }));
+    await pressButton('Clear choice');
 
     expect(editor.getValue('choice')).toBeNull();
   });
 
   test('a choice that has left the list blocks Submit', async () => {
-    const { user, editor } = await renderListField({ listId: 'meter-types' });
+    const { editor } = await renderListField({ listId: 'meter-types' });
     loadValues(editor, { choice: 'oil' });
 
-    await user.press(screen.getByRole('button', { name: 'Submit' }));
+    await pressButton('Submit');
 
     expect(await screen.findByText(/no longer in the list/)).toBeOnTheScreen();
   });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { findButton, pressButton } from '../../../dev/testing/buttons';
 import { enterValues } from '../../../dev/testing/draftHarness';
 import { renderFormFill } from '../../../dev/testing/formFillHarness';
 import { buildSignature } from '../../../dev/testing/signatures';
@@ -22,11 +23,11 @@ async function renderSignedForm() {
 }
 
 test('an empty pad cannot be saved', async () => {
-  const { user } = await renderFormFill(FIELDS);
+  await renderFormFill(FIELDS);
 
-  await user.press(screen.getByRole('button', { name: 'Sign' }));
+  await pressButton('Sign');
 
-  expect(await screen.findByRole('button', { name: 'Save' })).toBeDisabled();
+  expect(await findButton('Save')).toBeDisabled();
 });
 
 test('editing a covered answer asks before it changes anything', async () => {

@@ -1,10 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createErrorReply } from '../../../dev/fakes/createFakeRouter';
 import { ADDRESS } from '../../../dev/fakes/createLookupInstance';
+import { findButton, pressButton } from '../../../dev/testing/buttons';
 import { renderSwissField } from '../../../dev/testing/renderSwissField';
 
 const getInput = () => screen.getByPlaceholderText('Street, number, town');
-const findSuggestion = () => screen.findByRole('button', { name: 'Bahnhofstrasse, 8001 Zürich' });
+const findSuggestion = () => findButton('Bahnhofstrasse, 8001 Zürich');
 
 test('picking a suggestion stores the whole address', async () => {
   const { user, editor } = await renderSwissField('address');
@@ -20,7 +21,7 @@ test('a picked street can be continued with its house number', async () => {
   await user.type(getInput(), 'Bah');
   await user.press(await findSuggestion());
 
-  await user.press(screen.getByRole('button', { name: 'Add house number' }));
+  await pressButton('Add house number');
 
   expect(getInput().props.value).toBe('8001 Zürich, Bahnhofstrasse ');
 });
@@ -50,7 +51,7 @@ test('a failed search can be repeated', async () => {
   network.injectFault('unavailable', { route: 'GET /lookups/addresses' });
   await user.type(getInput(), 'Bah');
 
-  await user.press(await screen.findByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await findSuggestion()).toBeVisible();
 });

@@ -1,12 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { COMPANY } from '../../../dev/fakes/createLookupInstance';
+import { findButton, pressButton } from '../../../dev/testing/buttons';
 import { renderSwissField } from '../../../dev/testing/renderSwissField';
 
 test('picking a suggestion stores the company', async () => {
   const { user, editor } = await renderSwissField('company');
 
   await user.paste(screen.getByLabelText('company'), 'che123456788 MWST');
-  await user.press(await screen.findByRole('button', { name: /^Blitzblank AG/ }));
+  await pressButton(/^Blitzblank AG/);
 
   expect(editor.getValue('company')).toEqual(COMPANY);
 });
@@ -30,7 +31,7 @@ test('an incomplete UID is no error while it is typed', async () => {
 test('the return key picks the suggestion that was typed in full', async () => {
   const { user, editor } = await renderSwissField('company');
   await user.paste(screen.getByLabelText('company'), COMPANY.name);
-  await screen.findByRole('button', { name: /^Blitzblank AG/ });
+  await findButton(/^Blitzblank AG/);
 
   fireEvent(screen.getByLabelText('company'), 'submitEditing');
 

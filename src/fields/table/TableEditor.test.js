@@ -1,5 +1,6 @@
 import { LIMITS } from '@constata/core';
 import { screen } from '@testing-library/react-native';
+import { getButton, pressButton } from '../../../dev/testing/buttons';
 import { buildRows } from '../../../dev/testing/formBuilders';
 import { applyRemoteEdit, loadValues, renderFormFill } from '../../../dev/testing/formFillHarness';
 
@@ -19,13 +20,12 @@ async function renderTable(cellsOfRows = [], properties) {
   return {
     ...app,
     getCellsOfRows: () => app.editor.getValue('keys').map(row => row.cells),
-    pressButton: async name => app.user.press(await screen.findByRole('button', { name })),
     typeInCell: async (label, text) => app.user.type(await screen.findByLabelText(label), text),
   };
 }
 
 test('a new row is summarised on its card', async () => {
-  const { pressButton, typeInCell } = await renderTable();
+  const { typeInCell } = await renderTable();
 
   await pressButton('Add row');
   await typeInCell('door', 'Cellar');
@@ -37,7 +37,7 @@ test('a new row is summarised on its card', async () => {
 });
 
 test('a new row that is left empty is removed', async () => {
-  const { pressButton, getCellsOfRows } = await renderTable([CELLAR]);
+  const { getCellsOfRows } = await renderTable([CELLAR]);
 
   await pressButton('Add row');
   await pressButton('Done');
@@ -46,7 +46,7 @@ test('a new row that is left empty is removed', async () => {
 });
 
 test('Add another continues with the next row', async () => {
-  const { pressButton, typeInCell, getCellsOfRows } = await renderTable([CELLAR]);
+  const { typeInCell, getCellsOfRows } = await renderTable([CELLAR]);
   await pressButton(/Cellar/);
 
   await pressButton('Add another');
@@ -57,7 +57,7 @@ test('Add another continues with the next row', async () => {
 });
 
 test('a column is hidden in a row that does not meet its condition', async () => {
-  const { pressButton } = await renderTable([CELLAR, { door: 'Garage' }]);
+  await renderTable([CELLAR, { door: 'Garage' }]);
 
   await pressButton(/Garage/);
 
@@ -66,7 +66,7 @@ test('a column is hidden in a row that does not meet its condition', async () =>
 });
 
 test('deleting a row keeps the others', async () => {
-  const { pressButton, getCellsOfRows } = await renderTable([CELLAR, ATTIC]);
+  const { getCellsOfRows } = await renderTable([CELLAR, ATTIC]);
 
   await pressButton('Delete row 1');
 
@@ -74,7 +74,7 @@ test('deleting a row keeps the others', async () => {
 });
 
 test('Undo restores a deleted row at its index', async () => {
-  const { pressButton, getCellsOfRows } = await renderTable([CELLAR, ATTIC]);
+  const { getCellsOfRows } = await renderTable([CELLAR, ATTIC]);
   await pressButton('Delete row 1');
 
   await pressButton('Undo');
@@ -83,7 +83,7 @@ test('Undo restores a deleted row at its index', async () => {
 });
 
 test('a duplicate follows its original', async () => {
-  const { pressButton, getCellsOfRows } = await renderTable([CELLAR, ATTIC]);
+  const { getCellsOfRows } = await renderTable([CELLAR, ATTIC]);
 
   await pressButton('Duplicate row 1');
 
@@ -93,12 +93,12 @@ test('a duplicate follows its original', async () => {
 test('a full table disables Add row and says why', async () => {
   await renderTable([CELLAR, ATTIC], { maxCount: 2 });
 
-  expect(screen.getByRole('button', { name: 'Add row' })).toBeDisabled();
+  expect(getButton('Add row')).toBeDisabled();
   expect(screen.getByText(/This table is full/)).toBeOnTheScreen();
 });
 
 test('a full table refuses a duplicate and names the limit', async () => {
-  const { pressButton, getCellsOfRows } = await renderTable([CELLAR, ATTIC], { maxCount: 2 });
+  const { getCellsOfRows } = await renderTable([CELLAR, ATTIC], { maxCount: 2 });
 
   await pressButton('Duplicate row 1');
 
@@ -113,7 +113,7 @@ test('a table with 500 rows mounts only the rows near the viewport', async () =>
 });
 
 test('the row editor says when another participant deletes its row', async () => {
-  const { editor, pressButton } = await renderTable([CELLAR]);
+  const { editor } = await renderTable([CELLAR]);
   await pressButton(/Cellar/);
   await screen.findByLabelText('door');
 

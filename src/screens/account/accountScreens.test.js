@@ -2,14 +2,13 @@ import { act, screen } from '@testing-library/react-native';
 import { createFakeCustomToken } from '../../../dev/fakes/createFakeAuthServer';
 import { createErrorReply } from '../../../dev/fakes/createFakeRouter';
 import { LINK_BASE_URL } from '../../../dev/localInstance';
+import { pressButton } from '../../../dev/testing/buttons';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { TEST_MEMBER } from '../../../dev/testing/signInMember';
 
 const GRANT = { customToken: createFakeCustomToken(TEST_MEMBER.id), member: TEST_MEMBER };
 
 let app;
-
-const pressButton = async name => app.user.press(await screen.findByRole('button', { name }));
 
 async function openInstanceEntry(options) {
   app = await renderApp({ isSignedIn: false, ...options });

@@ -1,16 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../dev/testing/buttons';
 import { buildForm } from '../../../dev/testing/formBuilders';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { setUploadProgress } from '../../store/uploadsSlice';
 
 const form = buildForm([{ id: 'note', type: 'text' }]);
 
-const findButton = name => screen.findByRole('button', { name });
-
 async function submitForm({ user }) {
-  await user.press(await findButton('Inspection'));
+  await pressButton('Inspection');
   await user.paste(await screen.findByLabelText('note'), 'All in order');
-  await user.press(await findButton('Submit'));
+  await pressButton('Submit');
 }
 
 test('Done leads from a sent form to a list without the draft', async () => {
@@ -18,7 +17,7 @@ test('Done leads from a sent form to a list without the draft', async () => {
   await submitForm(app);
   await screen.findByText('Form sent');
 
-  await app.user.press(await findButton('Done'));
+  await pressButton('Done');
 
   expect(await screen.findByText('No drafts')).toBeOnTheScreen();
 });
@@ -53,7 +52,7 @@ test('Send now repeats an interrupted submission', async () => {
   app.network.injectFault('unavailable', { route: 'PUT /responses/:id' });
   await submitForm(app);
 
-  await app.user.press(await findButton('Send now'));
+  await pressButton('Send now');
 
   expect(app.instance.getResponses()).toHaveLength(1);
 });
@@ -64,7 +63,7 @@ test('a refusal gives the reason and leads back to the answers', async () => {
   await submitForm(app);
   await screen.findByText(/has withdrawn this form/);
 
-  await app.user.press(await findButton('Open draft'));
+  await pressButton('Open draft');
 
   expect(await screen.findByDisplayValue('All in order')).toBeOnTheScreen();
 });

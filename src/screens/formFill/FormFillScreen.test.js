@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { pressButton } from '../../../dev/testing/buttons';
 import { applyRemoteEdit, renderFormFill } from '../../../dev/testing/formFillHarness';
 import { FIELD_TYPES } from '../../fields/registry';
 
@@ -109,9 +110,9 @@ describe('chained conditions', () => {
   });
 
   test('regression 3: hidden answers are not sent', async () => {
-    const { user, instance } = await fillThenHideChain();
+    const { instance } = await fillThenHideChain();
 
-    await user.press(screen.getByRole('button', { name: 'Submit' }));
+    await pressButton('Submit');
 
     await waitFor(() => expect(instance.getResponses()).toHaveLength(1));
     expect(instance.getResponses()[0].values).toEqual({ hasDamage: 'no' });

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../dev/testing/buttons';
 import { buildForm } from '../../../dev/testing/formBuilders';
 import { openFromFormList, renderFormFill } from '../../../dev/testing/formFillHarness';
 
 const SITE_FIELD = { id: 'site', type: 'text' };
 const AREA_FIELD = { id: 'area', type: 'text' };
-const getButton = name => screen.getByRole('button', { name });
 
 async function renderSavedDraft() {
   const app = await renderFormFill([SITE_FIELD, AREA_FIELD]);
@@ -71,9 +71,9 @@ describe('a new form version', () => {
   });
 
   test('an answer that no longer fits can be copied', async () => {
-    const { user, adapters } = await renderDraftAfterUpdate(RETYPED_FIELDS);
+    const { adapters } = await renderDraftAfterUpdate(RETYPED_FIELDS);
 
-    await user.press(await screen.findByRole('button', { name: 'Copy' }));
+    await pressButton('Copy');
 
     expect(adapters.clipboard.getText()).toBe('about eighty');
   });
@@ -81,7 +81,7 @@ describe('a new form version', () => {
   test('an acknowledged warning does not return', async () => {
     const app = await renderDraftAfterUpdate([SITE_FIELD, { ...AREA_FIELD, required: true }]);
 
-    await app.user.press(getButton('OK'));
+    await pressButton('OK');
     await restartAndOpenDraft(app);
 
     expect(screen.queryByText('The form was updated')).toBeNull();
@@ -90,12 +90,12 @@ describe('a new form version', () => {
 
 describe('opening', () => {
   test('a draft that failed to load opens on retry', async () => {
-    const { user, services } = await (await renderSavedDraft()).restart();
+    const { services } = await (await renderSavedDraft()).restart();
     jest.spyOn(services.drafts, 'openDraft').mockRejectedValueOnce(new Error('Read failed'));
-    await user.press(await screen.findByRole('button', { name: /^Seefeld/ }));
+    await pressButton(/^Seefeld/);
     await screen.findByText('This draft cannot be opened');
 
-    await user.press(getButton('Try again'));
+    await pressButton('Try again');
 
     expect(await screen.findByLabelText('site')).toHaveDisplayValue('Seefeld');
   });

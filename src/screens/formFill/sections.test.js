@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { roomFields, roomSections } from '../../../dev/seed/forms/handoverRooms';
+import { pressButton, queryButton } from '../../../dev/testing/buttons';
 import { applyRemoteEdit, loadValues, renderFormFill } from '../../../dev/testing/formFillHarness';
 
 const buildConditionField = id => ({ id, type: 'reflist', listId: 'condition', required: true });
-const getButton = name => screen.getByRole('button', { name });
 
 function renderRooms() {
   const fields = [
@@ -32,9 +32,9 @@ describe('section tabs', () => {
   });
 
   test('Next selects the following section', async () => {
-    const { user } = await renderRooms();
+    await renderRooms();
 
-    await user.press(getButton('Next: Kitchen'));
+    await pressButton('Next: Kitchen');
 
     expect(screen.getByRole('tab', { name: /^Kitchen/ })).toBeSelected();
   });
@@ -56,10 +56,10 @@ describe('section tabs', () => {
   });
 
   test('Submit marks the sections that have errors', async () => {
-    const { user, editor } = await renderRooms();
+    const { editor } = await renderRooms();
     loadValues(editor, { floor: 'ok', walls: 'ok' });
 
-    await user.press(getButton('Submit'));
+    await pressButton('Submit');
 
     expect(screen.getByRole('tab', { name: /needs attention/ })).toHaveTextContent(/Kitchen/);
   });
@@ -83,23 +83,23 @@ describe('section tabs', () => {
 
 describe('Mark the rest as in order', () => {
   test('answers only the unanswered condition choices of the shown section', async () => {
-    const { user, editor } = await renderRooms();
+    const { editor } = await renderRooms();
     loadValues(editor, { floor: 'defect' });
 
-    await user.press(getButton('Mark the rest as in order'));
+    await pressButton('Mark the rest as in order');
 
     expect(editor.getValues()).toEqual({ floor: 'defect', walls: 'ok' });
   });
 
   test('answers an 8-room flat without defects in two taps a room', async () => {
-    const { user, editor } = await renderFormFill(roomFields, {
+    const { editor } = await renderFormFill(roomFields, {
       formProperties: { sections: roomSections },
     });
 
-    await user.press(getButton('Mark the rest as in order'));
+    await pressButton('Mark the rest as in order');
     for (const room of roomSections.slice(1)) {
-      await user.press(getButton(`Next: ${room.title.en}`));
-      await user.press(getButton('Mark the rest as in order'));
+      await pressButton(`Next: ${room.title.en}`);
+      await pressButton('Mark the rest as in order');
     }
 
     expect(await act(editor.validate)).toEqual([]);
@@ -110,25 +110,25 @@ describe('Mark the rest as in order', () => {
 
     loadValues(editor, { floor: 'ok', walls: 'wear' });
 
-    expect(screen.queryByRole('button', { name: 'Mark the rest as in order' })).toBeNull();
+    expect(queryButton('Mark the rest as in order')).toBeNull();
   });
 
   test('Undo clears only the answers that it gave', async () => {
-    const { user, editor } = await renderRooms();
+    const { editor } = await renderRooms();
     loadValues(editor, { floor: 'ok' });
-    await user.press(getButton('Mark the rest as in order'));
+    await pressButton('Mark the rest as in order');
 
-    await user.press(getButton('Undo'));
+    await pressButton('Undo');
 
     expect(editor.getValues()).toEqual({ floor: 'ok', walls: null });
   });
 
   test('Undo keeps an answer that was changed afterwards', async () => {
-    const { user, editor } = await renderRooms();
-    await user.press(getButton('Mark the rest as in order'));
+    const { editor } = await renderRooms();
+    await pressButton('Mark the rest as in order');
     applyRemoteEdit(editor, 'walls', 'defect');
 
-    await user.press(getButton('Undo'));
+    await pressButton('Undo');
 
     expect(editor.getValues()).toEqual({ floor: null, walls: 'defect' });
   });
@@ -137,7 +137,7 @@ describe('Mark the rest as in order', () => {
 test('an answer chosen in Review opens its section', async () => {
   const { user, editor } = await renderRooms();
   loadValues(editor, { floor: 'ok', walls: 'ok' });
-  await user.press(getButton('Review answers'));
+  await pressButton('Review answers');
 
   const [worktopEntry] = await screen.findAllByRole('button', { name: /worktop/ });
   await user.press(worktopEntry);

@@ -1,11 +1,10 @@
 import { act, screen, within } from '@testing-library/react-native';
+import { getButton, pressButton, queryButton } from '../../../dev/testing/buttons';
 import { buildRows } from '../../../dev/testing/formBuilders';
 import { loadValues, openFromFormList, renderFormFill } from '../../../dev/testing/formFillHarness';
 
 const REQUIRED_MESSAGE = 'Please fill in this field.';
 const SITE_FIELD = { id: 'site', type: 'text', required: true };
-const getButton = name => screen.getByRole('button', { name });
-const queryButton = name => screen.queryByRole('button', { name });
 
 async function renderFilledForm() {
   const app = await renderFormFill([SITE_FIELD]);
@@ -17,7 +16,7 @@ async function renderFilledForm() {
 async function renderQueuedDraft() {
   const app = await renderFilledForm();
   act(() => app.adapters.connectivity.setOnline(false));
-  await app.user.press(getButton('Submit'));
+  await pressButton('Submit');
   await screen.findByText('Not sent yet');
   const restartedApp = await app.restart({ isOnline: false });
   await openFromFormList(restartedApp, /^Seefeld/);
@@ -26,21 +25,18 @@ async function renderQueuedDraft() {
 
 describe('Submit', () => {
   test('sends the answers and shows the confirmation', async () => {
-    const { user, instance } = await renderFilledForm();
+    const { instance } = await renderFilledForm();
 
-    await user.press(getButton('Submit'));
+    await pressButton('Submit');
 
     expect(await screen.findByText('Form sent')).toBeOnTheScreen();
     expect(instance.getResponses()).toMatchObject([{ values: { site: 'Seefeld' } }]);
   });
 
   test('with errors counts them and does not queue the draft', async () => {
-    const { user, services, editor } = await renderFormFill([
-      SITE_FIELD,
-      { ...SITE_FIELD, id: 'owner' },
-    ]);
+    const { services, editor } = await renderFormFill([SITE_FIELD, { ...SITE_FIELD, id: 'owner' }]);
 
-    await user.press(getButton('Submit'));
+    await pressButton('Submit');
 
     expect(await screen.findByText('2 answers need your attention.')).toBeOnTheScreen();
     expect(services.drafts.getDraft(editor.draftId).status).toBe('editing');
@@ -48,11 +44,11 @@ describe('Submit', () => {
 
   test('opens the section of the first error', async () => {
     const sections = [{ id: 'closing', title: 'Closing', firstFieldId: 'site' }];
-    const { user } = await renderFormFill([{ id: 'notes', type: 'text' }, SITE_FIELD], {
+    await renderFormFill([{ id: 'notes', type: 'text' }, SITE_FIELD], {
       formProperties: { sections },
     });
 
-    await user.press(getButton('Submit'));
+    await pressButton('Submit');
 
     const card = within(await screen.findByTestId('field-site'));
     expect(card.getByText(REQUIRED_MESSAGE)).toBeOnTheScreen();
@@ -60,34 +56,34 @@ describe('Submit', () => {
 
   test('opens the row editor when the first error is in a table cell', async () => {
     const columns = [{ id: 'reading', type: 'number', required: true }];
-    const { user, editor } = await renderFormFill([{ id: 'meters', type: 'table', columns }]);
+    const { editor } = await renderFormFill([{ id: 'meters', type: 'table', columns }]);
     loadValues(editor, { meters: buildRows([{ reading: 1 }, {}]) });
 
-    await user.press(getButton('Submit'));
+    await pressButton('Submit');
 
     const card = within(await screen.findByTestId('field-meters.row1.reading'));
     expect(card.getByText(REQUIRED_MESSAGE)).toBeOnTheScreen();
   });
 
   test('with full storage reports the failure and keeps the form open', async () => {
-    const { user, adapters } = await renderFilledForm();
+    const { adapters } = await renderFilledForm();
     adapters.keyValueStorage.setFull(true);
 
-    await user.press(getButton('Submit'));
+    await pressButton('Submit');
 
     expect(await screen.findByText(/The draft could not be saved/)).toBeOnTheScreen();
     expect(getButton('Submit')).toBeEnabled();
   });
 
   test('is abandoned if the user leaves while captures are pending', async () => {
-    const { user, services, editor } = await renderFilledForm();
+    const { services, editor } = await renderFilledForm();
     let finishCaptures;
     const captures = new Promise(resolve => {
       finishCaptures = resolve;
     });
     jest.spyOn(services.media, 'waitForCaptures').mockReturnValue(captures);
-    await user.press(getButton('Submit'));
-    await user.press(getButton('Back'));
+    await pressButton('Submit');
+    await pressButton('Back');
 
     await act(async () => finishCaptures());
 
@@ -115,7 +111,7 @@ describe('a queued draft', () => {
   test('becomes editable through Edit again', async () => {
     const { user } = await renderQueuedDraft();
 
-    await user.press(getButton('Edit again'));
+    await pressButton('Edit again');
     await user.type(screen.getByLabelText('site'), ' 41');
 
     expect(screen.getByLabelText('site')).toHaveDisplayValue('Seefeld 41');

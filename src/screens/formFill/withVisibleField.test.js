@@ -1,21 +1,18 @@
 import { screen } from '@testing-library/react-native';
+import { findButton, pressButton } from '../../../dev/testing/buttons';
 import { buildRows } from '../../../dev/testing/formBuilders';
 import { applyRemoteEdit, loadValues, renderFormFill } from '../../../dev/testing/formFillHarness';
 
 const NOTICE = 'This field is no longer in the form';
 
-async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
 test('a notice replaces the signature pad when a remote edit hides its field', async () => {
-  const { user, editor } = await renderFormFill([
+  const { editor } = await renderFormFill([
     { id: 'tenant', type: 'text' },
     { id: 'signature', type: 'signature', condition: { fieldId: 'tenant', op: 'filled' } },
   ]);
   loadValues(editor, { tenant: 'Rossi' });
-  await pressButton(user, 'Sign');
-  await screen.findByRole('button', { name: 'Save' });
+  await pressButton('Sign');
+  await findButton('Save');
 
   applyRemoteEdit(editor, 'tenant', null);
 
@@ -28,13 +25,13 @@ test.each([
 ])(
   'a notice replaces the %s editor when a remote edit deletes its row',
   async (type, openButtonName, editorButtonName) => {
-    const { user, editor } = await renderFormFill([
+    const { editor } = await renderFormFill([
       { id: 'plots', type: 'table', columns: [{ id: 'cell', type }] },
     ]);
     loadValues(editor, { plots: buildRows([{}]) });
-    await pressButton(user, /Empty row/);
-    await pressButton(user, openButtonName);
-    await screen.findByRole('button', { name: editorButtonName });
+    await pressButton(/Empty row/);
+    await pressButton(openButtonName);
+    await findButton(editorButtonName);
 
     applyRemoteEdit(editor, 'plots.row0', null);
 

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import { getButton, pressButton } from '../../../dev/testing/buttons';
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import { openNewDraft } from '../../../dev/testing/draftHarness';
 import { buildForm } from '../../../dev/testing/formBuilders';
@@ -11,8 +12,6 @@ const fields = [
 ];
 const inspection = buildForm(fields, { titleFieldId: 'address' });
 const siteReport = buildForm(fields, { id: 'siteReport', title: { en: 'Site report' } });
-
-const getButton = name => screen.getByRole('button', { name });
 
 async function renderWithDrafts(addresses) {
   const app = await createTestServices({ forms: [inspection, siteReport] });
@@ -36,9 +35,9 @@ async function queueFirstDraft({ adapters, services, draftIds }) {
   await act(() => services.submissions.submitDraft(draftIds[0]));
 }
 
-async function askToDeleteDraft({ user }) {
-  await user.press(getButton('Draft options'));
-  await user.press(await screen.findByRole('button', { name: 'Delete draft' }));
+async function askToDeleteDraft() {
+  await pressButton('Draft options');
+  await pressButton('Delete draft');
   await screen.findByText('Delete this draft?');
 }
 
@@ -64,10 +63,10 @@ test('a skeleton shows until the first sync ends', async () => {
 test('a failed first sync can be retried', async () => {
   const app = await createAppWithoutCatalog();
   app.network.injectFault('unavailable', { route: 'GET /forms' });
-  const { user } = await mountApp(app);
+  await mountApp(app);
   await screen.findByText('Your forms could not be loaded');
 
-  await user.press(getButton('Try again'));
+  await pressButton('Try again');
 
   expect(await screen.findByText('Inspection')).toBeOnTheScreen();
 });
@@ -129,10 +128,10 @@ test('a search without matches says so', async () => {
 });
 
 test('drafts beyond the fourth show on request', async () => {
-  const { user } = await renderWithDrafts(['Flat 1', 'Flat 2', 'Flat 3', 'Flat 4', 'Flat 5']);
+  await renderWithDrafts(['Flat 1', 'Flat 2', 'Flat 3', 'Flat 4', 'Flat 5']);
   expect(screen.getAllByText(/^Flat/)).toHaveLength(4);
 
-  await user.press(getButton('Show all 5 drafts'));
+  await pressButton('Show all 5 drafts');
 
   expect(screen.getAllByText(/^Flat/)).toHaveLength(5);
 });
@@ -164,19 +163,19 @@ test('a refused draft shows the reason', async () => {
 });
 
 test('a draft is deleted after confirmation', async () => {
-  const app = await renderWithDrafts(['Seeweg 1']);
-  await askToDeleteDraft(app);
+  await renderWithDrafts(['Seeweg 1']);
+  await askToDeleteDraft();
 
-  await app.user.press(getButton('Delete'));
+  await pressButton('Delete');
 
   expect(await screen.findByText('No drafts')).toBeOnTheScreen();
 });
 
 test('cancelling the confirmation keeps the draft', async () => {
-  const app = await renderWithDrafts(['Seeweg 1']);
-  await askToDeleteDraft(app);
+  await renderWithDrafts(['Seeweg 1']);
+  await askToDeleteDraft();
 
-  await app.user.press(getButton('Cancel'));
+  await pressButton('Cancel');
 
   await waitFor(() => expect(screen.queryByText('Delete this draft?')).not.toBeOnTheScreen());
   expect(getButton('Seeweg 1')).toBeOnTheScreen();

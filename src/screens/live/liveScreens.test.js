@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createErrorReply } from '../../../dev/fakes/createFakeRouter';
+import { pressButton, queryButton } from '../../../dev/testing/buttons';
 import { renderFormFill } from '../../../dev/testing/formFillHarness';
 import { buildPhoto } from '../../../dev/testing/liveAttachments';
 import {
@@ -10,13 +11,10 @@ import {
 import { renderApp } from '../../../dev/testing/renderApp';
 import { selectLiveSession } from '../../store/liveSessionsSlice';
 
-const pressButton = async (app, name) =>
-  app.user.press(await screen.findByRole('button', { name }));
-
 describe('Session Host', () => {
   async function renderSessionHost() {
     const app = await renderFormFill(LIVE_FIELDS);
-    await pressButton(app, 'Start live session');
+    await pressButton('Start live session');
     const getLiveSession = () =>
       selectLiveSession(app.services.store.getState(), app.editor.draftId);
     return { ...app, getLiveSession };
@@ -33,7 +31,7 @@ describe('Session Host', () => {
     const app = await renderFormFill(LIVE_FIELDS);
     act(() => app.adapters.connectivity.setOnline(false));
 
-    await pressButton(app, 'Start live session');
+    await pressButton('Start live session');
 
     expect(await screen.findByText('A live session needs a connection')).toBeOnTheScreen();
   });
@@ -41,7 +39,7 @@ describe('Session Host', () => {
   test('copies the join link', async () => {
     const host = await renderSessionHost();
 
-    await pressButton(host, 'Copy link');
+    await pressButton('Copy link');
 
     const { code } = host.getLiveSession().session;
     expect(host.adapters.clipboard.getText()).toBe(
@@ -50,21 +48,21 @@ describe('Session Host', () => {
   });
 
   test('removes a participant after a confirmation', async () => {
-    const { host } = await renderSessionWithGuest();
+    await renderSessionWithGuest();
 
-    await pressButton(host, 'Remove Luca Rossi');
-    await pressButton(host, 'Remove');
+    await pressButton('Remove Luca Rossi');
+    await pressButton('Remove');
 
     expect(await screen.findByText('1 of 10')).toBeOnTheScreen();
   });
 
   test('Submit warns about a participant who is still sending', async () => {
-    const { host, guest } = await renderSessionWithGuest();
+    const { guest } = await renderSessionWithGuest();
     guest.enterValues({ 'photos.a': buildPhoto() });
     await screen.findByText('Guest · sending…');
 
-    await pressButton(host, 'Back to form');
-    await pressButton(host, 'Submit');
+    await pressButton('Back to form');
+    await pressButton('Submit');
 
     expect(await screen.findByText(/Luca Rossi is still sending/)).toBeOnTheScreen();
   });
@@ -72,13 +70,13 @@ describe('Session Host', () => {
   test('Submit stops when an answer changes during the warning', async () => {
     const { host, guest } = await renderSessionWithGuest();
     guest.enterValues({ 'photos.a': buildPhoto() });
-    await pressButton(host, 'Back to form');
-    await pressButton(host, 'Submit');
+    await pressButton('Back to form');
+    await pressButton('Submit');
     await screen.findByText('Submit and end the session?');
     guest.enterValues({ tenant: 'Rossi' });
     await screen.findByDisplayValue('Rossi');
 
-    await pressButton(host, 'Submit anyway');
+    await pressButton('Submit anyway');
 
     expect(await screen.findByText(/has just changed an answer/)).toBeOnTheScreen();
     expect(host.services.drafts.getDraft(host.editor.draftId).status).toBe('editing');
@@ -89,21 +87,21 @@ describe('Join', () => {
   async function renderJoin() {
     const host = await startHostPhone({ tenant: 'Rossi' });
     const guest = await renderApp({ instance: host.instance, isSignedIn: false });
-    await pressButton(guest, 'Join a session');
+    await pressButton('Join a session');
 
     async function joinSession() {
       const link = `https://${host.instance.host}/api/join/${host.session.code}`;
       await guest.user.paste(screen.getByLabelText('Session code'), link);
       await guest.user.paste(screen.getByLabelText('Your name'), 'Luca Rossi');
-      await pressButton(guest, 'Join');
+      await pressButton('Join');
     }
     return { host, guest, joinSession };
   }
 
   test('names every missing entry', async () => {
-    const { guest } = await renderJoin();
+    await renderJoin();
 
-    await pressButton(guest, 'Join');
+    await pressButton('Join');
 
     expect(await screen.findByText('Enter all 6 characters')).toBeOnTheScreen();
     expect(screen.getByText('Enter your name')).toBeOnTheScreen();
@@ -139,7 +137,7 @@ describe('Join', () => {
     await joinSession();
     await screen.findByDisplayValue('Rossi');
 
-    expect(screen.queryByRole('button', { name: 'Submit' })).toBeNull();
+    expect(queryButton('Submit')).toBeNull();
   });
 
   test('the end of the session replaces the form with an explanation', async () => {
@@ -178,8 +176,8 @@ describe('Join', () => {
   test('a guest leaves after a confirmation', async () => {
     const { host, guest, joinSession } = await renderJoin();
     await joinSession();
-    await pressButton(guest, 'Live session');
-    await pressButton(guest, 'Leave session');
+    await pressButton('Live session');
+    await pressButton('Leave session');
 
     await screen.findByText('Leave the session?');
     await guest.user.press(screen.getAllByRole('button', { name: 'Leave session' }).at(-1));

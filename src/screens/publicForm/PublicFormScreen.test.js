@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeInstance } from '../../../dev/fakes/createFakeInstance';
 import { createErrorReply } from '../../../dev/fakes/createFakeRouter';
 import { WORKSPACE_HOST } from '../../../dev/localInstance';
+import { findButton, pressButton } from '../../../dev/testing/buttons';
 import { buildForm } from '../../../dev/testing/formBuilders';
 import { renderApp } from '../../../dev/testing/renderApp';
 
@@ -10,12 +11,11 @@ const form = buildForm([{ id: 'damage', type: 'text' }], { titleFieldId: 'damage
 
 const renderSignedOut = options => renderApp({ forms: [form], isSignedIn: false, ...options });
 const openLink = (app, link = LINK) => act(async () => app.adapters.links.openUrl(link));
-const findButton = name => screen.findByRole('button', { name });
 
 async function leaveDraft(app) {
   await openLink(app);
   await app.user.paste(await screen.findByLabelText('damage'), 'Broken lamp');
-  await app.user.press(await findButton('Back'));
+  await pressButton('Back');
   await findButton('Broken lamp');
 }
 
@@ -41,9 +41,9 @@ test('the redirect of a sign-in opens no screen', async () => {
 test('the draft resumes from Welcome after an offline restart', async () => {
   const app = await renderSignedOut();
   await leaveDraft(app);
-  const { user } = await app.restart({ isOnline: false });
+  await app.restart({ isOnline: false });
 
-  await user.press(await findButton('Broken lamp'));
+  await pressButton('Broken lamp');
 
   expect(await screen.findByDisplayValue('Broken lamp')).toBeOnTheScreen();
 });
@@ -83,7 +83,7 @@ test('a revoked link says so and keeps the draft', async () => {
   await openLink(app);
   await screen.findByText('This form is closed');
 
-  await app.user.press(await findButton('Open draft'));
+  await pressButton('Open draft');
 
   expect(await screen.findByDisplayValue('Broken lamp')).toBeOnTheScreen();
 });
@@ -104,7 +104,7 @@ describe('a member who submits the form of another organisation', () => {
 
     await openLink(app, 'https://other.test/api/public/token');
     await app.user.paste(await screen.findByLabelText('damage'), 'Broken lamp');
-    await app.user.press(await findButton('Submit'));
+    await pressButton('Submit');
     await waitFor(() => expect(otherInstance.getResponses()).toHaveLength(1));
     return { ...app, otherInstance };
   }
@@ -118,9 +118,9 @@ describe('a member who submits the form of another organisation', () => {
   });
 
   test('stays signed in', async () => {
-    const { user } = await submitToOtherInstance();
+    await submitToOtherInstance();
 
-    await user.press(await findButton('Done'));
+    await pressButton('Done');
 
     expect(await findButton('Settings')).toBeOnTheScreen();
   });

@@ -1,4 +1,5 @@
 import { act, screen, within } from '@testing-library/react-native';
+import { pressButton } from '../../../dev/testing/buttons';
 import { enterValues } from '../../../dev/testing/draftHarness';
 import { renderFormFill } from '../../../dev/testing/formFillHarness';
 
@@ -23,7 +24,7 @@ async function openReview(...buttonNames) {
     enterValues(app.editor, { floor: 'good', door: 'broken', note: 'Late payer' }),
   );
   for (const name of buttonNames) {
-    await app.user.press(await screen.findByRole('button', { name }));
+    await pressButton(name);
   }
   return { ...app, review: within(await screen.findByTestId('review-list')) };
 }

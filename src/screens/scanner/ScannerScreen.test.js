@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { LINK_BASE_URL } from '../../../dev/localInstance';
+import { pressButton } from '../../../dev/testing/buttons';
 import { buildForm } from '../../../dev/testing/formBuilders';
 import { renderApp } from '../../../dev/testing/renderApp';
 
@@ -9,7 +10,7 @@ const form = buildForm([{ id: 'damage', type: 'text' }], { isPublic: true });
 async function openScanner({ permissionStatus = 'granted' } = {}) {
   const app = await renderApp({ forms: [form], isSignedIn: false });
   app.adapters.permissions.setStatus('camera', permissionStatus);
-  await app.user.press(screen.getByRole('button', { name: 'Scan a form QR code' }));
+  await pressButton('Scan a form QR code');
   return { ...app, ...app.adapters };
 }
 
@@ -57,9 +58,9 @@ test('the camera stops in the background', async () => {
 });
 
 test('a denied permission offers Settings', async () => {
-  const { permissions, user } = await openScanner({ permissionStatus: 'denied' });
+  const { permissions } = await openScanner({ permissionStatus: 'denied' });
 
-  await user.press(screen.getByRole('button', { name: 'Open Settings' }));
+  await pressButton('Open Settings');
 
   expect(permissions.getSettingsOpenCount()).toBe(1);
 });
@@ -74,10 +75,10 @@ test('the camera starts on return from Settings with the permission granted', as
 });
 
 test('a failed camera can be started again', async () => {
-  const { scanner, user } = await openScanner();
+  const { scanner } = await openScanner();
   act(() => scanner.failCamera());
 
-  await user.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(scanner.isCameraRunning()).toBe(true);
 });

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { addReportRoutes } from '../../../dev/fakes/addReportRoutes';
 import { createErrorReply } from '../../../dev/fakes/createFakeRouter';
 import { WORKSPACE_HOST } from '../../../dev/localInstance';
+import { pressButton } from '../../../dev/testing/buttons';
 import { buildForm } from '../../../dev/testing/formBuilders';
 import { startHostPhone, startParticipantPhone } from '../../../dev/testing/liveHarness';
 import { mountApp, renderApp } from '../../../dev/testing/renderApp';
@@ -9,10 +10,6 @@ import { mountApp, renderApp } from '../../../dev/testing/renderApp';
 const form = buildForm([{ id: 'damage', type: 'text' }]);
 
 let app;
-
-async function pressButton(name) {
-  await app.user.press(await screen.findByRole('button', { name }));
-}
 
 describe('an anonymous respondent', () => {
   beforeEach(async () => {

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { addReportRoutes } from '../../../dev/fakes/addReportRoutes';
 import { createErrorReply } from '../../../dev/fakes/createFakeRouter';
+import { pressButton } from '../../../dev/testing/buttons';
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import { buildForm } from '../../../dev/testing/formBuilders';
 import { mountApp } from '../../../dev/testing/renderApp';
@@ -14,10 +15,6 @@ const form = buildForm(
 );
 
 let app;
-
-async function pressButton(name) {
-  await app.user.press(await screen.findByRole('button', { name }));
-}
 
 /** Shows Form List on a phone whose member has submitted `addresses` elsewhere. */
 async function renderWithResponses(...addresses) {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { getButton, pressButton } from '../../../dev/testing/buttons';
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import { mountApp } from '../../../dev/testing/renderApp';
 import { signInMember, TEST_MEMBER } from '../../../dev/testing/signInMember';
@@ -14,8 +15,6 @@ let app;
 beforeEach(async () => {
   app = await createTestServices({ forms: [FORM] });
 });
-
-const pressButton = async name => app.user.press(await screen.findByRole('button', { name }));
 
 async function storeDraft(changes = {}) {
   const { principal, services } = app;
@@ -67,7 +66,7 @@ test('a confirmed sign-out leads to Welcome', async () => {
 test('"Delete local drafts" is disabled without drafts', async () => {
   await openSettings();
 
-  expect(screen.getByRole('button', { name: /Delete local drafts/ })).toBeDisabled();
+  expect(getButton(/Delete local drafts/)).toBeDisabled();
 });
 
 test('"Delete local drafts" keeps the drafts of another member', async () => {

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { getButton, pressButton } from '../../../dev/testing/buttons';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 function renderWelcome(languageTags = ['en-GB']) {
@@ -7,7 +8,7 @@ function renderWelcome(languageTags = ['en-GB']) {
 }
 
 async function chooseItalian({ user }) {
-  await user.press(screen.getByRole('button', { name: 'Language: English' }));
+  await pressButton('Language: English');
   await user.press(await screen.findByRole('radio', { name: 'Italiano' }));
   await waitFor(() => expect(screen.queryByText('Deutsch')).not.toBeOnTheScreen());
 }
@@ -29,7 +30,7 @@ test('a chosen language outlasts a restart', async () => {
 
   await app.restart();
 
-  expect(screen.getByRole('button', { name: 'Partecipa a una sessione' })).toBeOnTheScreen();
+  expect(getButton('Partecipa a una sessione')).toBeOnTheScreen();
 });
 
 test('a language that cannot be stored is reported', async () => {
