@@ -1,17 +1,18 @@
-import { isValueFilled } from '@constata/core';
+import { isValueFilled, splitFieldPath } from '@constata/core';
 
 /**
  * Returns `{ id, title, answeredCount, fieldCount, status }` for each visible section. `status` is
- * 'invalid' while a path in `errorPathsByFieldId` still has an error, 'complete' once the section
- * has an answer and no unanswered required field, else 'open'.
+ * 'invalid' if it holds one of `errorPaths`, 'complete' once it has an answer and no unanswered
+ * required field, else 'open'.
  */
-export function summarizeSections(editor, errorPathsByFieldId) {
+export function summarizeSections(editor, errorPaths) {
   const values = editor.getValues();
-  const isInvalid = field => errorPathsByFieldId.get(field.id)?.some(editor.getError);
+  const invalidFieldIds = new Set(errorPaths.map(fieldPath => splitFieldPath(fieldPath)[0]));
+  const isInvalid = field => invalidFieldIds.has(field.id);
   const isMissing = field => field.required && !isValueFilled(values[field.id]);
 
   function getStatus({ fields, answeredCount }) {
-    if (errorPathsByFieldId.size > 0 && fields.some(isInvalid)) {
+    if (invalidFieldIds.size > 0 && fields.some(isInvalid)) {
       return 'invalid';
     }
     return answeredCount > 0 && !fields.some(isMissing) ? 'complete' : 'open';

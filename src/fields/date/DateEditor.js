@@ -2,6 +2,7 @@ import { convertToDateString, formatDate, parseDate } from '@constata/core';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Button, IconButton, Sheet } from '../../components';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { ParsedInput } from '../text/ParsedInput';
 import { usePickerSheet } from '../usePickerSheet';
 import { DateCalendar } from './DateCalendar';
@@ -12,11 +13,12 @@ const KEYBOARD_TYPE = Platform.select({ ios: 'numbers-and-punctuation', default:
 export function DateEditor({ label, value, isReadOnly, hasError, onChange, onFocus, onBlur }) {
   const { t } = useTranslation('fields');
   const { formatLongDate } = useDateNames();
+  const isLargeText = useIsLargeText();
   const { sheetProps, openSheet, pickValue } = usePickerSheet({ onChange, onFocus, onBlur });
 
   const shortcuts = (
     <View style={styles.shortcuts}>
-      {value === null && (
+      {value === null && !isLargeText && (
         <Button
           label={t('date.today')}
           variant="text"

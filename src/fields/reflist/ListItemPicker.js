@@ -20,7 +20,7 @@ export function ListItemPicker({ list, label, value, isReadOnly, onChange, onFoc
   const text = hasValue ? localizeText(item?.label ?? value) : t('list.choose');
 
   return (
-    <View style={styles.box}>
+    <View style={[styles.box, isReadOnly && styles.readOnly]}>
       <Touchable
         aria-label={`${label}: ${text}`}
         isDisabled={isReadOnly}
@@ -28,7 +28,7 @@ export function ListItemPicker({ list, label, value, isReadOnly, onChange, onFoc
         onPress={openSheet}
       >
         <SeverityDot item={item} />
-        <Text color={hasValue && !isReadOnly ? 'text' : 'secondaryText'} style={styles.text}>
+        <Text color={hasValue ? 'text' : 'secondaryText'} style={styles.text}>
           {(hasValue || !isReadOnly) && text}
         </Text>
         {!hasValue && !isReadOnly && <Icon name="chevron-down" size={18} color="secondaryText" />}
@@ -59,6 +59,7 @@ const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.input,
     backgroundColor: colors.inputBackground,
   },
+  readOnly: { backgroundColor: colors.card, borderWidth: 2, borderColor: colors.inputBackground },
   button: {
     flex: 1,
     minHeight: sizes.input,

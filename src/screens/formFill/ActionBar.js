@@ -20,7 +20,6 @@ const useStyles = makeStyles(({ colors, sizes, spacing }) => ({
     maxWidth: sizes.contentMaxWidth,
     alignSelf: 'center',
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

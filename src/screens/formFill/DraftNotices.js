@@ -8,6 +8,12 @@ import { useServices } from '../../hooks/useServices';
 import { selectDraft } from '../../store/draftsSlice';
 import { useStorageErrorHandler } from './useStorageErrorHandler';
 
+export function ErrorCountNotice({ count, onShow }) {
+  const { t } = useTranslation('formFill');
+  const action = { label: t('showError'), onPress: onShow };
+  return count > 0 && <Banner tone="error" message={t('errorCount', { count })} action={action} />;
+}
+
 export function SaveFailureNotice() {
   const { t } = useTranslation('formFill');
   const hasFailed = useEditorState(editor => editor.getSaveStatus() === 'failed');

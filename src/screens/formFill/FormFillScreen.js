@@ -6,7 +6,7 @@ import { LiveBar } from '../../components/live';
 import { RecipientBanner } from '../../components/publicForm/RecipientBanner';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { selectSubmission } from '../../store/submissionsSlice';
-import { SaveFailureNotice, SubmissionNotice } from './DraftNotices';
+import { ErrorCountNotice, SaveFailureNotice, SubmissionNotice } from './DraftNotices';
 import { FormFillHeader } from './FormFillHeader';
 import { SectionActions } from './SectionActions';
 import { SectionFields } from './SectionFields';
@@ -20,7 +20,7 @@ export function FormFillScreen({ navigation, route }) {
   const { draftId, focusFieldPath } = route.params;
   const { principal } = useDraftEditor();
   const { sectionId, scrollTarget, showSection, showField } = useSectionNavigation();
-  const { submitDraft, isSubmitting, errorPathsByFieldId } = useSubmit(showField);
+  const { submitDraft, isSubmitting, errorPaths } = useSubmit(showField);
 
   // Clearing the param lets the same field be requested again.
   const consumeFocusRequest = useEffectEvent(fieldPath => {
@@ -56,11 +56,8 @@ export function FormFillScreen({ navigation, route }) {
 
   return (
     <Screen header={header} isScrollable={false}>
-      <SectionTabs
-        sectionId={sectionId}
-        errorPathsByFieldId={errorPathsByFieldId}
-        onSelect={showSection}
-      />
+      <SectionTabs sectionId={sectionId} errorPaths={errorPaths} onSelect={showSection} />
+      <ErrorCountNotice count={errorPaths.length} onShow={() => showField(errorPaths[0])} />
       <SectionFields key={sectionId} sectionId={sectionId} scrollTarget={scrollTarget} />
       <SectionActions sectionId={sectionId} onSelectSection={showSection} />
     </Screen>

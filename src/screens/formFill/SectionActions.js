@@ -46,7 +46,7 @@ export function SectionActions({ sectionId, onSelectSection }) {
           style={styles.mainButton}
           onPress={markRest}
         />
-        <IconButton variant="tinted" {...nextAction} />
+        <IconButton variant="tinted" style={styles.iconButton} {...nextAction} />
       </ActionBar>
     );
   }
@@ -55,7 +55,9 @@ export function SectionActions({ sectionId, onSelectSection }) {
       {canUndo && (
         <Button label={t('common:undo')} variant="outline" isCompact onPress={undoMarking} />
       )}
-      {!canUndo && nextSection && <IconButton variant="tinted" {...reviewAction} />}
+      {!canUndo && nextSection && (
+        <IconButton variant="tinted" style={styles.iconButton} {...reviewAction} />
+      )}
       <Button
         variant={nextSection ? 'primary' : 'tinted'}
         isCompact
@@ -67,5 +69,6 @@ export function SectionActions({ sectionId, onSelectSection }) {
 }
 
 const styles = StyleSheet.create({
+  iconButton: { alignSelf: 'center' },
   mainButton: { flex: 1, paddingVertical: 2 },
 });

@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { Chip, ProgressBar } from '../../components';
+import { Chip, ProgressBar, Text } from '../../components';
 import { summarizeSections } from '../../controllers/formFill/summarizeSections';
 import { useEditorState } from '../../hooks/useEditorState';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
@@ -37,10 +37,11 @@ const SectionTab = memo(
 );
 
 /** One tab per visible section, above the form's progress. */
-export function SectionTabs({ sectionId, errorPathsByFieldId, onSelect }) {
+export function SectionTabs({ sectionId, errorPaths, onSelect }) {
   const styles = useStyles();
+  const { t } = useTranslation('formList');
   const isMotionReduced = useReducedMotion();
-  const sections = useEditorState(editor => summarizeSections(editor, errorPathsByFieldId));
+  const sections = useEditorState(editor => summarizeSections(editor, errorPaths));
   const progress = useEditorState(editor => editor.getOutline().progress);
   const scrollProps = useScrollToIndex(sectionId, {
     index: sections.findIndex(({ id }) => id === sectionId),
@@ -52,23 +53,31 @@ export function SectionTabs({ sectionId, errorPathsByFieldId, onSelect }) {
     <SectionTab {...item} isSelected={item.id === sectionId} onSelect={onSelect} />
   );
 
+  if (sections.length <= 1) {
+    return (
+      <View style={[styles.bar, styles.progressOnly]}>
+        <ProgressBar percent={progress} style={styles.insetProgress} />
+        <Text variant="caption" weight="semiBold" color="primary" isTabular>
+          {t('draft.percent', { percent: progress })}
+        </Text>
+      </View>
+    );
+  }
   return (
     <View style={styles.bar}>
-      {sections.length > 1 && (
-        <FlashList
-          role="tablist"
-          horizontal
-          data={sections}
-          drawDistance={DRAW_DISTANCE}
-          keyExtractor={({ id }) => id}
-          renderItem={renderTab}
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-          contentContainerStyle={styles.tabs}
-          {...scrollProps}
-        />
-      )}
+      <FlashList
+        role="tablist"
+        horizontal
+        data={sections}
+        drawDistance={DRAW_DISTANCE}
+        keyExtractor={({ id }) => id}
+        renderItem={renderTab}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+        contentContainerStyle={styles.tabs}
+        {...scrollProps}
+      />
       <ProgressBar percent={progress} style={styles.progress} />
     </View>
   );
@@ -76,6 +85,14 @@ export function SectionTabs({ sectionId, errorPathsByFieldId, onSelect }) {
 
 const useStyles = makeStyles(({ colors, spacing }) => ({
   bar: { backgroundColor: colors.card },
+  progressOnly: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 6,
+  },
+  insetProgress: { flex: 1 },
   tabs: { paddingHorizontal: spacing.sm },
   progress: { height: 4, borderRadius: 0, backgroundColor: colors.border },
 }));

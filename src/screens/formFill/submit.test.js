@@ -42,6 +42,15 @@ describe('Submit', () => {
     expect(services.drafts.getDraft(editor.draftId).status).toBe('editing');
   });
 
+  test('lowers the error count when an answer is corrected', async () => {
+    const { user } = await renderFormFill([SITE_FIELD, { ...SITE_FIELD, id: 'owner' }]);
+    await user.press(getButton('Submit'));
+
+    await user.type(screen.getByLabelText('site'), 'Seefeld');
+
+    expect(await screen.findByText('1 answer needs your attention.')).toBeOnTheScreen();
+  });
+
   test('opens the section of the first error', async () => {
     const sections = [{ id: 'closing', title: 'Closing', firstFieldId: 'site' }];
     await renderFormFill([{ id: 'notes', type: 'text' }, SITE_FIELD], {

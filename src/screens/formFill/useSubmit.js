@@ -1,42 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { showToast } from '../../components';
 import { useLiveSubmitConfirmation } from '../../components/live';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useServices } from '../../hooks/useServices';
 import { useStorageErrorHandler } from './useStorageErrorHandler';
-
-function groupPathsByFieldId(errors) {
-  const pathsByFieldId = new Map(errors.map(({ fieldId }) => [fieldId, []]));
-  errors.forEach(({ fieldId, fieldPath }) => pathsByFieldId.get(fieldId).push(fieldPath));
-  return pathsByFieldId;
-}
+import { useValidation } from './useValidation';
 
 /** Validates and queues the draft. `showField(fieldPath)` is called with the first error. */
 export function useSubmit(showField) {
-  const { t } = useTranslation('formFill');
   const navigation = useNavigation();
   const { media, submissions } = useServices();
   const handleStorageError = useStorageErrorHandler();
-  const editor = useDraftEditor();
+  const { draftId } = useDraftEditor();
   const [isSubmitting, setIsSubmitting] = useState(false);
-  const [errorPathsByFieldId, setErrorPathsByFieldId] = useState(() => new Map());
-  const { draftId } = editor;
+  const { errorPaths, validateDraft } = useValidation();
   const confirmLiveSubmit = useLiveSubmitConfirmation(draftId);
 
   async function validateAndQueue() {
     await media.waitForCaptures(draftId);
-    const errors = await editor.validate();
+    const [firstErrorPath] = await validateDraft();
     // The user may have left the form while a photo was still being processed.
     if (!navigation.isFocused()) {
       return;
     }
-    setErrorPathsByFieldId(groupPathsByFieldId(errors));
-    if (errors.length > 0) {
-      showField(errors[0].fieldPath);
-      showToast({ tone: 'error', message: t('errorCount', { count: errors.length }) });
+    if (firstErrorPath) {
+      showField(firstErrorPath);
     } else if (await confirmLiveSubmit()) {
       await submissions.submitDraft(draftId);
       navigation.replace('Confirmation', { draftId });
@@ -50,5 +39,5 @@ export function useSubmit(showField) {
     setIsSubmitting(false);
   }
 
-  return { submitDraft, isSubmitting, errorPathsByFieldId };
+  return { submitDraft, isSubmitting, errorPaths };
 }
