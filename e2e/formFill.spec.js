@@ -1,6 +1,16 @@
 import { streamResponses } from '../functions/responses/responseStore.js';
 import { closeConfirmation, expectQueued, expectSent } from './pages/confirmationPage.js';
-import { FormFillPage } from './pages/FormFillPage.js';
+import {
+  chooseSegment,
+  closeRow,
+  fillField,
+  getCard,
+  getInput,
+  getRow,
+  showCard,
+  submitForm,
+  waitUntilSaved,
+} from './pages/formFillPage.js';
 import { getDraft, openDraft, openForm } from './pages/formListPage.js';
 import { test as baseTest, expect } from './support/fixtures.js';
 
@@ -29,7 +39,7 @@ const test = baseTest.extend({
         }
         return submittedValues;
       }
-      return { phone, formFill: new FormFillPage(phone), listSubmittedValues };
+      return { phone, listSubmittedValues };
     }),
 });
 
@@ -45,30 +55,30 @@ function applyRemoteEdits({ page }, edits) {
 test('acceptance 3: a draft keeps its progress and values when the app is killed', async ({
   startDraft,
 }) => {
-  const { phone, formFill } = await startDraft([
+  const { phone } = await startDraft([
     SITE_FIELD,
     { id: 'area', type: 'number' },
     ...buildTextFields(2),
   ]);
-  await formFill.fillField('site', 'Seefeldstrasse 41');
-  await formFill.fillField('area', '82,5');
-  await formFill.waitUntilSaved();
+  await fillField(phone, 'site', 'Seefeldstrasse 41');
+  await fillField(phone, 'area', '82,5');
+  await waitUntilSaved(phone);
 
   await phone.restart();
 
   await expect(getDraft(phone, 'Seefeldstrasse 41')).toContainText('50%');
   await openDraft(phone, 'Seefeldstrasse 41');
-  await expect(formFill.getInput('site')).toHaveValue('Seefeldstrasse 41');
-  await expect(formFill.getInput('area')).toHaveValue('82.5');
+  await expect(getInput(phone, 'site')).toHaveValue('Seefeldstrasse 41');
+  await expect(getInput(phone, 'area')).toHaveValue('82.5');
 });
 
 test('acceptance 10: a form submitted offline is sent once when the connection returns', async ({
   startDraft,
 }) => {
-  const { phone, formFill, listSubmittedValues } = await startDraft([SITE_FIELD]);
-  await formFill.fillField('site', 'Seefeldstrasse 41');
+  const { phone, listSubmittedValues } = await startDraft([SITE_FIELD]);
+  await fillField(phone, 'site', 'Seefeldstrasse 41');
   await phone.setOffline(true);
-  await formFill.submit();
+  await submitForm(phone);
   await expectQueued(phone);
   await closeConfirmation(phone);
   await expect(getDraft(phone, 'Seefeldstrasse 41')).toContainText('Not sent');
@@ -84,17 +94,17 @@ test('acceptance 11: a required field whose condition is false does not block Su
   startDraft,
 }) => {
   const condition = { fieldId: 'hasDamage', op: 'eq', value: 'yes' };
-  const { phone, formFill, listSubmittedValues } = await startDraft([
+  const { phone, listSubmittedValues } = await startDraft([
     { id: 'hasDamage', type: 'reflist', listId: 'yes-no' },
     { id: 'details', type: 'text', required: true, condition },
   ]);
-  await formFill.chooseSegment('hasDamage', 'Yes');
-  await formFill.submit();
-  await expect(formFill.getCard('details')).toContainText('Please fill in this field.');
+  await chooseSegment(phone, 'hasDamage', 'Yes');
+  await submitForm(phone);
+  await expect(getCard(phone, 'details')).toContainText('Please fill in this field.');
 
-  await formFill.chooseSegment('hasDamage', 'No');
-  await expect(formFill.getCard('details')).toBeHidden();
-  await formFill.submit();
+  await chooseSegment(phone, 'hasDamage', 'No');
+  await expect(getCard(phone, 'details')).toBeHidden();
+  await submitForm(phone);
 
   await expectSent(phone);
   expect(await listSubmittedValues()).toEqual([{ hasDamage: 'no' }]);
@@ -104,26 +114,26 @@ test('regression 2: 1 April picked at 00:30 in Zurich is 1 April in UTC−5', as
   startDraft,
 }) => {
   const fields = [SITE_FIELD, { id: 'today', type: 'date' }, { id: 'picked', type: 'date' }];
-  const { phone, formFill, listSubmittedValues } = await startDraft(fields, {
+  const { phone, listSubmittedValues } = await startDraft(fields, {
     timezoneId: undefined,
   });
   const session = await phone.context.newCDPSession(phone.page);
   const firstOfApril = phone.page.getByRole('radio', { name: '1 April 2026', exact: true });
-  const calendarButton = formFill.getCard('picked').getByRole('button', { name: 'Open calendar' });
+  const calendarButton = getCard(phone, 'picked').getByRole('button', { name: 'Open calendar' });
   await session.send('Emulation.setTimezoneOverride', { timezoneId: 'Europe/Zurich' });
   await phone.page.clock.setSystemTime('2026-04-01T00:30:00+02:00');
-  await formFill.fillField('site', 'Seefeld');
-  await formFill.getCard('today').getByRole('button', { name: 'Today' }).click();
+  await fillField(phone, 'site', 'Seefeld');
+  await getCard(phone, 'today').getByRole('button', { name: 'Today' }).click();
   await calendarButton.click();
   await firstOfApril.click();
-  await expect(formFill.getInput('picked')).toHaveValue('01.04.2026');
+  await expect(getInput(phone, 'picked')).toHaveValue('01.04.2026');
 
   await session.send('Emulation.setTimezoneOverride', { timezoneId: 'America/Bogota' });
   await calendarButton.click();
 
   await expect(firstOfApril).toBeChecked();
   await firstOfApril.click();
-  await formFill.submit();
+  await submitForm(phone);
   await expectSent(phone);
   expect(await listSubmittedValues()).toMatchObject([
     { today: '2026-04-01', picked: '2026-04-01' },
@@ -131,39 +141,39 @@ test('regression 2: 1 April picked at 00:30 in Zurich is 1 April in UTC−5', as
 });
 
 test('Submit scrolls to an error far off screen', async ({ startDraft }) => {
-  const { formFill } = await startDraft(buildTextFields(400).toSpliced(300, 0, SITE_FIELD));
+  const { phone } = await startDraft(buildTextFields(400).toSpliced(300, 0, SITE_FIELD));
 
-  await formFill.submit();
+  await submitForm(phone);
 
-  await expect(formFill.getCard('site')).toBeInViewport({ ratio: 1 });
+  await expect(getCard(phone, 'site')).toBeInViewport({ ratio: 1 });
 });
 
 test('Submit shows an error in the last column of a row far off screen', async ({ startDraft }) => {
   const columns = [...buildTextFields(20), SITE_FIELD];
-  const { phone, formFill } = await startDraft([{ id: 'visits', type: 'table', columns }]);
+  const { phone } = await startDraft([{ id: 'visits', type: 'table', columns }]);
   const rowEdits = Array.from({ length: 200 }, (_, sortIndex) => [
     { fieldPath: `visits.row${sortIndex}`, value: { sortIndex } },
     { fieldPath: `visits.row${sortIndex}.site`, value: sortIndex === 149 ? null : 'Seefeld' },
   ]);
-  await formFill.showCard('visits');
+  await showCard(phone, 'visits');
   await applyRemoteEdits(phone, rowEdits.flat());
 
-  await formFill.submit();
+  await submitForm(phone);
 
-  await expect(formFill.getCard('site')).toBeInViewport({ ratio: 1 });
-  await formFill.closeRow();
-  await expect(formFill.getRow('visits', 150)).toBeInViewport({ ratio: 1 });
+  await expect(getCard(phone, 'site')).toBeInViewport({ ratio: 1 });
+  await closeRow(phone);
+  await expect(getRow(phone, 'visits', 150)).toBeInViewport({ ratio: 1 });
 });
 
 test('a remote edit of the focused field does not move the cursor', async ({ startDraft }) => {
-  const { phone, formFill } = await startDraft([SITE_FIELD]);
-  await formFill.fillField('site', 'crack!');
+  const { phone } = await startDraft([SITE_FIELD]);
+  await fillField(phone, 'site', 'crack!');
   await phone.page.keyboard.press('ArrowLeft');
 
   await applyRemoteEdits(phone, [{ fieldPath: 'site', value: 'deep crack!' }]);
   await phone.page.keyboard.type('s');
 
-  await expect(formFill.getInput('site')).toHaveValue('deep cracks!');
+  await expect(getInput(phone, 'site')).toHaveValue('deep cracks!');
 });
 
 test('fields that a remote edit reveals above do not move or blur the focused input', async ({
@@ -173,10 +183,10 @@ test('fields that a remote edit reveals above do not move or blur the focused in
   const notes = buildTextFields(40).map((field, index) =>
     index < 5 ? { ...field, condition } : field,
   );
-  const { phone, formFill } = await startDraft([SITE_FIELD, ...notes]);
-  const input = formFill.getInput('note20');
-  await formFill.fillField('note20', 'crack');
-  await formFill.waitUntilSaved();
+  const { phone } = await startDraft([SITE_FIELD, ...notes]);
+  const input = getInput(phone, 'note20');
+  await fillField(phone, 'note20', 'crack');
+  await waitUntilSaved(phone);
   const initialBounds = await input.boundingBox();
 
   await applyRemoteEdits(phone, [{ fieldPath: 'site', value: 'Seefeld' }]);

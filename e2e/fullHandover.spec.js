@@ -3,7 +3,16 @@ import { getUploadBlobId } from '../functions/media/uploadStore.js';
 import { getResponse } from '../functions/responses/responseStore.js';
 import { calculateSha256 } from '../functions/storage/hashing.js';
 import { expectSent } from './pages/confirmationPage.js';
-import { FormFillPage } from './pages/FormFillPage.js';
+import { getButton, goBack } from './pages/controls.js';
+import {
+  chooseSegment,
+  fillField,
+  getCard,
+  markRestInOrder,
+  selectSection,
+  showCard,
+  submitForm,
+} from './pages/formFillPage.js';
 import { openForm } from './pages/formListPage.js';
 import {
   getLiveBar,
@@ -15,8 +24,8 @@ import {
 import { addFromGallery } from './pages/mediaPage.js';
 import { downloadReportText } from './pages/reportPage.js';
 import { createSamplePhotos } from './pages/sampleMedia.js';
-import { drawSignature, getReviewButton, saveSignature, signField } from './pages/signaturePage.js';
-import { SwissFieldsPage } from './pages/SwissFieldsPage.js';
+import { drawSignature, saveSignature, signField } from './pages/signaturePage.js';
+import { pickSuggestion } from './pages/swissFieldsPage.js';
 import { expect, test } from './support/fixtures.js';
 
 const ROOMS = HANDOVER.sections.filter(({ firstFieldId }) => firstFieldId.endsWith('-floor'));
@@ -51,15 +60,13 @@ test('full handover: 8 rooms, 40 photos, a tenant who signs, and a PDF for both'
   test.setTimeout(900_000);
   const host = await openPhone({ member: await createMember() });
   const tenant = await openPhone();
-  const hostForm = new SwissFieldsPage(host);
-  const tenantForm = new FormFillPage(tenant);
 
   await test.step('the host fills in the parties and the tenant joins', async () => {
     await openForm(host, 'Flat handover');
-    await hostForm.pickSuggestion('address', 'Bahnhofstrasse 1 Zürich', /Bahnhofstrasse 1\b/);
-    await hostForm.fillField('tenantName', 'Luca Rossi');
-    await hostForm.fillField('handoverDate', '8.1.2027');
-    await hostForm.chooseSegment('handoverType', 'Move-in');
+    await pickSuggestion(host, 'address', 'Bahnhofstrasse 1 Zürich', /Bahnhofstrasse 1\b/);
+    await fillField(host, 'tenantName', 'Luca Rossi');
+    await fillField(host, 'handoverDate', '8.1.2027');
+    await chooseSegment(host, 'handoverType', 'Move-in');
     const code = await startSession(host);
     await returnToForm(host);
     await joinAsGuest(tenant, code, 'Luca Rossi');
@@ -69,17 +76,17 @@ test('full handover: 8 rooms, 40 photos, a tenant who signs, and a PDF for both'
   await test.step('the tenant writes a remark offline while the host records the rooms', async () => {
     await tenant.setOffline(true);
     await expect(getLiveBar(tenant)).toContainText('Reconnecting…');
-    await tenantForm.selectSection('Signatures');
-    await tenantForm.fillField('remarks', TENANT_REMARK);
+    await selectSection(tenant, 'Signatures');
+    await fillField(tenant, 'remarks', TENANT_REMARK);
 
-    await hostForm.selectSection('Hall');
-    await hostForm.chooseSegment('hall-floor', 'Defect');
-    await hostForm.fillField('hall-floor-description', 'Deep scratch by the door');
+    await selectSection(host, 'Hall');
+    await chooseSegment(host, 'hall-floor', 'Defect');
+    await fillField(host, 'hall-floor-description', 'Deep scratch by the door');
     for (const [roomIndex, room] of ROOMS.entries()) {
-      await hostForm.selectSection(room.title.en);
-      await hostForm.markRestInOrder();
+      await selectSection(host, room.title.en);
+      await markRestInOrder(host);
       const photos = await createSamplePhotos(PHOTOS_PER_ROOM, roomIndex * PHOTOS_PER_ROOM);
-      await addFromGallery(host, await hostForm.showCard(`${room.id}-photos`), photos);
+      await addFromGallery(host, await showCard(host, `${room.id}-photos`), photos);
     }
   });
 
@@ -87,29 +94,30 @@ test('full handover: 8 rooms, 40 photos, a tenant who signs, and a PDF for both'
     await tenant.setOffline(false);
     await waitUntilLive(tenant);
     await expect.poll(() => countRoomPhotos(tenant), UPLOAD_TIMEOUT).toBe(40);
-    await getReviewButton(
+    await getButton(
       tenant,
-      'signature.sign',
-      await tenantForm.showCard('tenantSignature'),
+      'review:signature.sign',
+      {},
+      await showCard(tenant, 'tenantSignature'),
     ).click();
     await tenant.page.getByRole('button', { name: 'Review what you sign' }).click();
     await expect(tenant.page.getByTestId('review-list')).toContainText('Defects and wear');
-    await tenantForm.goBack();
+    await goBack(tenant);
     await drawSignature(tenant);
     await saveSignature(tenant);
   });
-  const drawnSignature = Buffer.from(await readImageBytes(tenantForm.getCard('tenantSignature')));
+  const drawnSignature = Buffer.from(await readImageBytes(getCard(tenant, 'tenantSignature')));
   const { draftId } = await readDraft(host);
 
   await test.step('the host signs and submits', async () => {
-    await hostForm.selectSection('Signatures');
-    await hostForm.fillField('internalNote', 'Withhold part of the deposit');
-    await expect(await hostForm.showCard('tenantSignature')).toContainText(
+    await selectSection(host, 'Signatures');
+    await fillField(host, 'internalNote', 'Withhold part of the deposit');
+    await expect(await showCard(host, 'tenantSignature')).toContainText(
       'Luca Rossi',
       UPLOAD_TIMEOUT,
     );
-    await signField(host, await hostForm.showCard('managerSignature'), 'Anna Keller');
-    await hostForm.submit();
+    await signField(host, await showCard(host, 'managerSignature'), 'Anna Keller');
+    await submitForm(host);
     await expectSent(host);
   });
 
@@ -142,7 +150,6 @@ test('the condition of a flat without defects takes at most 25 taps', async ({
   openPhone,
 }) => {
   const phone = await openPhone({ member: await createMember() });
-  const formFill = new FormFillPage(phone);
   await openForm(phone, 'Flat handover');
   await phone.page.evaluate(() => {
     window.tapCount = 0;
@@ -150,8 +157,8 @@ test('the condition of a flat without defects takes at most 25 taps', async ({
   });
 
   for (const room of ROOMS) {
-    await formFill.selectSection(room.title.en);
-    await formFill.markRestInOrder();
+    await selectSection(phone, room.title.en);
+    await markRestInOrder(phone);
   }
 
   const { values } = await readDraft(phone);

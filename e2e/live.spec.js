@@ -1,12 +1,11 @@
 import { getResponse } from '../functions/responses/responseStore.js';
 import { expectSent } from './pages/confirmationPage.js';
-import { FormFillPage } from './pages/FormFillPage.js';
+import { getText, getTopmostButton } from './pages/controls.js';
+import { fillField, getInput, showCard, submitForm } from './pages/formFillPage.js';
 import { openDraft, openForm } from './pages/formListPage.js';
 import {
   endSession,
-  getButton,
   getLiveBar,
-  getText,
   joinAsGuest,
   returnToForm,
   startSession,
@@ -29,7 +28,7 @@ const test = baseTest.extend({
     await publishForm({ title: { en: 'Walk-through' }, fields: FIELDS });
     const phone = await openPhone({ member: await createMember() });
     await openForm(phone, 'Walk-through');
-    await provide({ ...phone, form: new FormFillPage(phone), code: await startSession(phone) });
+    await provide({ ...phone, code: await startSession(phone) });
   },
 
   /** A guest who has typed the code. Both phones show the form. */
@@ -38,7 +37,7 @@ const test = baseTest.extend({
     await joinAsGuest(phone, host.code.toLowerCase());
     await waitUntilLive(phone);
     await returnToForm(host);
-    await provide({ ...phone, form: new FormFillPage(phone) });
+    await provide(phone);
   },
 });
 
@@ -46,9 +45,9 @@ test('acceptance 7: a text typed by the guest appears on the host within 2 s', a
   host,
   guest,
 }) => {
-  await guest.form.getInput('tenant').pressSequentially('Rossi');
+  await getInput(guest, 'tenant').pressSequentially('Rossi');
 
-  await expect(host.form.getInput('tenant')).toHaveValue('Rossi', { timeout: 2000 });
+  await expect(getInput(host, 'tenant')).toHaveValue('Rossi', { timeout: 2000 });
 });
 
 test('acceptance 8: joining with the code of an ended session shows "Session ended"', async ({
@@ -67,10 +66,10 @@ test("a member joins by scanning the host's QR code", async ({ host, openPhone, 
   const buffer = await host.page.getByLabel(host.t('live:invitation.qrCode')).screenshot();
   const colleague = await openPhone({ member: await createMember({ displayName: 'Marie Favre' }) });
   await colleague.page.getByRole('button', { name: 'Join session' }).click();
-  await getButton(colleague, 'live:join.scan').click();
+  await getTopmostButton(colleague, 'live:join.scan').click();
 
   await scanImage(colleague, { name: 'code.png', mimeType: 'image/png', buffer });
-  await getButton(colleague, 'live:join.submit').click();
+  await getTopmostButton(colleague, 'live:join.submit').click();
 
   await expect(host.page.getByText('Member · connected')).toBeVisible();
 });
@@ -79,20 +78,20 @@ test('a remote edit keeps the focus, the cursor and the scroll position', async 
   host,
   guest,
 }) => {
-  const input = host.form.getInput('item6');
+  const input = getInput(host, 'item6');
   const getInputState = () =>
     input.evaluate(element => ({
       isFocused: document.activeElement === element,
       cursorIndex: element.selectionStart,
       top: Math.round(element.getBoundingClientRect().top),
     }));
-  await host.form.showCard('item10');
-  await host.form.fillField('item6', 'Window');
+  await showCard(host, 'item10');
+  await fillField(host, 'item6', 'Window');
   await input.press('ArrowLeft');
   const expectedState = await getInputState();
 
-  await guest.form.fillField('remarks', 'Scratch');
-  await guest.form.fillField('item6', 'Window frame');
+  await fillField(guest, 'remarks', 'Scratch');
+  await fillField(guest, 'item6', 'Window frame');
   await expect(input).toHaveValue('Window frame');
 
   await expect.poll(getInputState).toEqual(expectedState);
@@ -101,36 +100,36 @@ test('a remote edit keeps the focus, the cursor and the scroll position', async 
 test("a guest's offline edit survives a kill and is replayed", async ({ host, guest }) => {
   await guest.setOffline(true);
   await expect(getLiveBar(guest)).toContainText('Reconnecting…');
-  await guest.form.fillField('remarks', 'Scratch');
+  await fillField(guest, 'remarks', 'Scratch');
   await guest.restart();
 
   await guest.setOffline(false);
 
-  await expect(host.form.getInput('remarks')).toHaveValue('Scratch');
+  await expect(getInput(host, 'remarks')).toHaveValue('Scratch');
 });
 
 test('the host resumes after a restart', async ({ host, guest }) => {
   await host.restart();
-  await guest.form.fillField('remarks', 'Scratch');
+  await fillField(guest, 'remarks', 'Scratch');
 
   await openDraft(host, 'Walk-through');
 
-  await expect(host.form.getInput('remarks')).toHaveValue('Scratch');
+  await expect(getInput(host, 'remarks')).toHaveValue('Scratch');
 });
 
 test('a guest can restore an entry that a newer one replaced', async ({ host, guest }) => {
   await guest.setOffline(true);
-  await guest.form.fillField('tenant', 'Guest');
+  await fillField(guest, 'tenant', 'Guest');
   // Longer than the error of the phones' clock offsets.
   await host.page.waitForTimeout(2000);
-  await host.form.fillField('tenant', 'Host');
+  await fillField(host, 'tenant', 'Host');
   await guest.setOffline(false);
-  await expect(guest.form.getInput('tenant')).toHaveValue('Host');
+  await expect(getInput(guest, 'tenant')).toHaveValue('Host');
 
-  await getButton(guest, 'live:conflicts.show').click();
-  await getButton(guest, 'live:conflicts.restore').click();
+  await getTopmostButton(guest, 'live:conflicts.show').click();
+  await getTopmostButton(guest, 'live:conflicts.restore').click();
 
-  await expect(host.form.getInput('tenant')).toHaveValue('Guest');
+  await expect(getInput(host, 'tenant')).toHaveValue('Guest');
 });
 
 test("submitting stores both phones' answers and ends the session for the guest", async ({
@@ -138,12 +137,12 @@ test("submitting stores both phones' answers and ends the session for the guest"
   guest,
   serverContext,
 }) => {
-  await host.form.fillField('internal', 'Late payer');
-  await guest.form.fillField('tenant', 'Rossi');
-  await expect(host.form.getInput('tenant')).toHaveValue('Rossi');
+  await fillField(host, 'internal', 'Late payer');
+  await fillField(guest, 'tenant', 'Rossi');
+  await expect(getInput(host, 'tenant')).toHaveValue('Rossi');
   const reply = host.page.waitForResponse('**/api/responses/*');
 
-  await host.form.submit();
+  await submitForm(host);
 
   await expectSent(host);
   const { values } = await getResponse(serverContext, (await (await reply).json()).id);
@@ -154,7 +153,7 @@ test("submitting stores both phones' answers and ends the session for the guest"
 test('Submit warns about a guest who has just lost the connection', async ({ host, guest }) => {
   await guest.setOffline(true);
 
-  await host.form.submit();
+  await submitForm(host);
 
   await expect(host.page.getByText('Luca Rossi is not connected.')).toBeVisible();
 });
@@ -166,9 +165,9 @@ test('a silent outage shows "Reconnecting…" within 6 s, and the edit arrives a
   const firestoreUrl = /google\.firestore\.v1/;
   await guest.page.route(firestoreUrl, () => {});
 
-  await guest.form.fillField('tenant', 'Rossi');
+  await fillField(guest, 'tenant', 'Rossi');
 
   await expect(getLiveBar(guest)).toContainText('Reconnecting…', { timeout: 6000 });
   await guest.page.route(firestoreUrl, route => route.continue());
-  await expect(host.form.getInput('tenant')).toHaveValue('Rossi');
+  await expect(getInput(host, 'tenant')).toHaveValue('Rossi');
 });

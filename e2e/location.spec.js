@@ -1,12 +1,12 @@
 import {
   denyLocationPermission,
-  getLocationButton,
   IN_ZURICH,
   openAreaMap,
   tapVertices,
 } from './pages/areaMapPage.js';
 import { expectSent } from './pages/confirmationPage.js';
-import { FormFillPage } from './pages/FormFillPage.js';
+import { getButton } from './pages/controls.js';
+import { addRow, closeRow, fillField, getCard, submitForm } from './pages/formFillPage.js';
 import { openForm } from './pages/formListPage.js';
 import { dragAcross } from './pages/mediaPage.js';
 import { expect, test } from './support/fixtures.js';
@@ -19,7 +19,6 @@ const SQUARE = [
 ];
 
 let phone;
-let formFill;
 
 test.beforeEach(async ({ createMember, openPhone, publishForm }) => {
   const columns = [{ id: 'plot', type: 'area', required: true }];
@@ -31,13 +30,12 @@ test.beforeEach(async ({ createMember, openPhone, publishForm }) => {
     ],
   });
   phone = await openPhone({ member: await createMember(), ...IN_ZURICH });
-  formFill = new FormFillPage(phone);
 });
 
 async function openMapOfNewRow() {
   await openForm(phone, 'Test form');
-  await formFill.fillField('remarks', 'Excavation');
-  await formFill.addRow('plots');
+  await fillField(phone, 'remarks', 'Excavation');
+  await addRow(phone, 'plots');
   await openAreaMap(phone);
 }
 
@@ -47,9 +45,9 @@ test('acceptance 12: a denied location disables only the GPS field', async () =>
   await denyLocationPermission(phone);
   await openForm(phone, 'Test form');
 
-  await expect(formFill.getCard('position').getByRole('button')).toHaveText(['Open Settings']);
-  await formFill.fillField('remarks', 'No position needed');
-  await formFill.submit();
+  await expect(getCard(phone, 'position').getByRole('button')).toHaveText(['Open Settings']);
+  await fillField(phone, 'remarks', 'No position needed');
+  await submitForm(phone);
 
   await expectSent(phone);
 });
@@ -65,15 +63,15 @@ test('an area walked corner by corner is measured and submitted', async () => {
   ];
   for (const [index, [latitude, longitude]] of corners.entries()) {
     await phone.context.setGeolocation({ latitude, longitude, accuracy: 3 });
-    await getLocationButton(phone, 'map.addPosition').click();
+    await getButton(phone, 'location:map.addPosition').click();
     await expect(phone.page.getByTestId('area-vertex')).toHaveCount(index + 1);
   }
-  await getLocationButton(phone, 'map.close').click();
-  await formFill.getButton('common:done').click();
+  await getButton(phone, 'location:map.close').click();
+  await getButton(phone, 'common:done').click();
 
-  await expect(formFill.getCard('plot')).toContainText('199.9 m²');
-  await formFill.closeRow();
-  await formFill.submit();
+  await expect(getCard(phone, 'plot')).toContainText('199.9 m²');
+  await closeRow(phone);
+  await submitForm(phone);
   await expectSent(phone);
 });
 
@@ -84,7 +82,7 @@ test('Undo reverts a dragged vertex', async () => {
 
   await dragAcross(phone, phone.page.getByTestId('area-canvas'), [SQUARE[2], [0.9, 0.9]]);
   await expect(getAreaText()).not.toHaveText(initialArea);
-  await formFill.getButton('common:undo').click();
+  await getButton(phone, 'common:undo').click();
 
   await expect(getAreaText()).toHaveText(initialArea);
 });
@@ -95,5 +93,5 @@ test('regression 18: an outline that crosses itself cannot be closed', async () 
   await tapVertices(phone, [SQUARE[0], SQUARE[2], SQUARE[1], SQUARE[3]]);
 
   await expect(phone.page.getByRole('alert')).toContainText('The outline crosses itself');
-  await expect(getLocationButton(phone, 'map.close')).toBeDisabled();
+  await expect(getButton(phone, 'location:map.close')).toBeDisabled();
 });

@@ -1,7 +1,8 @@
 import { getResponse } from '../functions/responses/responseStore.js';
-import { getLocationButton, IN_ZURICH, openAreaMap, tapVertices } from './pages/areaMapPage.js';
+import { IN_ZURICH, openAreaMap, tapVertices } from './pages/areaMapPage.js';
 import { expectSent } from './pages/confirmationPage.js';
-import { FormFillPage } from './pages/FormFillPage.js';
+import { getButton } from './pages/controls.js';
+import { addRow, getCard, submitForm } from './pages/formFillPage.js';
 import { openForm } from './pages/formListPage.js';
 import { joinAsGuest, returnToForm, startSession, waitUntilLive } from './pages/liveSessionPage.js';
 import { signField } from './pages/signaturePage.js';
@@ -19,15 +20,14 @@ const TRIANGLE = [
 ];
 
 async function fillNewRow(phone) {
-  const formFill = new FormFillPage(phone);
-  await formFill.addRow('plots');
-  await getLocationButton(phone, 'position.record').click();
-  await expect(getLocationButton(phone, 'position.update')).toBeVisible();
+  await addRow(phone, 'plots');
+  await getButton(phone, 'location:position.record').click();
+  await expect(getButton(phone, 'location:position.update')).toBeVisible();
   await openAreaMap(phone);
   await tapVertices(phone, TRIANGLE);
-  await getLocationButton(phone, 'map.close').click();
-  await formFill.getButton('common:done').click();
-  await signField(phone, formFill.getCard('signature'), 'Luca Rossi');
+  await getButton(phone, 'location:map.close').click();
+  await getButton(phone, 'common:done').click();
+  await signField(phone, getCard(phone, 'signature'), 'Luca Rossi');
 }
 
 test("a guest's position, area and signature in a table row are submitted by the host", async ({
@@ -46,7 +46,7 @@ test("a guest's position, area and signature in a table row are submitted by the
 
   await fillNewRow(guest);
   await expect(host.page.getByTestId('row-plots-1')).toContainText('signature:');
-  await new FormFillPage(host).submit();
+  await submitForm(host);
   await expectSent(host);
 
   const query = serverContext.firestore.collection('responses').where('formId', '==', form.id);

@@ -2,13 +2,20 @@ import sharp from 'sharp';
 import { getUploadBlobId } from '../functions/media/uploadStore.js';
 import { getResponse } from '../functions/responses/responseStore.js';
 import { expectQueued, expectSent } from './pages/confirmationPage.js';
-import { FormFillPage } from './pages/FormFillPage.js';
+import { getButton } from './pages/controls.js';
+import {
+  addRow,
+  closeRow,
+  getCard,
+  showCard,
+  submitForm,
+  waitUntilSaved,
+} from './pages/formFillPage.js';
 import { openDraft, openForm } from './pages/formListPage.js';
 import {
   addFromGallery,
   dragAcross,
   drawAnnotation,
-  getMediaButton,
   getTile,
   startRecording,
 } from './pages/mediaPage.js';
@@ -22,7 +29,6 @@ const MEDIA_FIELDS = [
 ];
 
 let phone;
-let formFill;
 let findStoredValues;
 let readUpload;
 
@@ -31,7 +37,6 @@ test.beforeEach(async ({ createMember, openPhone, publishForm, serverContext }) 
     fields: [...MEDIA_FIELDS, { id: 'defects', type: 'table', columns: MEDIA_FIELDS }],
   });
   phone = await openPhone({ member: await createMember() });
-  formFill = new FormFillPage(phone);
   await openForm(phone, 'Test form');
 
   readUpload = ({ remoteKey }) => serverContext.blobStore.readBlob(getUploadBlobId(remoteKey));
@@ -42,33 +47,33 @@ test.beforeEach(async ({ createMember, openPhone, publishForm, serverContext }) 
   };
 });
 
-async function submitForm() {
-  await formFill.submit();
+async function submitAndReadValues() {
+  await submitForm(phone);
   await expectSent(phone);
   return findStoredValues();
 }
 
 async function openViewer(photoCount) {
-  const card = await formFill.showCard('photos');
+  const card = await showCard(phone, 'photos');
   await addFromGallery(phone, card, await createSamplePhotos(photoCount));
   await getTile(phone, card, 'photo', 1).click();
   return phone.page.getByRole('img', { name: 'Photo 1' });
 }
 
 async function recordNote(minSeconds) {
-  await startRecording(phone, await formFill.showCard('note'), minSeconds);
-  await getMediaButton(phone, 'recorder.save').click();
+  await startRecording(phone, await showCard(phone, 'note'), minSeconds);
+  await getButton(phone, 'media:recorder.save').click();
   await expect(phone.page.getByRole('slider')).toBeVisible();
 }
 
 test('photos taken offline survive a kill and arrive when the connection returns', async () => {
   await phone.setOffline(true);
-  await addFromGallery(phone, await formFill.showCard('photos'), await createSamplePhotos(5));
-  await formFill.waitUntilSaved();
+  await addFromGallery(phone, await showCard(phone, 'photos'), await createSamplePhotos(5));
+  await waitUntilSaved(phone);
   await phone.restart();
   await openDraft(phone, 'Test form');
-  await expect(formFill.getCard('photos').locator('img')).toHaveCount(5);
-  await formFill.submit();
+  await expect(getCard(phone, 'photos').locator('img')).toHaveCount(5);
+  await submitForm(phone);
   await expectQueued(phone);
 
   await phone.setOffline(false);
@@ -78,9 +83,9 @@ test('photos taken offline survive a kill and arrive when the connection returns
 
 test('regression 14: a JPEG with EXIF orientation 6 is stored upright and resized', async () => {
   const file = await createSamplePhoto(0, { width: 4000, orientation: 6 });
-  await addFromGallery(phone, await formFill.showCard('photos'), [file]);
+  await addFromGallery(phone, await showCard(phone, 'photos'), [file]);
 
-  const [photo] = (await submitForm()).photos;
+  const [photo] = (await submitAndReadValues()).photos;
 
   const expectedSize = { width: 1875, height: 2500 };
   expect(photo).toMatchObject(expectedSize);
@@ -89,13 +94,13 @@ test('regression 14: a JPEG with EXIF orientation 6 is stored upright and resize
 
 test('a photo, a video and a voice note in a table row are submitted', async () => {
   const videoFile = await createSampleVideo(phone);
-  await formFill.addRow('defects');
-  await addFromGallery(phone, await formFill.showCard('photos'), await createSamplePhotos(1));
-  await addFromGallery(phone, await formFill.showCard('video'), [videoFile], 'video');
+  await addRow(phone, 'defects');
+  await addFromGallery(phone, await showCard(phone, 'photos'), await createSamplePhotos(1));
+  await addFromGallery(phone, await showCard(phone, 'video'), [videoFile], 'video');
   await recordNote(1);
-  await formFill.closeRow();
+  await closeRow(phone);
 
-  const [{ cells }] = (await submitForm()).defects;
+  const [{ cells }] = (await submitAndReadValues()).defects;
 
   expect(cells).toMatchObject({ photos: [{ mime: 'image/jpeg' }], note: [{ mime: 'audio/mp4' }] });
   expect(await readUpload(cells.video[0])).toEqual(videoFile.buffer);
@@ -104,7 +109,7 @@ test('a photo, a video and a voice note in a table row are submitted', async () 
 test('a caption and the marks that were not undone are submitted', async () => {
   await openViewer(1);
   await phone.page.getByRole('textbox', { name: 'Caption' }).fill('Crack above the socket');
-  await getMediaButton(phone, 'annotation.title').click();
+  await getButton(phone, 'media:annotation.title').click();
   await drawAnnotation(phone, 'circle', [
     [0.5, 0.2],
     [0.75, 0.6],
@@ -113,11 +118,11 @@ test('a caption and the marks that were not undone are submitted', async () => {
     [0.1, 0.9],
     [0.5, 0.6],
   ]);
-  await formFill.getButton('common:undo').click();
-  await formFill.getButton('common:done').click();
-  await formFill.getButton('common:close').click();
+  await getButton(phone, 'common:undo').click();
+  await getButton(phone, 'common:done').click();
+  await getButton(phone, 'common:close').click();
 
-  const [photo] = (await submitForm()).photos;
+  const [photo] = (await submitAndReadValues()).photos;
 
   const near = value => expect.closeTo(value, -1);
   expect(photo).toMatchObject({
@@ -164,7 +169,7 @@ test('a voice note plays from the position to which it is dragged', async () => 
     [0.5, 0.5],
   ]);
   const soughtSeconds = await getPositionSeconds();
-  await getMediaButton(phone, 'voice.play', { number: 1 }).click();
+  await getButton(phone, 'media:voice.play', { number: 1 }).click();
 
   expect(soughtSeconds).toBeGreaterThanOrEqual(2);
   await expect.poll(getPositionSeconds, { intervals: [100] }).toBeGreaterThan(soughtSeconds);

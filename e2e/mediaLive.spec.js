@@ -1,7 +1,7 @@
 import { getUploadBlobId } from '../functions/media/uploadStore.js';
 import { getResponse } from '../functions/responses/responseStore.js';
 import { expectSent } from './pages/confirmationPage.js';
-import { FormFillPage } from './pages/FormFillPage.js';
+import { getCard, showCard, submitForm } from './pages/formFillPage.js';
 import { openForm } from './pages/formListPage.js';
 import { joinAsGuest, returnToForm, startSession, waitUntilLive } from './pages/liveSessionPage.js';
 import { addFromGallery } from './pages/mediaPage.js';
@@ -31,14 +31,14 @@ test.beforeEach(async ({ createMember, openPhone, publishForm }) => {
   await returnToForm(host);
 });
 
-const getCard = phone => new FormFillPage(phone).getCard('photos');
+const getPhotoCard = phone => getCard(phone, 'photos');
 
 async function addPhoto(phone, width) {
-  await addFromGallery(phone, getCard(phone), [await createSamplePhoto(0, { width })]);
+  await addFromGallery(phone, getPhotoCard(phone), [await createSamplePhoto(0, { width })]);
 }
 
 async function submitAsHost(serverContext) {
-  await new FormFillPage(host).submit();
+  await submitForm(host);
   await expectSent(host);
   const query = serverContext.firestore.collection('responses').where('formId', '==', form.id);
   const { values } = await getResponse(serverContext, (await query.get()).docs[0].id);
@@ -49,8 +49,8 @@ test('photos that host and guest add concurrently reach both phones and the resp
   serverContext,
 }) => {
   await Promise.all([addPhoto(host, HOST_PHOTO_WIDTH), addPhoto(guest, GUEST_PHOTO_WIDTH)]);
-  await expect(getCard(host).locator('img')).toHaveCount(2);
-  await expect(getCard(guest).locator('img')).toHaveCount(2);
+  await expect(getPhotoCard(host).locator('img')).toHaveCount(2);
+  await expect(getPhotoCard(guest).locator('img')).toHaveCount(2);
 
   const values = await submitAsHost(serverContext);
 
@@ -62,22 +62,22 @@ test('photos that host and guest add concurrently reach both phones and the resp
 test("a guest's photo taken offline reaches the host when the connection returns", async () => {
   await guest.setOffline(true);
   await addPhoto(guest, GUEST_PHOTO_WIDTH);
-  await expect(getCard(guest)).toContainText('Not shared yet');
+  await expect(getPhotoCard(guest)).toContainText('Not shared yet');
 
   await guest.setOffline(false);
 
-  await expect(getCard(host).locator('img')).toHaveCount(1);
+  await expect(getPhotoCard(host).locator('img')).toHaveCount(1);
 });
 
 test("the guest signs, the host submits, the stored PNG is the guest's", async ({
   serverContext,
 }) => {
-  const guestCard = await new FormFillPage(guest).showCard('signature');
+  const guestCard = await showCard(guest, 'signature');
   await signField(guest, guestCard);
   const guestBytes = await guestCard
     .locator('img')
     .evaluate(async ({ src }) => [...(await (await fetch(src)).bytes())]);
-  await expect(new FormFillPage(host).getCard('signature').locator('img')).toHaveCount(1);
+  await expect(getCard(host, 'signature').locator('img')).toHaveCount(1);
 
   const [{ remoteKey }] = (await submitAsHost(serverContext)).signature;
 

@@ -8,7 +8,7 @@ import { EMULATOR_ENVIRONMENT, ROOT_DIRECTORY } from '../dev/scripts/environment
 import { seedLocalInstance } from '../dev/seed/seedInstance.js';
 import { deleteAllDocuments } from '../dev/testing/serverDocuments.js';
 import { expectSent } from './pages/confirmationPage.js';
-import { FormFillPage } from './pages/FormFillPage.js';
+import { fillField, showCard, submitForm } from './pages/formFillPage.js';
 import { openForm } from './pages/formListPage.js';
 import { addFromGallery } from './pages/mediaPage.js';
 import { createSamplePhotos } from './pages/sampleMedia.js';
@@ -79,11 +79,10 @@ test('an organisation goes from an empty instance to an export @exclusive', asyn
   });
 
   await test.step('fill it in and submit it', async () => {
-    const formFill = new FormFillPage(phone);
-    await formFill.fillField('building', 'Rue du Rhône 12');
-    await formFill.fillField('humidity', '62,5');
-    await addFromGallery(phone, await formFill.showCard('photos'), await createSamplePhotos(1));
-    await formFill.submit();
+    await fillField(phone, 'building', 'Rue du Rhône 12');
+    await fillField(phone, 'humidity', '62,5');
+    await addFromGallery(phone, await showCard(phone, 'photos'), await createSamplePhotos(1));
+    await submitForm(phone);
     await expectSent(phone);
   });
 

@@ -1,12 +1,14 @@
 import { PUBLIC_FORM_LINK } from '../dev/localInstance.js';
 import { LOOPBACK_HOST, PORTS } from '../dev/scripts/environment.js';
 import { closeConfirmation, expectSent } from './pages/confirmationPage.js';
+import { goBack } from './pages/controls.js';
+import { fillField, showCard, submitForm, waitUntilSaved } from './pages/formFillPage.js';
 import { openDraft, openForm } from './pages/formListPage.js';
 import { endSession, joinAsGuest, startSession, waitUntilLive } from './pages/liveSessionPage.js';
 import { addFromGallery } from './pages/mediaPage.js';
 import { createSamplePhotos } from './pages/sampleMedia.js';
 import { signInWithPassword } from './pages/signInPage.js';
-import { SwissFieldsPage } from './pages/SwissFieldsPage.js';
+import { pickSuggestion } from './pages/swissFieldsPage.js';
 import { expect, test } from './support/fixtures.js';
 
 // Letters only, so that no URL or JSON encoding changes them.
@@ -57,23 +59,22 @@ test('a full run contacts only the instance and sends no answer before Submit', 
   });
   const requests = [];
   const phone = await openPhone();
-  const formFill = new SwissFieldsPage(phone);
   await recordRequests(phone, requests);
 
   await test.step('sign in and fill in a form', async () => {
     await signInWithPassword(phone.page, await createMember({ password: 'a long test password' }));
     await openForm(phone, 'Cellar check');
-    await formFill.fillField('note', MEMBER_ANSWER);
-    await formFill.pickSuggestion('address', 'Bahnhofstr', 'Bahnhofstrasse');
-    await addFromGallery(phone, await formFill.showCard('photos'), await createSamplePhotos(1));
-    await formFill.goBack();
+    await fillField(phone, 'note', MEMBER_ANSWER);
+    await pickSuggestion(phone, 'address', 'Bahnhofstr', 'Bahnhofstrasse');
+    await addFromGallery(phone, await showCard(phone, 'photos'), await createSamplePhotos(1));
+    await goBack(phone);
   });
 
   await test.step('fill in a public form and restart', async () => {
     await phone.openLink(PUBLIC_FORM_LINK);
-    await formFill.fillField('location', PUBLIC_ANSWER);
-    await formFill.fillField('description', PUBLIC_ANSWER);
-    await formFill.waitUntilSaved();
+    await fillField(phone, 'location', PUBLIC_ANSWER);
+    await fillField(phone, 'description', PUBLIC_ANSWER);
+    await waitUntilSaved(phone);
     await phone.restart();
     await openDraft(phone, PUBLIC_ANSWER);
   });
@@ -82,7 +83,7 @@ test('a full run contacts only the instance and sends no answer before Submit', 
   expect(listApiWrites(requests)).toEqual([]);
 
   await test.step('submit the public form', async () => {
-    await formFill.submit();
+    await submitForm(phone);
     await expectSent(phone);
     await closeConfirmation(phone);
   });
@@ -94,7 +95,7 @@ test('a full run contacts only the instance and sends no answer before Submit', 
     await joinAsGuest(guestPhone, await startSession(phone));
     await waitUntilLive(guestPhone);
     await endSession(phone);
-    await formFill.submit();
+    await submitForm(phone);
     await expectSent(phone);
   });
 

@@ -2,11 +2,12 @@ import { WORKSPACE_HOST } from '../dev/localInstance.js';
 import { runAdminCommand } from '../dev/testing/serverCli.js';
 import { getResponse } from '../functions/responses/responseStore.js';
 import { closeConfirmation, expectQueued, expectSent } from './pages/confirmationPage.js';
+import { fillField, getInput, showCard, submitForm } from './pages/formFillPage.js';
 import { getDraft, getForm, openDraft } from './pages/formListPage.js';
 import { addFromGallery } from './pages/mediaPage.js';
 import { createSamplePhotos } from './pages/sampleMedia.js';
 import { openScannerFromWelcome, scanImage } from './pages/scannerPage.js';
-import { SwissFieldsPage } from './pages/SwissFieldsPage.js';
+import { pickSuggestion } from './pages/swissFieldsPage.js';
 import { expect, test as baseTest } from './support/fixtures.js';
 
 const test = baseTest.extend({
@@ -45,15 +46,14 @@ test('acceptance 9: a person without an account scans a public form and submits 
   publicForm,
 }) => {
   const phone = await openPhone();
-  const formFill = new SwissFieldsPage(phone);
 
   await openScannerFromWelcome(phone);
   await scanImage(phone, publicForm.qrImagePath);
-  await formFill.fillField('damage', 'Broken lamp');
+  await fillField(phone, 'damage', 'Broken lamp');
   await expect(phone.page.getByRole('status').filter({ hasText: 'Goes to' })).toContainText(
     WORKSPACE_HOST,
   );
-  await formFill.submit();
+  await submitForm(phone);
 
   await expectSent(phone);
   expect(await publicForm.listResponses()).toMatchObject([
@@ -69,13 +69,12 @@ test('a public form with an address and a photo is queued offline and sent later
   publicForm,
 }) => {
   const phone = await openPhone({ link: publicForm.url });
-  const formFill = new SwissFieldsPage(phone);
-  await formFill.fillField('damage', 'Broken lamp');
-  await formFill.pickSuggestion('address', 'Bahnhofstr', 'Bahnhofstrasse');
-  await addFromGallery(phone, await formFill.showCard('photos'), await createSamplePhotos(1));
+  await fillField(phone, 'damage', 'Broken lamp');
+  await pickSuggestion(phone, 'address', 'Bahnhofstr', 'Bahnhofstrasse');
+  await addFromGallery(phone, await showCard(phone, 'photos'), await createSamplePhotos(1));
 
   await phone.setOffline(true);
-  await formFill.submit();
+  await submitForm(phone);
   await expectQueued(phone);
   await phone.restart();
   await expect(getDraft(phone, 'Broken lamp')).toContainText('Not sent');
@@ -92,16 +91,15 @@ test('a link that is revoked during filling gives the reason and keeps the draft
   publicForm,
 }) => {
   const phone = await openPhone({ link: publicForm.url });
-  const formFill = new SwissFieldsPage(phone);
-  await formFill.fillField('damage', 'Broken lamp');
+  await fillField(phone, 'damage', 'Broken lamp');
 
   await publicForm.revokeLink();
-  await formFill.submit();
+  await submitForm(phone);
   await closeConfirmation(phone);
 
   await expect(getDraft(phone, 'Broken lamp')).toContainText('QR code is no longer valid');
   await openDraft(phone, 'Broken lamp');
-  await expect(formFill.getInput('damage')).toHaveValue('Broken lamp');
+  await expect(getInput(phone, 'damage')).toHaveValue('Broken lamp');
 });
 
 test('a published form appears on an open Form List', async ({

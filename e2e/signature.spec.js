@@ -1,18 +1,12 @@
 import sharp from 'sharp';
 import { expectSent } from './pages/confirmationPage.js';
-import { FormFillPage } from './pages/FormFillPage.js';
+import { getButton } from './pages/controls.js';
+import { fillField, getCard, getInput, selectSection, submitForm } from './pages/formFillPage.js';
 import { openForm } from './pages/formListPage.js';
-import {
-  drawSignature,
-  getPad,
-  getReviewButton,
-  saveSignature,
-  signField,
-} from './pages/signaturePage.js';
+import { drawSignature, getPad, saveSignature, signField } from './pages/signaturePage.js';
 import { expect, test } from './support/fixtures.js';
 
 let phone;
-let formFill;
 
 test.beforeEach(async ({ createMember, openPhone, publishForm }) => {
   await publishForm({
@@ -24,16 +18,14 @@ test.beforeEach(async ({ createMember, openPhone, publishForm }) => {
     sections: [{ id: 'closing', title: 'Closing', firstFieldId: 'remarks' }],
   });
   phone = await openPhone({ member: await createMember(), colorScheme: 'dark' });
-  formFill = new FormFillPage(phone);
   await openForm(phone, 'Test form');
-  await formFill.fillField('tenant', 'Rossi');
+  await fillField(phone, 'tenant', 'Rossi');
 });
 
 test('the signature is saved as a PNG of dark ink on white, also in the dark theme', async () => {
-  await signField(phone, formFill.getCard('signature'), 'Luca Rossi');
+  await signField(phone, getCard(phone, 'signature'), 'Luca Rossi');
 
-  const bytes = await formFill
-    .getCard('signature')
+  const bytes = await getCard(phone, 'signature')
     .locator('img')
     .evaluate(async ({ src }) => [...(await (await fetch(src)).bytes())]);
   const image = sharp(Buffer.from(bytes));
@@ -45,22 +37,22 @@ test('the signature is saved as a PNG of dark ink on white, also in the dark the
 });
 
 test('a changed answer blocks Submit until the form is signed again', async () => {
-  await signField(phone, formFill.getCard('signature'), 'Luca Rossi');
-  await formFill.fillField('tenant', 'Keller');
-  await getReviewButton(phone, 'signature.editConfirm').click();
-  await formFill.submit();
-  await expect(formFill.getCard('signature')).toContainText('Changed since signing');
+  await signField(phone, getCard(phone, 'signature'), 'Luca Rossi');
+  await fillField(phone, 'tenant', 'Keller');
+  await getButton(phone, 'review:signature.editConfirm').click();
+  await submitForm(phone);
+  await expect(getCard(phone, 'signature')).toContainText('Changed since signing');
 
-  await getReviewButton(phone, 'signature.signAgain').click();
+  await getButton(phone, 'review:signature.signAgain').click();
   await drawSignature(phone);
   await saveSignature(phone);
-  await formFill.submit();
+  await submitForm(phone);
 
   await expectSent(phone);
 });
 
 test('regression 15: the strokes stay inside the pad when the phone is rotated', async () => {
-  await getReviewButton(phone, 'signature.sign').click();
+  await getButton(phone, 'review:signature.sign').click();
   await drawSignature(phone);
 
   await phone.page.setViewportSize({ width: 844, height: 390 });
@@ -70,10 +62,10 @@ test('regression 15: the strokes stay inside the pad when the phone is rotated',
 });
 
 test('a row of the review jumps to its field', async () => {
-  await formFill.selectSection('Closing');
-  await formFill.getButton('formFill:review').click();
+  await selectSection(phone, 'Closing');
+  await getButton(phone, 'formFill:review').click();
 
   await phone.page.getByRole('button', { name: 'tenant Rossi' }).click();
 
-  await expect(formFill.getInput('tenant')).toBeInViewport();
+  await expect(getInput(phone, 'tenant')).toBeInViewport();
 });

@@ -2,10 +2,26 @@ import { LIMITS } from '@constata/core';
 import { saveReferenceList } from '../functions/lists/listStore.js';
 import { streamResponses } from '../functions/responses/responseStore.js';
 import { expectQueued, expectSent } from './pages/confirmationPage.js';
+import { getButton } from './pages/controls.js';
+import {
+  addRow,
+  closeRow,
+  fillField,
+  getCard,
+  getFieldList,
+  getInput,
+  showCard,
+  submitForm,
+} from './pages/formFillPage.js';
 import { getForm, openForm } from './pages/formListPage.js';
 import { publishLinkedForm } from './pages/linkedForm.js';
 import { joinAsGuest, returnToForm, startSession, waitUntilLive } from './pages/liveSessionPage.js';
-import { SwissFieldsPage } from './pages/SwissFieldsPage.js';
+import {
+  getSuggestion,
+  openPicker,
+  pickLinkedResponse,
+  pickSuggestion,
+} from './pages/swissFieldsPage.js';
 import { expect, test as baseTest } from './support/fixtures.js';
 
 const IBAN = 'CH93 0076 2011 6238 5295 7';
@@ -29,7 +45,7 @@ const test = baseTest.extend({
     });
     const phone = await openPhone({ member });
     await openForm(phone, 'Test form');
-    await provide({ form, phone, formFill: new SwissFieldsPage(phone) });
+    await provide({ form, phone });
   },
 });
 
@@ -40,78 +56,76 @@ async function getSubmittedValues(serverContext, form) {
 }
 
 test('acceptance 4: an IBAN shows its bank, and is invalid with another last digit', async ({
-  draft: { formFill },
+  draft: { phone },
 }) => {
-  await formFill.getInput('iban').pressSequentially(IBAN);
-  await expect(formFill.getCard('iban')).toContainText('Valid · Demo Bank AG');
+  await getInput(phone, 'iban').pressSequentially(IBAN);
+  await expect(getCard(phone, 'iban')).toContainText('Valid · Demo Bank AG');
 
-  await formFill.getInput('iban').press('Backspace');
-  await formFill.getInput('iban').press('8');
+  await getInput(phone, 'iban').press('Backspace');
+  await getInput(phone, 'iban').press('8');
 
-  await expect(formFill.getCard('iban').getByRole('alert')).toContainText('Invalid IBAN');
-  await expect(formFill.getCard('iban')).not.toContainText('Demo Bank AG');
+  await expect(getCard(phone, 'iban').getByRole('alert')).toContainText('Invalid IBAN');
+  await expect(getCard(phone, 'iban')).not.toContainText('Demo Bank AG');
 });
 
 test('acceptance 5: a UID with a bad check digit shows an error and makes no lookup', async ({
-  draft: { phone, formFill },
+  draft: { phone },
 }) => {
   const firstLookup = phone.page.waitForRequest(/lookups\/companies/);
 
-  await formFill.getInput('company').pressSequentially('CHE-123.456.789');
-  await expect(formFill.getCard('company').getByRole('alert')).toContainText('Invalid UID');
+  await getInput(phone, 'company').pressSequentially('CHE-123.456.789');
+  await expect(getCard(phone, 'company').getByRole('alert')).toContainText('Invalid UID');
   // Longer than the debounce, after which a lookup would be sent.
   await phone.page.waitForTimeout(600);
-  await formFill.fillField('company', 'CHE-123.456.788');
+  await fillField(phone, 'company', 'CHE-123.456.788');
 
   expect((await firstLookup).url()).toContain('q=CHE-123.456.788');
-  await expect(formFill.getSuggestion('company', 'Blitzblank Reinigungen AG')).toBeVisible();
+  await expect(getSuggestion(phone, 'company', 'Blitzblank Reinigungen AG')).toBeVisible();
 });
 
 test('acceptance 6: picking an address suggestion fills the postcode and the city', async ({
-  draft: { formFill },
+  draft: { phone },
 }) => {
-  await formFill.fillField('address', 'Bahnhofstr');
-  await expect(formFill.getSuggestion('address', 'Bahnhofstrasse, 6300 Zug')).toBeVisible();
+  await fillField(phone, 'address', 'Bahnhofstr');
+  await expect(getSuggestion(phone, 'address', 'Bahnhofstrasse, 6300 Zug')).toBeVisible();
 
-  await formFill.getSuggestion('address', 'Bahnhofstrasse, 8001 Zürich').click();
+  await getSuggestion(phone, 'address', 'Bahnhofstrasse, 8001 Zürich').click();
 
-  await expect(formFill.getCard('address')).toContainText('8001 Zürich · ZH');
+  await expect(getCard(phone, 'address')).toContainText('8001 Zürich · ZH');
 });
 
-test('a house number is typed straight after picking the street', async ({
-  draft: { phone, formFill },
-}) => {
-  await formFill.pickSuggestion('address', 'seefeld', 'Seefeldstrasse');
+test('a house number is typed straight after picking the street', async ({ draft: { phone } }) => {
+  await pickSuggestion(phone, 'address', 'seefeld', 'Seefeldstrasse');
 
-  await formFill.getButton('swiss:addresses.addHouseNumber').click();
+  await getButton(phone, 'swiss:addresses.addHouseNumber').click();
   await phone.page.keyboard.type('41');
 
-  await expect(formFill.getSuggestion('address', 'Seefeldstrasse 41a, 8008 Zürich')).toBeVisible();
+  await expect(getSuggestion(phone, 'address', 'Seefeldstrasse 41a, 8008 Zürich')).toBeVisible();
 });
 
 test('the cursor stays in the middle of an IBAN while it is corrected', async ({
-  draft: { phone, formFill },
+  draft: { phone },
 }) => {
-  await formFill.fillField('iban', 'CH93 9 2011 6238 5295 7');
-  await formFill.getInput('iban').evaluate(input => input.setSelectionRange(6, 6));
+  await fillField(phone, 'iban', 'CH93 9 2011 6238 5295 7');
+  await getInput(phone, 'iban').evaluate(input => input.setSelectionRange(6, 6));
 
   await phone.page.keyboard.press('Backspace');
   await phone.page.keyboard.type('0076');
 
-  await expect(formFill.getInput('iban')).toHaveValue(IBAN);
+  await expect(getInput(phone, 'iban')).toHaveValue(IBAN);
 });
 
 test('a required address and company typed offline are submitted as unverified', async ({
   serverContext,
-  draft: { form, phone, formFill },
+  draft: { form, phone },
 }) => {
-  await formFill.showCard('address');
+  await showCard(phone, 'address');
   await phone.setOffline(true);
-  await formFill.fillField('address', 'Alp Grüm 2');
-  await formFill.fillField('company', 'Maler Caduff');
-  await expect(formFill.list.getByText('Unavailable offline')).toHaveCount(2);
+  await fillField(phone, 'address', 'Alp Grüm 2');
+  await fillField(phone, 'company', 'Maler Caduff');
+  await expect(getFieldList(phone).getByText('Unavailable offline')).toHaveCount(2);
 
-  await formFill.submit();
+  await submitForm(phone);
   await expectQueued(phone);
   await phone.setOffline(false);
   await expectSent(phone);
@@ -122,20 +136,17 @@ test('a required address and company typed offline are submitted as unverified',
   });
 });
 
-test('the four fields work as table columns', async ({
-  serverContext,
-  draft: { form, phone, formFill },
-}) => {
-  await formFill.pickSuggestion('address', 'via nassa 5', 'Via Nassa 5');
-  await formFill.pickSuggestion('company', 'alpina', 'Alpina Property AG');
+test('the four fields work as table columns', async ({ serverContext, draft: { form, phone } }) => {
+  await pickSuggestion(phone, 'address', 'via nassa 5', 'Via Nassa 5');
+  await pickSuggestion(phone, 'company', 'alpina', 'Alpina Property AG');
 
-  await formFill.addRow('payees');
-  await formFill.pickSuggestion('addressColumn', 'gare 12 lausanne', 'Avenue de la Gare 12');
-  await formFill.pickSuggestion('companyColumn', 'che123456788', 'Blitzblank');
-  await formFill.fillField('ibanColumn', IBAN);
-  await formFill.pickLinkedResponse('linkColumn', 'geneve', LINKED_TITLE);
-  await formFill.closeRow();
-  await formFill.submit();
+  await addRow(phone, 'payees');
+  await pickSuggestion(phone, 'addressColumn', 'gare 12 lausanne', 'Avenue de la Gare 12');
+  await pickSuggestion(phone, 'companyColumn', 'che123456788', 'Blitzblank');
+  await fillField(phone, 'ibanColumn', IBAN);
+  await pickLinkedResponse(phone, 'linkColumn', 'geneve', LINKED_TITLE);
+  await closeRow(phone);
+  await submitForm(phone);
   await expectSent(phone);
 
   const { payees } = await getSubmittedValues(serverContext, form);
@@ -147,25 +158,21 @@ test('the four fields work as table columns', async ({
   });
 });
 
-test('the four fields are shared in a live session', async ({
-  openPhone,
-  draft: { phone, formFill },
-}) => {
+test('the four fields are shared in a live session', async ({ openPhone, draft: { phone } }) => {
   const guest = await openPhone();
-  const guestForm = new SwissFieldsPage(guest);
   await joinAsGuest(guest, await startSession(phone));
   await waitUntilLive(guest);
   await returnToForm(phone);
 
-  await guestForm.pickSuggestion('address', 'via nassa 5', 'Via Nassa 5');
-  await guestForm.pickSuggestion('company', 'alpina', 'Alpina Property AG');
-  await guestForm.fillField('iban', IBAN);
-  await formFill.pickLinkedResponse('link', 'geneve', LINKED_TITLE);
+  await pickSuggestion(guest, 'address', 'via nassa 5', 'Via Nassa 5');
+  await pickSuggestion(guest, 'company', 'alpina', 'Alpina Property AG');
+  await fillField(guest, 'iban', IBAN);
+  await pickLinkedResponse(phone, 'link', 'geneve', LINKED_TITLE);
 
-  await expect(await formFill.showCard('address')).toContainText('6900 Lugano');
-  await expect(await formFill.showCard('company')).toContainText('Alpina Property AG');
-  await expect(await formFill.showCard('iban')).toContainText('Demo Bank AG');
-  const guestLink = await guestForm.showCard('link');
+  await expect(await showCard(phone, 'address')).toContainText('6900 Lugano');
+  await expect(await showCard(phone, 'company')).toContainText('Alpina Property AG');
+  await expect(await showCard(phone, 'iban')).toContainText('Demo Bank AG');
+  const guestLink = await showCard(guest, 'link');
   await expect(guestLink.getByRole('button', { name: LINKED_TITLE })).toBeDisabled();
 });
 
@@ -187,7 +194,7 @@ test('a reference list of the maximum size is searchable offline', async ({
   await phone.restart();
   await openForm(phone, 'Test form');
 
-  await new SwissFieldsPage(phone).openPicker('part');
+  await openPicker(phone, 'part');
   await phone.page.getByRole('searchbox').fill('TUERGRIFF 99999');
 
   await expect(phone.page.getByRole('radio')).toHaveText(['Türgriff 99999']);

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { getButton } from './controls.js';
 
 /** Options of openPhone that give the browser a position in Zurich. */
 export const IN_ZURICH = {
@@ -6,13 +7,9 @@ export const IN_ZURICH = {
   geolocation: { latitude: 47.3769, longitude: 8.5417, accuracy: 4 },
 };
 
-export function getLocationButton({ page, t }, key) {
-  return page.getByRole('button', { name: t(`location:${key}`), exact: true });
-}
-
 /** Opens the map of an empty area field and waits until it shows the site. */
 export async function openAreaMap(phone) {
-  await getLocationButton(phone, 'area.draw').click();
+  await getButton(phone, 'location:area.draw').click();
   await expect(
     phone.page.getByText(phone.t('location:map.gridScale', { meters: 10 })),
   ).toBeVisible();

@@ -1,4 +1,4 @@
-// Each function takes a `phone` of the fixtures. The draft functions also work on Welcome.
+// The draft functions also work on Welcome.
 
 /** A draft without a title shows its form's title; the forms are listed after the drafts. */
 export function getForm({ page }, title) {

@@ -1,16 +1,6 @@
 import { expect } from '@playwright/test';
 import { LINK_BASE_URL, WORKSPACE_HOST } from '../../dev/localInstance.js';
-
-// Each function takes a `phone` of the fixtures.
-
-/** The last match is on the topmost screen or sheet. */
-export function getButton({ page, t }, key, parameters) {
-  return page.getByRole('button', { name: t(key, parameters), exact: true }).last();
-}
-
-export function getText({ page, t }, key, parameters) {
-  return page.getByText(t(key, parameters)).filter({ visible: true }).last();
-}
+import { getText, getTopmostButton } from './controls.js';
 
 export const getLiveBar = ({ page }) =>
   page.getByTestId('live-bar').filter({ visible: true }).last();
@@ -25,20 +15,20 @@ export function waitUntilLive(phone) {
 
 /** Starts a session from Form Fill and returns its code. Session Host stays open. */
 export async function startSession(phone) {
-  await getButton(phone, 'live:start').click();
+  await getTopmostButton(phone, 'live:start').click();
   return phone.page.getByTestId('session-code').textContent();
 }
 
 export async function returnToForm(phone) {
-  await getButton(phone, 'live:backToForm').click();
+  await getTopmostButton(phone, 'live:backToForm').click();
   await waitUntilLive(phone);
 }
 
 /** Ends the session from Session Host. */
 export async function endSession(phone) {
-  await getButton(phone, 'live:end.action').click();
+  await getTopmostButton(phone, 'live:end.action').click();
   await expect(getText(phone, 'live:end.title')).toBeVisible();
-  await getButton(phone, 'live:end.action').click();
+  await getTopmostButton(phone, 'live:end.action').click();
   await expect(getText(phone, 'live:end.done')).toBeVisible();
 }
 
@@ -51,7 +41,7 @@ export async function fillJoinForm({ page, t }, code, displayName = 'Luca Rossi'
 
 /** Tries to join from Welcome as a guest. */
 export async function joinAsGuest(phone, code, displayName) {
-  await getButton(phone, 'welcome.join').click();
+  await getTopmostButton(phone, 'welcome.join').click();
   await fillJoinForm(phone, code, displayName);
-  await getButton(phone, 'live:join.submit').click();
+  await getTopmostButton(phone, 'live:join.submit').click();
 }

@@ -1,10 +1,7 @@
 import { expect } from '@playwright/test';
+import { getButton } from './controls.js';
 
-// Each function takes a `phone` of the fixtures; `card` is a field card of FormFillPage.
-
-export function getMediaButton({ page, t }, key, parameters, parent = page) {
-  return parent.getByRole('button', { name: t(`media:${key}`, parameters), exact: true });
-}
+// `card` is a result of getCard in formFillPage.js.
 
 /** Returns the tile of the photo or video `number` (1-based), whatever its caption. */
 export function getTile({ t }, card, fieldType, number) {
@@ -17,15 +14,15 @@ export function getTile({ t }, card, fieldType, number) {
 export async function addFromGallery(phone, card, files, fieldType = 'photo') {
   const tiles = getTile(phone, card, fieldType, '\\d+');
   const previousCount = await tiles.count();
-  await getMediaButton(phone, `${fieldType}.add`, {}, card).click();
+  await getButton(phone, `media:${fieldType}.add`, {}, card).click();
   const chooserEvent = phone.page.waitForEvent('filechooser');
-  await getMediaButton(phone, 'chooseFromGallery').click();
+  await getButton(phone, 'media:chooseFromGallery').click();
   await (await chooserEvent).setFiles(files);
   await expect(tiles.nth(previousCount + files.length - 1)).toBeVisible();
 }
 
 export async function startRecording(phone, card, minSeconds) {
-  await getMediaButton(phone, 'voice.capture', {}, card).click();
+  await getButton(phone, 'media:voice.capture', {}, card).click();
   const getSeconds = async () =>
     Number((await phone.page.getByRole('timer').textContent()).split(':')[1]);
   await expect.poll(getSeconds, { intervals: [200] }).toBeGreaterThanOrEqual(minSeconds);

@@ -1,13 +1,12 @@
 import { API_BASE_URL } from '../../dev/scripts/environment.js';
 import { flatHandoverForm } from '../../dev/seed/forms/flatHandoverForm.js';
-import { FormFillPage } from '../pages/FormFillPage.js';
+import { getText, getTopmostButton } from '../pages/controls.js';
+import { fillField, showCard } from '../pages/formFillPage.js';
 import { openForm, searchFormList } from '../pages/formListPage.js';
 import {
   fillJoinForm,
-  getButton,
   getJoinLink,
   getLiveBar,
-  getText,
   joinAsGuest,
   returnToForm,
   startSession,
@@ -25,13 +24,13 @@ async function openHandover({ createMember, openPhone }) {
   const title = flatHandoverForm.title[phone.language];
   await searchFormList(phone, title);
   await openForm(phone, title);
-  return { ...phone, form: new FormFillPage(phone) };
+  return phone;
 }
 
 test('joining', async ({ openPhone }) => {
   const phone = await openPhone();
-  const submitForm = () => getButton(phone, 'live:join.submit').click();
-  await getButton(phone, 'welcome.join').click();
+  const submitForm = () => getTopmostButton(phone, 'live:join.submit').click();
+  await getTopmostButton(phone, 'welcome.join').click();
   await captureWithText(phone, 'join-empty', 'live:join.title');
 
   await submitForm();
@@ -49,14 +48,14 @@ test('joining', async ({ openPhone }) => {
 
 test('starting', async ({ createMember, openPhone }) => {
   const host = await openHandover({ createMember, openPhone });
-  await expect(getButton(host, 'live:start')).toBeVisible();
+  await expect(getTopmostButton(host, 'live:start')).toBeVisible();
   await host.setOffline(true);
-  await getButton(host, 'live:start').click();
+  await getTopmostButton(host, 'live:start').click();
   await captureWithText(host, 'host-offline', 'live:startFailures.offline.title');
 
   await host.setOffline(false);
   const startRoute = new Promise(resolve => host.page.route('**/api/sessions', resolve));
-  await getButton(host, 'retry').click();
+  await getTopmostButton(host, 'retry').click();
   await captureWithText(host, 'host-starting', 'live:starting');
 
   await (await startRoute).continue();
@@ -70,45 +69,44 @@ test('starting', async ({ createMember, openPhone }) => {
 test('filling in together', async ({ createMember, openPhone, request }) => {
   test.slow();
   const host = await openHandover({ createMember, openPhone });
-  await host.form.fillField('flat', '3.5, 2. OG');
+  await fillField(host, 'flat', '3.5, 2. OG');
   const code = await startSession(host);
   const guest = await openPhone();
-  const guestForm = new FormFillPage(guest);
   await joinAsGuest(guest, code);
   await waitUntilLive(guest);
   await request.post(`${API_BASE_URL}/sessions/join`, {
     data: { code, displayName: 'Marie Favre' },
   });
-  await guestForm.fillField('tenantName', 'Luca Rossi');
+  await fillField(guest, 'tenantName', 'Luca Rossi');
   await host.page.getByText('Marie Favre').scrollIntoViewIfNeeded();
   await captureScreenshot(host, 'host-participants');
 
   await returnToForm(host);
-  await host.form.showCard('tenantName');
+  await showCard(host, 'tenantName');
   await captureScreenshot(host, 'form');
 
   await guest.setOffline(true);
-  await guestForm.fillField('tenantName', 'L. Rossi');
+  await fillField(guest, 'tenantName', 'L. Rossi');
   await captureWithText(guest, 'form-reconnecting', 'live:bar.reconnecting');
   await getLiveBar(guest).click();
   await captureWithText(guest, 'participant-reconnecting', 'live:reconnectingHint');
-  await getButton(guest, 'live:backToForm').click();
+  await getTopmostButton(guest, 'live:backToForm').click();
 
-  await host.form.fillField('tenantName', 'Luca & Sara Rossi');
+  await fillField(host, 'tenantName', 'Luca & Sara Rossi');
   await guest.setOffline(false);
   await captureWithText(guest, 'form-conflict', 'live:conflicts.show');
   await expect(getText(guest, 'live:conflicts.show')).toBeHidden();
-  await getButton(guest, 'live:conflicts.notice', { count: 1 }).click();
+  await getTopmostButton(guest, 'live:conflicts.notice', { count: 1 }).click();
   await captureWithText(guest, 'conflicts', 'live:conflicts.title');
-  await getButton(guest, 'live:conflicts.keep').click();
+  await getTopmostButton(guest, 'live:conflicts.keep').click();
   await expect(getText(guest, 'live:conflicts.title')).toBeHidden();
 
   await guest.setOffline(true);
-  await guestForm.fillField('flat', '3.5, 3. OG');
+  await fillField(guest, 'flat', '3.5, 3. OG');
   await getLiveBar(host).click();
-  await getButton(host, 'live:end.action').click();
+  await getTopmostButton(host, 'live:end.action').click();
   await captureWithText(host, 'end-warning', 'live:end.title');
-  await getButton(host, 'live:end.action').click();
+  await getTopmostButton(host, 'live:end.action').click();
   await expect(getText(host, 'live:end.done')).toBeVisible();
 
   await guest.setOffline(false);
@@ -121,8 +119,8 @@ test('removing a guest', async ({ createMember, openPhone }) => {
   await joinAsGuest(guest, await startSession(host));
   await waitUntilLive(guest);
 
-  await getButton(host, 'live:participants.remove', { name: 'Luca Rossi' }).click();
+  await getTopmostButton(host, 'live:participants.remove', { name: 'Luca Rossi' }).click();
   await captureWithText(host, 'remove-question', 'live:remove.message');
-  await getButton(host, 'live:remove.action').click();
+  await getTopmostButton(host, 'live:remove.action').click();
   await captureWithText(guest, 'ended-removed', 'live:ended.removed.title');
 });

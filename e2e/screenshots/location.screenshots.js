@@ -1,11 +1,10 @@
 import {
   denyLocationPermission,
-  getLocationButton,
   IN_ZURICH,
   openAreaMap,
   tapVertices,
 } from '../pages/areaMapPage.js';
-import { FormFillPage } from '../pages/FormFillPage.js';
+import { getButton } from '../pages/controls.js';
 import { openForm } from '../pages/formListPage.js';
 import { captureScreenshot, expect, test } from '../support/fixtures.js';
 
@@ -39,13 +38,12 @@ test('position and area', async ({ createMember, openPhone, publishForm }) => {
   await publishForm(FORM);
   const phone = await openPhone({ member: await createMember(), ...IN_ZURICH });
   const { page, t } = phone;
-  const formFill = new FormFillPage(phone);
   await openForm(phone, FORM.title[phone.language]);
-  await expect(getLocationButton(phone, 'position.record')).toBeVisible();
+  await expect(getButton(phone, 'location:position.record')).toBeVisible();
   await captureScreenshot(phone, 'empty');
 
-  await getLocationButton(phone, 'position.record').click();
-  await expect(getLocationButton(phone, 'position.update')).toBeVisible();
+  await getButton(phone, 'location:position.record').click();
+  await expect(getButton(phone, 'location:position.update')).toBeVisible();
   await openAreaMap(phone);
   await captureScreenshot(phone, 'map-empty');
   await tapVertices(phone, [
@@ -58,10 +56,10 @@ test('position and area', async ({ createMember, openPhone, publishForm }) => {
   await captureScreenshot(phone, 'map-open');
   await tapVertices(phone, [[0.9, 0.75]]);
   await captureScreenshot(phone, 'map-crossing');
-  await formFill.getButton('common:undo').click();
-  await getLocationButton(phone, 'map.close').click();
+  await getButton(phone, 'common:undo').click();
+  await getButton(phone, 'location:map.close').click();
   await captureScreenshot(phone, 'map-closed');
-  await formFill.getButton('common:done').click();
+  await getButton(phone, 'common:done').click();
   await expect(page.getByTestId('area-canvas')).toHaveCount(0);
   await captureScreenshot(phone, 'filled');
 
@@ -75,7 +73,7 @@ test('position and area', async ({ createMember, openPhone, publishForm }) => {
       return () => {};
     };
   });
-  await getLocationButton(phone, 'position.update').click();
+  await getButton(phone, 'location:position.update').click();
   await expect(page.getByText(t('location:position.searching'))).toBeVisible();
   await captureScreenshot(phone, 'searching');
   await page.evaluate(() => window.timeOutSearch());
@@ -83,8 +81,8 @@ test('position and area', async ({ createMember, openPhone, publishForm }) => {
   await captureScreenshot(phone, 'timeout');
 
   await denyLocationPermission(phone);
-  await getLocationButton(phone, 'position.remove').click();
-  await formFill.getButton('common:retry').click();
-  await expect(formFill.getButton('common:openSettings')).toBeVisible();
+  await getButton(phone, 'location:position.remove').click();
+  await getButton(phone, 'common:retry').click();
+  await expect(getButton(phone, 'common:openSettings')).toBeVisible();
   await captureScreenshot(phone, 'denied');
 });

@@ -1,14 +1,9 @@
-import { FormFillPage } from '../pages/FormFillPage.js';
+import { getButton } from '../pages/controls.js';
+import { showCard, submitForm } from '../pages/formFillPage.js';
 import { openDraft, openForm } from '../pages/formListPage.js';
 import { closeConfirmation } from '../pages/confirmationPage.js';
 import { returnToForm, startSession } from '../pages/liveSessionPage.js';
-import {
-  addFromGallery,
-  drawAnnotation,
-  getMediaButton,
-  getTile,
-  startRecording,
-} from '../pages/mediaPage.js';
+import { addFromGallery, drawAnnotation, getTile, startRecording } from '../pages/mediaPage.js';
 import { createSamplePhotos, createSampleVideo } from '../pages/sampleMedia.js';
 import { captureScreenshot, expect, test } from '../support/fixtures.js';
 
@@ -40,23 +35,21 @@ const FORM = {
 };
 
 let phone;
-let formFill;
 
 test.beforeEach(async ({ createMember, openPhone, publishForm }) => {
   await publishForm(FORM);
   phone = await openPhone({ member: await createMember() });
-  formFill = new FormFillPage(phone);
   await openForm(phone, FORM.title[phone.language]);
 });
 
 test('photos', async () => {
   const { page, t } = phone;
-  const card = await formFill.showCard('photos');
+  const card = await showCard(phone, 'photos');
   await captureScreenshot(phone, 'empty');
   await addFromGallery(phone, card, await createSamplePhotos(4));
 
   await getTile(phone, card, 'photo', 1).click();
-  await getMediaButton(phone, 'annotation.title').click();
+  await getButton(phone, 'media:annotation.title').click();
   await drawAnnotation(phone, 'circle', [
     [0.51, 0.17],
     [0.74, 0.6],
@@ -74,37 +67,37 @@ test('photos', async () => {
     [0.8, 0.84],
   ]);
   await captureScreenshot(phone, 'annotation');
-  await formFill.getButton('common:done').click();
+  await getButton(phone, 'common:done').click();
   await page.getByRole('textbox').fill('Fissure, 40 cm');
   await captureScreenshot(phone, 'viewer');
-  await formFill.getButton('common:close').click();
+  await getButton(phone, 'common:close').click();
   await captureScreenshot(phone, 'photos');
 
-  await getMediaButton(phone, 'photo.remove', { number: 4 }).click();
+  await getButton(phone, 'media:photo.remove', { number: 4 }).click();
   await captureScreenshot(phone, 'removed');
 });
 
 test('video and voice note', async () => {
-  const videoCard = await formFill.showCard('video');
+  const videoCard = await showCard(phone, 'video');
   await addFromGallery(phone, videoCard, [await createSampleVideo(phone)], 'video');
-  await getMediaButton(phone, 'video.add').click();
+  await getButton(phone, 'media:video.add').click();
   await captureScreenshot(phone, 'source-menu');
-  await formFill.getButton('common:close').click();
+  await getButton(phone, 'common:close').click();
   await getTile(phone, videoCard, 'video', 1).click();
   await expect(phone.page.locator('video')).toBeVisible();
   await captureScreenshot(phone, 'video-viewer');
-  await formFill.getButton('common:close').click();
+  await getButton(phone, 'common:close').click();
 
-  await startRecording(phone, await formFill.showCard('note'), 4);
+  await startRecording(phone, await showCard(phone, 'note'), 4);
   await captureScreenshot(phone, 'recording');
-  await getMediaButton(phone, 'recorder.save').click();
+  await getButton(phone, 'media:recorder.save').click();
   await phone.page.getByRole('slider').click();
-  await formFill.showCard('note');
+  await showCard(phone, 'note');
   await captureScreenshot(phone, 'voice-note');
 });
 
 test('denied permissions', async () => {
-  await formFill.showCard('photos');
+  await showCard(phone, 'photos');
   await phone.page.evaluate(() =>
     localStorage.setItem('preview.deniedPermissions', 'camera,microphone'),
   );
@@ -114,31 +107,31 @@ test('denied permissions', async () => {
 
 test('uploading', async () => {
   const { page, t } = phone;
-  await addFromGallery(phone, await formFill.showCard('photos'), await createSamplePhotos(3));
+  await addFromGallery(phone, await showCard(phone, 'photos'), await createSamplePhotos(3));
   let stalledUrl;
   await page.route('**/api/media/*/chunks/*', (route, request) => {
     stalledUrl ??= request.url();
     return request.url() !== stalledUrl && route.continue();
   });
-  await formFill.submit();
+  await submitForm(phone);
   const progressText = t('media:uploadProgress', { uploadedCount: 2, count: 3 });
   await expect(page.getByText(progressText).last()).toBeVisible();
   await captureScreenshot(phone, 'uploading');
   await closeConfirmation(phone);
   await openDraft(phone, progressText);
-  await formFill.showCard('photos');
+  await showCard(phone, 'photos');
   await captureScreenshot(phone, 'read-only');
 });
 
 test('missing file', async () => {
   const { page, t, language } = phone;
-  await addFromGallery(phone, await formFill.showCard('photos'), await createSamplePhotos(1));
+  await addFromGallery(phone, await showCard(phone, 'photos'), await createSamplePhotos(1));
   await page.evaluate(() => window.services.adapters.fileSystem.deletePath('media'));
-  await formFill.submit();
+  await submitForm(phone);
   await expect(page.getByText(t('formList:refusals.mediaMissing')).last()).toBeVisible();
   await phone.restart();
   await openDraft(phone, FORM.title[language]);
-  const card = await formFill.showCard('photos');
+  const card = await showCard(phone, 'photos');
   await captureScreenshot(phone, 'missing-file');
   await getTile(phone, card, 'photo', 1).click();
   await captureScreenshot(phone, 'viewer-failed');
@@ -148,7 +141,7 @@ test('not shared yet', async () => {
   await startSession(phone);
   await returnToForm(phone);
   await phone.setOffline(true);
-  const card = await formFill.showCard('photos');
+  const card = await showCard(phone, 'photos');
   await addFromGallery(phone, card, await createSamplePhotos(1));
   await expect(card).toContainText(phone.t('media:sharing.failed'));
   await captureScreenshot(phone, 'not-shared');

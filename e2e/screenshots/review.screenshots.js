@@ -1,7 +1,8 @@
 import { seedForms } from '../../dev/seed/forms/index.js';
-import { FormFillPage } from '../pages/FormFillPage.js';
+import { getButton, goBack } from '../pages/controls.js';
+import { fillField, getInput, selectSection, showCard } from '../pages/formFillPage.js';
 import { openForm } from '../pages/formListPage.js';
-import { drawSignature, getPad, getReviewButton, saveSignature } from '../pages/signaturePage.js';
+import { drawSignature, getPad, saveSignature } from '../pages/signaturePage.js';
 import { captureScreenshot, expect, test } from '../support/fixtures.js';
 
 const HANDOVER = seedForms.find(form => form.id === 'flat-handover');
@@ -36,13 +37,13 @@ function applyRemoteValues({ page }, valuesByPath) {
 test('review and signature', async ({ createMember, openPhone }) => {
   const phone = await openPhone({ member: await createMember() });
   const { page, t, language } = phone;
-  const formFill = new FormFillPage(phone);
   await openForm(phone, HANDOVER.title[language]);
-  await formFill.selectSection(HANDOVER.sections.at(-1).title[language]);
-  await getReviewButton(
+  await selectSection(phone, HANDOVER.sections.at(-1).title[language]);
+  await getButton(
     phone,
-    'signature.sign',
-    await formFill.showCard('tenantSignature'),
+    'review:signature.sign',
+    {},
+    await showCard(phone, 'tenantSignature'),
   ).click();
   await expect(getPad(phone)).toBeVisible();
   await captureScreenshot(phone, 'pad-empty');
@@ -52,9 +53,9 @@ test('review and signature', async ({ createMember, openPhone }) => {
   await page.getByRole('button', { name: t('review:pad.review') }).click();
   await expect(page.getByTestId('review-list')).toBeVisible();
   await captureScreenshot(phone, 'covered-answers');
-  await formFill.goBack();
+  await goBack(phone);
   await drawSignature(phone);
-  await formFill.getButton('common:save').click();
+  await getButton(phone, 'common:save').click();
   await captureScreenshot(phone, 'pad-name-missing');
 
   await page.getByLabel(t('review:pad.name')).fill('Luca Rossi');
@@ -64,18 +65,18 @@ test('review and signature', async ({ createMember, openPhone }) => {
   await captureScreenshot(phone, 'pad-landscape');
   await page.setViewportSize({ width, height });
   await saveSignature(phone);
-  await formFill.showCard('tenantSignature');
+  await showCard(phone, 'tenantSignature');
   await captureScreenshot(phone, 'signed');
 
-  await formFill.fillField('remarks', 'X');
-  await expect(getReviewButton(phone, 'signature.editConfirm')).toBeVisible();
+  await fillField(phone, 'remarks', 'X');
+  await expect(getButton(phone, 'review:signature.editConfirm')).toBeVisible();
   await captureScreenshot(phone, 'edit-question');
-  await getReviewButton(phone, 'signature.editConfirm').click();
-  await expect(formFill.getInput('remarks')).toHaveValue('X');
-  await formFill.showCard('tenantSignature');
+  await getButton(phone, 'review:signature.editConfirm').click();
+  await expect(getInput(phone, 'remarks')).toHaveValue('X');
+  await showCard(phone, 'tenantSignature');
   await captureScreenshot(phone, 'changed-since-signing');
 
-  await formFill.getButton('formFill:review').click();
+  await getButton(phone, 'formFill:review').click();
   await expect(page.getByTestId('review-list')).toBeVisible();
   await captureScreenshot(phone, 'incomplete');
 });
@@ -95,8 +96,8 @@ test('a signature field that another participant hides', async ({
   });
   const phone = await openPhone({ member: await createMember() });
   await openForm(phone, 'Test form');
-  await new FormFillPage(phone).fillField('tenant', 'Luca Rossi');
-  await getReviewButton(phone, 'signature.sign').click();
+  await fillField(phone, 'tenant', 'Luca Rossi');
+  await getButton(phone, 'review:signature.sign').click();
   await expect(getPad(phone)).toBeVisible();
 
   await applyRemoteValues(phone, { tenant: null });

@@ -3,16 +3,10 @@ import { HANDOVER } from '../../dev/testing/serverHandover.js';
 import { RESOURCES } from '../../functions/resources.js';
 import { submitResponse } from '../../functions/responses/submitResponse.js';
 import { closeConfirmation, expectSent } from '../pages/confirmationPage.js';
-import { FormFillPage } from '../pages/FormFillPage.js';
+import { getText, getTopmostButton, goBack } from '../pages/controls.js';
+import { fillField, submitForm } from '../pages/formFillPage.js';
 import { openForm } from '../pages/formListPage.js';
-import {
-  endSession,
-  getButton,
-  getText,
-  joinAsGuest,
-  startSession,
-  waitUntilLive,
-} from '../pages/liveSessionPage.js';
+import { endSession, joinAsGuest, startSession, waitUntilLive } from '../pages/liveSessionPage.js';
 import { captureScreenshot, expect, test } from '../support/fixtures.js';
 
 const ADDRESSES = ['Via Nassa 5, Lugano', 'Rue du Lac 12, Vevey', 'Seefeldstrasse 41, Zürich'];
@@ -34,9 +28,9 @@ test('Sent', async ({ createMember, openPhone, publishForm, serverContext }) => 
   });
   const phone = await openPhone({ member });
   const { page } = phone;
-  await expect(getButton(phone, 'sent:title')).toBeVisible();
+  await expect(getTopmostButton(phone, 'sent:title')).toBeVisible();
   await captureScreenshot(phone, 'entry');
-  await getButton(phone, 'sent:title').click();
+  await getTopmostButton(phone, 'sent:title').click();
   await expect(getText(phone, 'sent:empty.title')).toBeVisible();
   await captureScreenshot(phone, 'empty');
 
@@ -66,17 +60,16 @@ test('Sent', async ({ createMember, openPhone, publishForm, serverContext }) => 
   await expect(page.getByTestId('review-list')).toBeVisible();
   await captureScreenshot(phone, 'response');
 
-  await getButton(phone, 'sent:report.share').click();
+  await getTopmostButton(phone, 'sent:report.share').click();
   await expect(getText(phone, 'sent:report.language')).toBeInViewport();
   await captureScreenshot(phone, 'report-language');
 });
 
 test('copies', async ({ openPhone }) => {
   const phone = await openPhone({ link: PUBLIC_FORM_LINK });
-  const formFill = new FormFillPage(phone);
-  await formFill.fillField('location', 'Seefeldstrasse 41, Lift');
-  await formFill.fillField('description', 'E3');
-  await formFill.submit();
+  await fillField(phone, 'location', 'Seefeldstrasse 41, Lift');
+  await fillField(phone, 'description', 'E3');
+  await submitForm(phone);
   await expectSent(phone);
   await captureScreenshot(phone, 'confirmation');
 
@@ -84,10 +77,10 @@ test('copies', async ({ openPhone }) => {
   await captureScreenshot(phone, 'welcome');
 
   await getText(phone, 'sent:receipts.title').click();
-  await expect(getButton(phone, 'sent:report.save')).toBeVisible();
+  await expect(getTopmostButton(phone, 'sent:report.save')).toBeVisible();
   await captureScreenshot(phone, 'copies');
 
-  await formFill.goBack();
+  await goBack(phone);
   await phone.page.route('**/api/receipt', route =>
     route.fulfill({ status: 403, json: { error: { code: 'receiptRevoked' } } }),
   );

@@ -1,9 +1,16 @@
 import { buildText } from '../../dev/seed/forms/buildText.js';
 import { closeConfirmation } from '../pages/confirmationPage.js';
+import { getButton } from '../pages/controls.js';
+import { fillField, getInput, showCard, submitForm } from '../pages/formFillPage.js';
 import { openDraft, openForm } from '../pages/formListPage.js';
 import { publishLinkedForm } from '../pages/linkedForm.js';
 import { joinAsGuest, startSession, waitUntilLive } from '../pages/liveSessionPage.js';
-import { SwissFieldsPage } from '../pages/SwissFieldsPage.js';
+import {
+  getSuggestion,
+  openPicker,
+  pickLinkedResponse,
+  pickSuggestion,
+} from '../pages/swissFieldsPage.js';
 import { captureScreenshot, expect, test } from '../support/fixtures.js';
 
 const TITLE = buildText('Final invoice', 'Schlussabrechnung', 'Décompte final', 'Conteggio finale');
@@ -21,7 +28,6 @@ const LINKED_TITLES = [
 ];
 
 let phone;
-let formFill;
 
 test.beforeEach(async ({ serverContext, createMember, publishForm, openPhone }) => {
   const member = await createMember();
@@ -38,13 +44,12 @@ test.beforeEach(async ({ serverContext, createMember, publishForm, openPhone }) 
     ],
   });
   phone = await openPhone({ member });
-  formFill = new SwissFieldsPage(phone);
   await openForm(phone, TITLE[phone.language]);
 });
 
 /** Waits for the text of `textKey`, if given, and captures the screen with the card at its top. */
 async function captureCard(fieldId, state, textKey) {
-  const card = await formFill.showCard(fieldId);
+  const card = await showCard(phone, fieldId);
   await expect(card).toContainText(textKey ? phone.t(textKey) : '');
   await card.evaluate(element => element.parentElement.scrollIntoView({ block: 'start' }));
   await captureScreenshot(phone, `${fieldId}-${state}`);
@@ -61,51 +66,51 @@ function replaceNextLookup(handleRoute) {
 
 test('filling in', async () => {
   await captureCard('address', 'empty');
-  await formFill.fillField('address', 'Bahnhofstr');
+  await fillField(phone, 'address', 'Bahnhofstr');
   await captureCard('address', 'suggestions', 'swiss:keepText');
-  await formFill.pickSuggestion('address', 'seefeld', 'Seefeldstrasse');
+  await pickSuggestion(phone, 'address', 'seefeld', 'Seefeldstrasse');
   await captureCard('address', 'street');
-  await formFill.getButton('swiss:addresses.addHouseNumber').click();
+  await getButton(phone, 'swiss:addresses.addHouseNumber').click();
   await phone.page.keyboard.type('41');
   await captureCard('address', 'house-numbers', 'swiss:keepText');
-  await formFill.getSuggestion('address', 'Seefeldstrasse 41').click();
+  await getSuggestion(phone, 'address', 'Seefeldstrasse 41').click();
 
-  await formFill.fillField('company', 'reinig');
+  await fillField(phone, 'company', 'reinig');
   await captureCard('company', 'suggestions', 'swiss:keepText');
-  await formFill.getSuggestion('company', 'Blitzblank').click();
-  await formFill.fillField('iban', 'CH9300762011');
+  await getSuggestion(phone, 'company', 'Blitzblank').click();
+  await fillField(phone, 'iban', 'CH9300762011');
   await captureCard('iban', 'incomplete');
-  await formFill.fillField('iban', 'CH9300762011623852957');
-  await formFill.pickLinkedResponse('link', 'seefeld', 'Seefeldstrasse 41');
+  await fillField(phone, 'iban', 'CH9300762011623852957');
+  await pickLinkedResponse(phone, 'link', 'seefeld', 'Seefeldstrasse 41');
   await captureCard('iban', 'valid');
   await captureCard('address', 'picked');
 
   await phone.setOffline(true);
-  await formFill.submit();
+  await submitForm(phone);
   await closeConfirmation(phone);
   await openDraft(phone, 'Seefeldstrasse 41');
   await captureCard('address', 'read-only');
 });
 
 test('errors and failures', async () => {
-  await formFill.fillField('iban', 'DE89370400440532013000');
+  await fillField(phone, 'iban', 'DE89370400440532013000');
   await captureCard('iban', 'bank-unknown', 'swiss:iban.bankUnknown');
-  await formFill.fillField('iban', 'CH9300762011623852958');
-  await formFill.fillField('company', 'CHE-123.456.789');
+  await fillField(phone, 'iban', 'CH9300762011623852958');
+  await fillField(phone, 'company', 'CHE-123.456.789');
   await captureCard('company', 'invalid', 'swiss:errors.uidInvalid');
 
   await replaceNextLookup(() => {});
   const pendingLookup = phone.page.waitForRequest(/lookups\/addresses/);
-  await formFill.fillField('address', 'Chalet');
+  await fillField(phone, 'address', 'Chalet');
   await pendingLookup;
   await captureCard('address', 'loading');
-  await formFill.fillField('address', 'Chalet Edelweiss');
+  await fillField(phone, 'address', 'Chalet Edelweiss');
   await captureCard('address', 'no-match', 'swiss:addresses.noMatch');
   await replaceNextLookup(route => route.abort());
-  await formFill.fillField('address', 'Chalet Edelweiss 2');
+  await fillField(phone, 'address', 'Chalet Edelweiss 2');
   await captureCard('address', 'failed', 'swiss:searchFailed');
   await phone.setOffline(true);
-  await formFill.getInput('address').blur();
+  await getInput(phone, 'address').blur();
   await captureCard('address', 'offline', 'swiss:offline');
 });
 
@@ -113,7 +118,7 @@ test('linked form picker', async () => {
   const searchInput = phone.page.getByRole('searchbox');
   await replaceNextLookup(() => {});
   const pendingLookup = phone.page.waitForRequest(/lookups\/responses.*q=/);
-  await formFill.openPicker('link');
+  await openPicker(phone, 'link');
   await pendingLookup;
   await captureScreenshot(phone, 'link-loading');
 
@@ -136,6 +141,6 @@ test('as a guest', async ({ openPhone }) => {
   const guest = await openPhone();
   await joinAsGuest(guest, await startSession(phone));
   await waitUntilLive(guest);
-  await new SwissFieldsPage(guest).showCard('link');
+  await showCard(guest, 'link');
   await captureScreenshot(guest, 'link-members-only');
 });

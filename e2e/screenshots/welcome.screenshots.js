@@ -1,10 +1,9 @@
 import { PUBLIC_FORM_LINK } from '../../dev/localInstance.js';
 import { renderQrCodePng } from '../../functions/publicLinks/poster.js';
+import { goBack } from '../pages/controls.js';
 import { getDraft } from '../pages/formListPage.js';
 import { openScannerFromWelcome, scanImage } from '../pages/scannerPage.js';
 import { captureScreenshot, expect, test } from '../support/fixtures.js';
-
-const goBack = ({ page, t }) => page.getByRole('button', { name: t('back'), exact: true }).click();
 
 test('Welcome and Scanner', async ({ openPhone }) => {
   const phone = await openPhone();
