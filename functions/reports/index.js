@@ -8,13 +8,14 @@ import { idSchema, parseInput } from '../http/validation.js';
 import { responseSearchSchema, searchResponses } from '../responses/responseSearch.js';
 import { canReadResponse, getResponse } from '../responses/responseStore.js';
 import { deleteReceipts, findReceiptResponse, issueAnonymousReceipt } from './receipts.js';
-import { deleteExpiredReports, deleteReports, getReport } from './reportStore.js';
+import { createReportLoader, deleteExpiredReports, deleteReports } from './reportStore.js';
 import { loadResponseContent } from './responseContent.js';
 
 const languageSchema = z.enum(LANGUAGES);
 
 function createRouter(context) {
   const requireMember = requireCaller(context, ['member']);
+  const getReport = createReportLoader(context);
 
   async function getMemberCopy({ caller, params }) {
     const response = await getResponse(context, parseInput(idSchema, params.responseId));
@@ -34,7 +35,7 @@ function createRouter(context) {
 
   async function getRequestedReport(request, getCopy) {
     const copy = await getCopy(request);
-    return getReport(context, copy, parseInput(languageSchema, request.params.language));
+    return getReport(copy, parseInput(languageSchema, request.params.language));
   }
 
   const describeReport = getCopy => async (request, reply) => {

@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@constata/core';
+import pLimit from 'p-limit';
 import { createDocumentOnce } from '../storage/documents.js';
 import { calculateSha256 } from '../storage/hashing.js';
 import { loadResponseContent } from './responseContent.js';
 
 // A report can be rendered again, so it is stored only for ranged downloads and early repeats.
 const REPORT_RETENTION_MS = 7 * DAY_MS;
+// A report with 500 photos takes a few hundred MB of the function's memory.
+const PARALLEL_RENDERING_COUNT = 2;
 
 function getReports({ firestore }) {
   return firestore.collection('reports');
@@ -29,18 +32,26 @@ async function storeReport(context, reference, copy, language) {
 }
 
 /**
- * Returns `{ blobId, bytes, sha256 }` of the PDF for `copy` (`{ response, hasHostOnlyFields }`) in
- * `language`, rendering it if it is not stored.
+ * Returns `getReport(copy, language)`, which resolves to `{ blobId, bytes, sha256 }` of the PDF for
+ * `copy` (`{ response, hasHostOnlyFields }`), rendering it if it is not stored.
  */
-export async function getReport(context, copy, language) {
-  const variant = copy.hasHostOnlyFields ? 'full' : 'shared';
-  const reference = getReports(context).doc(`${copy.response.id}.${variant}.${language}`);
-  const snapshot = await reference.get();
-  if (snapshot.exists) {
-    return snapshot.data();
-  }
-  await storeReport(context, reference, copy, language);
-  return (await reference.get()).data();
+export function createReportLoader(context) {
+  const limitRendering = pLimit(PARALLEL_RENDERING_COUNT);
+
+  return async function getReport(copy, language) {
+    const variant = copy.hasHostOnlyFields ? 'full' : 'shared';
+    const reference = getReports(context).doc(`${copy.response.id}.${variant}.${language}`);
+    const findReport = async () => (await reference.get()).data();
+
+    // An earlier request in the queue may have stored the same report.
+    async function renderIfMissing() {
+      if (!(await findReport())) {
+        await storeReport(context, reference, copy, language);
+      }
+      return findReport();
+    }
+    return (await findReport()) ?? limitRendering(renderIfMissing);
+  };
 }
 
 async function deleteMatchingReports(context, query) {

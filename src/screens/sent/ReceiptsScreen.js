@@ -12,6 +12,7 @@ import {
 import { ReceiptCard } from '../../components/reports/ReceiptCard';
 import { useServices } from '../../hooks/useServices';
 import { selectReceipts } from '../../store/receiptsSlice';
+import { CenteredContent } from './CenteredContent';
 
 /** The copies of the public forms and live sessions that were filled in without an account. */
 export function ReceiptsScreen() {
@@ -44,11 +45,13 @@ export function ReceiptsScreen() {
   return (
     <Screen header={header}>
       {receipts.length === 0 && (
-        <EmptyState
-          icon="documents-outline"
-          title={t('receipts.empty.title')}
-          hint={t('receipts.empty.hint')}
-        />
+        <CenteredContent>
+          <EmptyState
+            icon="documents-outline"
+            title={t('receipts.empty.title')}
+            hint={t('receipts.empty.hint')}
+          />
+        </CenteredContent>
       )}
       {receipts.map(receipt => (
         <ReceiptCard

@@ -9,6 +9,7 @@ import { useServices } from '../../hooks/useServices';
 import { formatDateTime } from '../../i18n/timeFormats';
 import { selectMemberPrincipal } from '../../store/accountSlice';
 import { selectIsOnline } from '../../store/connectivitySlice';
+import { CenteredContent } from './CenteredContent';
 import { LoadFailure } from './LoadFailure';
 
 /** Loads the response, and after a failure again when the connection changes. */
@@ -56,20 +57,28 @@ export function SentResponseScreen({ route }) {
     </>
   );
 
-  if (!response) {
-    const isDeleted = error?.code === 'notFound';
+  if (error) {
     return (
       <Screen header={header}>
-        {!error && <SkeletonCards />}
-        {error && !isDeleted && <LoadFailure onRetry={retryLoading} />}
-        {isDeleted && (
-          <EmptyState
-            icon="trash-outline"
-            tone="neutral"
-            title={t('deleted.title')}
-            hint={t('deleted.hint')}
-          />
-        )}
+        <CenteredContent>
+          {error.code === 'notFound' ? (
+            <EmptyState
+              icon="trash-outline"
+              tone="neutral"
+              title={t('deleted.title')}
+              hint={t('deleted.hint')}
+            />
+          ) : (
+            <LoadFailure onRetry={retryLoading} />
+          )}
+        </CenteredContent>
+      </Screen>
+    );
+  }
+  if (!response) {
+    return (
+      <Screen header={header}>
+        <SkeletonCards />
       </Screen>
     );
   }

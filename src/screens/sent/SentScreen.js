@@ -19,6 +19,7 @@ import { usePagedSearch } from '../../hooks/usePagedSearch';
 import { useServices } from '../../hooks/useServices';
 import { selectMemberPrincipal } from '../../store/accountSlice';
 import { selectIsOnline } from '../../store/connectivitySlice';
+import { CenteredContent } from './CenteredContent';
 import { NoResponses } from './NoResponses';
 import { ResponseCard } from './ResponseCard';
 
@@ -50,6 +51,18 @@ export function SentScreen() {
       )}
     </>
   );
+
+  if (!text && !search.isLoading && results.length === 0) {
+    return (
+      <Screen header={header}>
+        <ReceiptsLink />
+        <CenteredContent>
+          <NoResponses search={search} hasQuery={false} />
+        </CenteredContent>
+      </Screen>
+    );
+  }
+
   const footersByStatus = {
     loading: <SkeletonCards count={2} />,
     failed: <Button variant="text" label={t('loadMore')} onPress={loadNextPage} />,
