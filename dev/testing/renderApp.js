@@ -12,7 +12,7 @@ export async function mountApp(app) {
     ...app,
     user: userEvent.setup(),
     async restart(options) {
-      app.kill();
+      act(() => app.kill());
       unmount();
       return mountApp(await app.restart(options));
     },

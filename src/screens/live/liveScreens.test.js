@@ -168,7 +168,8 @@ describe('Join', () => {
     await joinSession();
     await screen.findByDisplayValue('Rossi');
 
-    await pressButton(await guest.restart(), /Inspection/);
+    await guest.restart();
+    await pressButton(/Inspection/);
 
     expect(await screen.findByDisplayValue('Rossi')).toBeOnTheScreen();
   });
