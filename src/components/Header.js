@@ -3,13 +3,12 @@ import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { HEADER_MAX_FONT_SCALE, HeaderAction } from './HeaderAction';
+import { HeaderAction, SINGLE_LINE_PROPS } from './HeaderAction';
 import { Text } from './Text';
 
 // The title's minimum width plus the bar's padding, and an icon action plus its gap.
 const RESERVED_TITLE_WIDTH = 140;
 const ICON_ACTION_WIDTH = 50;
-const SINGLE_LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: HEADER_MAX_FONT_SCALE };
 
 /**
  * `variant` is `back`, `close` (full-screen editors) or `root` (large title, no back button).

@@ -5,7 +5,10 @@ import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export const HEADER_MAX_FONT_SCALE = 1.3;
+const HEADER_MAX_FONT_SCALE = 1.3;
+
+/** Keeps a Text within the fixed height of the header or a bar under it. */
+export const SINGLE_LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: HEADER_MAX_FONT_SCALE };
 
 /**
  * `variant` is `icon`, `circle`, `pill` (icon and label) or `primary` (label on white). The last

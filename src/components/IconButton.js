@@ -6,7 +6,6 @@ const ICON_COLORS = {
   plain: 'secondaryText',
   tinted: 'primary',
   primary: 'onPrimary',
-  overlay: 'white',
 };
 
 /** A round button. `label` is its accessible name. */
@@ -29,5 +28,4 @@ const useStyles = makeStyles(({ colors, radii, sizes }) => ({
   },
   tinted: { backgroundColor: colors.primaryTint },
   primary: { backgroundColor: colors.primary },
-  overlay: { backgroundColor: colors.scrim },
 }));

@@ -13,6 +13,7 @@ export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { InlineMessage } from './InlineMessage';
+export { Introduction } from './Introduction';
 export { LANGUAGE_NAMES, LanguagePicker } from './LanguagePicker';
 export { List } from './List';
 export { ListRow } from './ListRow';

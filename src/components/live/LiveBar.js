@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { selectLiveSession } from '../../store/liveSessionsSlice';
-import { HEADER_MAX_FONT_SCALE } from '../HeaderAction';
+import { SINGLE_LINE_PROPS } from '../HeaderAction';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -14,7 +14,6 @@ import { ConflictButton } from './ConflictButton';
 import { ParticipantAvatar } from './ParticipantAvatar';
 
 const MAX_AVATAR_COUNT = 3;
-const SINGLE_LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: HEADER_MAX_FONT_SCALE };
 
 /** The session's status. It has one height in every state, so the form below it never shifts. */
 export function LiveBar({ draftId }) {

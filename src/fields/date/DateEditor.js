@@ -1,14 +1,13 @@
 import { convertToDateString, formatDate, parseDate } from '@constata/core';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, Sheet } from '../../components';
+import { NUMERIC_KEYBOARD_TYPE } from '../../components/keyboardTypes';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { ParsedInput } from '../text/ParsedInput';
 import { usePickerSheet } from '../usePickerSheet';
 import { DateCalendar } from './DateCalendar';
 import { useDateNames } from './useDateNames';
-
-const KEYBOARD_TYPE = Platform.select({ ios: 'numbers-and-punctuation', default: 'numeric' });
 
 export function DateEditor({ label, value, isReadOnly, hasError, onChange, onFocus, onBlur }) {
   const { t } = useTranslation('fields');
@@ -44,7 +43,7 @@ export function DateEditor({ label, value, isReadOnly, hasError, onChange, onFoc
         parseText={parseDate}
         formatValue={formatDate}
         formatCandidate={formatLongDate}
-        keyboardType={KEYBOARD_TYPE}
+        keyboardType={NUMERIC_KEYBOARD_TYPE}
         trailing={!isReadOnly && shortcuts}
         isReadOnly={isReadOnly}
         hasError={hasError}

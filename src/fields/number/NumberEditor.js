@@ -1,16 +1,10 @@
 import { formatNumber, parseNumber } from '@constata/core';
 import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { Text } from '../../components';
+import { NUMERIC_KEYBOARD_TYPE } from '../../components/keyboardTypes';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
 import { ParsedInput } from '../text/ParsedInput';
-
-// The decimal pad has no minus sign.
-const SIGNED_KEYBOARD_TYPE = Platform.select({
-  ios: 'numbers-and-punctuation',
-  default: 'numeric',
-});
 
 export function NumberEditor({
   field,
@@ -39,7 +33,7 @@ export function NumberEditor({
       parseText={parseNumber}
       formatValue={formatNumber}
       formatCandidate={formatCandidate}
-      keyboardType={canBeNegative ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
+      keyboardType={canBeNegative ? NUMERIC_KEYBOARD_TYPE : 'decimal-pad'}
       trailing={
         field.unit && (
           <Text color="secondaryText" style={styles.unit}>

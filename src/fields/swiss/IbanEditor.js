@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { InlineMessage, Text } from '../../components';
-import { CODE_KEYBOARD_TYPE } from '../../components/codeKeyboardType';
+import { CODE_KEYBOARD_TYPE } from '../../components/keyboardTypes';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useServices } from '../../hooks/useServices';
 import { AnswerInput } from '../text/AnswerInput';

@@ -1,10 +1,9 @@
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Button, Header, Screen, Text, TextField } from '../../components';
+import { Button, Header, Introduction, Screen, Text, TextField } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { selectAccount } from '../../store/accountSlice';
-import { Introduction } from './Introduction';
 
 export function InstanceEntryScreen({ navigation }) {
   const { t } = useTranslation('account', { keyPrefix: 'instanceEntry' });

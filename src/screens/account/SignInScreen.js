@@ -1,10 +1,9 @@
 import { offersDemoSignIn } from '@constata/core';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Banner, Button, Header, Screen, SectionHeading } from '../../components';
+import { Banner, Button, Header, Introduction, Screen, SectionHeading } from '../../components';
 import { selectAccount } from '../../store/accountSlice';
 import { DemoAccountList } from './DemoAccountList';
-import { Introduction } from './Introduction';
 import { SignInOverview } from './SignInOverview';
 import { useSignIn } from './useSignIn';
 

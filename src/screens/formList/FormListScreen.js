@@ -5,7 +5,7 @@ import { RefreshControl, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, List, Screen, SearchInput, SectionHeading } from '../../components';
 import { DraftCard } from '../../components/drafts/DraftCard';
-import { useDraftMenu } from '../../components/drafts/DraftMenu';
+import { useDraftMenu } from '../../components/drafts/useDraftMenu';
 import { useListedDrafts } from '../../hooks/useListedDrafts';
 import { useServices } from '../../hooks/useServices';
 import { selectMemberPrincipal } from '../../store/accountSlice';

@@ -2,7 +2,7 @@ import { parseSessionCodeInput, SESSION_CODE_LENGTH } from '@constata/core';
 import { makeStyles, useTheme } from '@rneui/themed';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { CODE_KEYBOARD_TYPE } from '../../components/codeKeyboardType';
+import { CODE_KEYBOARD_TYPE } from '../../components/keyboardTypes';
 import { CodeBoxes } from './CodeBoxes';
 
 /**

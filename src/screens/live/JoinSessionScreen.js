@@ -8,13 +8,13 @@ import {
   Card,
   Header,
   InlineMessage,
+  Introduction,
   ListRow,
   Screen,
   Text,
   TextField,
 } from '../../components';
 import { selectAccount } from '../../store/accountSlice';
-import { Introduction } from '../account/Introduction';
 import { CodeInput } from './CodeInput';
 import { useJoinForm } from './useJoinForm';
 

@@ -5,3 +5,9 @@ export const CODE_KEYBOARD_TYPE = Platform.select({
   ios: 'ascii-capable',
   android: 'visible-password',
 });
+
+/** Digits with the minus sign and separators, which the decimal pad lacks. */
+export const NUMERIC_KEYBOARD_TYPE = Platform.select({
+  ios: 'numbers-and-punctuation',
+  default: 'numeric',
+});

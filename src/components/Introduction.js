@@ -1,6 +1,7 @@
 import { makeStyles } from '@rneui/themed';
 import { useWindowDimensions, View } from 'react-native';
-import { IconTile, Text } from '../../components';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
 
 // At a larger scale, a long German word no longer fits on one line.
 const MAX_TITLE_SCALE = 1.4;

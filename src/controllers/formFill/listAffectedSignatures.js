@@ -1,0 +1,23 @@
+import {
+  applyEdits,
+  getSignableFields,
+  isEditWellFormed,
+  isValueFilled,
+  listSignatures,
+} from '@constata/core';
+
+/** Returns the signatures that are valid now and would be outdated or hidden after `edits`. */
+export function listAffectedSignatures({ form, getValue, getValues }, edits) {
+  // Runs on every keystroke, so an unsigned form must not reach the hashing.
+  const canBeSigned = getSignableFields(form).some(field => isValueFilled(getValue(field.id)));
+  if (!canBeSigned || !edits.every(edit => isEditWellFormed(form, edit))) {
+    return [];
+  }
+  const listValidSignatures = values =>
+    listSignatures(form, values).filter(signature => !signature.isOutdated);
+  const signatures = listValidSignatures(getValues());
+  const nextSignatures =
+    signatures.length > 0 ? listValidSignatures(applyEdits(form, getValues(), edits)) : [];
+  const unaffectedPaths = [...nextSignatures, ...edits].map(({ fieldPath }) => fieldPath);
+  return signatures.filter(({ fieldPath }) => !unaffectedPaths.includes(fieldPath));
+}
