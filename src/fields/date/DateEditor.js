@@ -15,16 +15,17 @@ export function DateEditor({ label, value, isReadOnly, hasError, onChange, onFoc
   const isLargeText = useIsLargeText();
   const { sheetProps, openSheet, pickValue } = usePickerSheet({ onChange, onFocus, onBlur });
 
+  const todayButton = value === null && (
+    <Button
+      label={t('date.today')}
+      variant={isLargeText ? 'tinted' : 'text'}
+      isCompact
+      onPress={() => onChange(convertToDateString(new Date()))}
+    />
+  );
   const shortcuts = (
     <View style={styles.shortcuts}>
-      {value === null && !isLargeText && (
-        <Button
-          label={t('date.today')}
-          variant="text"
-          isCompact
-          onPress={() => onChange(convertToDateString(new Date()))}
-        />
-      )}
+      {!isLargeText && todayButton}
       <IconButton
         icon="calendar-outline"
         color="primary"
@@ -51,6 +52,7 @@ export function DateEditor({ label, value, isReadOnly, hasError, onChange, onFoc
         onFocus={onFocus}
         onBlur={onBlur}
       />
+      {isLargeText && !isReadOnly && todayButton}
       <Sheet title={label} isPadded={false} {...sheetProps}>
         <DateCalendar
           selectedDate={typeof value === 'string' ? value : null}
