@@ -2,6 +2,7 @@ export * from './answers.js';
 export * from './edits.js';
 export * from './fieldPaths.js';
 export * from './formatValue.js';
+export * from './memoizeByObject.js';
 export * from './migrateValues.js';
 export * from './outline.js';
 export * from './referenceLists.js';

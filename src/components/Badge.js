@@ -1,5 +1,6 @@
-import { makeStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
 import { View } from 'react-native';
+import { makeStyles } from '../theme/makeStyles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

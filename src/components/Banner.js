@@ -1,6 +1,7 @@
-import { makeStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
 import { View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { makeStyles } from '../theme/makeStyles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TONE_ICONS } from './toneIcons';

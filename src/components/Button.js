@@ -1,5 +1,5 @@
-import { makeStyles } from '@rneui/themed';
 import { useIsLargeText } from '../hooks/useIsLargeText';
+import { makeStyles } from '../theme/makeStyles';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';

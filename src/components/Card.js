@@ -1,5 +1,5 @@
-import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
+import { makeStyles } from '../theme/makeStyles';
 import { Touchable } from './Touchable';
 
 /** A button when it has `onPress`. `isPadded={false}` suits a stack of ListRows. */

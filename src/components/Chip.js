@@ -1,5 +1,5 @@
-import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
+import { makeStyles } from '../theme/makeStyles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

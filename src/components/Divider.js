@@ -1,5 +1,5 @@
-import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
+import { makeStyles } from '../theme/makeStyles';
 
 export function Divider({ style }) {
   return <View style={[useStyles().divider, style]} />;

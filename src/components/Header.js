@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../theme/makeStyles';
 import { HeaderAction, SINGLE_LINE_PROPS } from './HeaderAction';
 import { Text } from './Text';
 

@@ -1,4 +1,4 @@
-import { makeStyles } from '@rneui/themed';
+import { makeStyles } from '../theme/makeStyles';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 

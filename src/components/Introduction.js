@@ -1,5 +1,5 @@
-import { makeStyles } from '@rneui/themed';
 import { useWindowDimensions, View } from 'react-native';
+import { makeStyles } from '../theme/makeStyles';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 

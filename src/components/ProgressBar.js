@@ -1,7 +1,8 @@
-import { makeStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { makeStyles } from '../theme/makeStyles';
 
 /** `percent` is 0 to 100. `label` is the accessible name. */
 export function ProgressBar({ percent, label, tone = 'primary', style }) {

@@ -1,8 +1,9 @@
-import { makeStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../theme/makeStyles';
 
 /**
  * The frame of a screen: `header` (with any banner) on top, `footer` above the home bar or the

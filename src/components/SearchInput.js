@@ -1,6 +1,6 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { useIsLargeText } from '../hooks/useIsLargeText';
+import { makeStyles } from '../theme/makeStyles';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 

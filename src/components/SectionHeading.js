@@ -1,5 +1,5 @@
-import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
+import { makeStyles } from '../theme/makeStyles';
 import { Badge } from './Badge';
 import { Text } from './Text';
 

@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import { makeStyles } from '../theme/makeStyles';
 import { Card } from './Card';
 
 const PULSE_DURATION_MS = 800;

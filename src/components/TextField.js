@@ -1,6 +1,7 @@
-import { makeStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
+import { makeStyles } from '../theme/makeStyles';
 import { Icon } from './Icon';
 import { InlineMessage } from './InlineMessage';
 import { Text } from './Text';

@@ -1,9 +1,9 @@
-import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppThemeProvider } from '../theme/AppThemeProvider';
+import { makeStyles } from '../theme/makeStyles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TONE_ICONS } from './toneIcons';

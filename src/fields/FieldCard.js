@@ -1,5 +1,4 @@
 import { isValueFilled, resolveFieldPath } from '@constata/core';
-import { makeStyles } from '@rneui/themed';
 import { Card, InlineMessage } from '../components';
 import { useLiveFocus } from '../components/live';
 import { useApplyEdits } from '../hooks/useApplyEdits';
@@ -8,6 +7,7 @@ import { useIsDraftReadOnly } from '../hooks/useDraftProperty';
 import { useEditorState } from '../hooks/useEditorState';
 import { useErrorText } from '../hooks/useErrorText';
 import { useLocalizeText } from '../hooks/useLocalizeText';
+import { makeStyles } from '../theme/makeStyles';
 import { FieldHeading } from './FieldHeading';
 import { FIELD_TYPES } from './registry';
 

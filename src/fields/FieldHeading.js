@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { Badge, Icon, Text } from '../components';
 import { LiveFieldBadge } from '../components/live';
 import { useDraftEditor } from '../hooks/useDraftEditor';
 import { useLocalizeText } from '../hooks/useLocalizeText';
+import { makeStyles } from '../theme/makeStyles';
 
 const REQUIRED_MARK = '\u00a0*';
 const ICON_CIRCLE_SIZE = 30;

@@ -1,10 +1,10 @@
 import { localizeText } from '@constata/core';
 import { useNavigation } from '@react-navigation/native';
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDeliveryStatus } from '../../hooks/useDeliveryStatus';
 import { formatDay, formatTime, isToday } from '../../i18n/timeFormats';
+import { makeStyles } from '../../theme/makeStyles';
 import { Badge, Card, IconButton, ProgressBar, Text, Touchable } from '..';
 import { getDraftTitle } from './getDraftTitle';
 

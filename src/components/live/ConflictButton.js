@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { makeStyles } from '@rneui/themed';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectLiveSession } from '../../store/liveSessionsSlice';
+import { makeStyles } from '../../theme/makeStyles';
 import { Badge } from '../Badge';
 import { showToast } from '../Toast';
 import { Touchable } from '../Touchable';

@@ -1,11 +1,11 @@
 import { formatSessionCode } from '@constata/core';
 import { useNavigation } from '@react-navigation/native';
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { selectLiveSession } from '../../store/liveSessionsSlice';
+import { makeStyles } from '../../theme/makeStyles';
 import { SINGLE_LINE_PROPS } from '../HeaderAction';
 import { Icon } from '../Icon';
 import { Text } from '../Text';

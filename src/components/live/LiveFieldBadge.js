@@ -1,9 +1,10 @@
 import { isPathWithin } from '@constata/core';
-import { makeStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { selectIsSessionOpen, selectLiveSession } from '../../store/liveSessionsSlice';
+import { makeStyles } from '../../theme/makeStyles';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { ParticipantAvatar } from './ParticipantAvatar';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
+import { makeStyles } from '../../theme/makeStyles';
 import { MediaGrid } from './MediaGrid';
 import { MediaTile } from './MediaTile';
 import { VoicePlayer } from './VoicePlayer';

@@ -1,5 +1,5 @@
-import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
+import { makeStyles } from '../../theme/makeStyles';
 
 /** Three columns of square MediaGridCells. */
 export function MediaGrid({ children }) {

@@ -1,7 +1,7 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
+import { makeStyles } from '../../theme/makeStyles';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { Text } from '../Text';

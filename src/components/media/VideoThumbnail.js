@@ -1,8 +1,8 @@
 import { formatDuration } from '@constata/core';
-import { makeStyles } from '@rneui/themed';
 import { useEffect, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
+import { makeStyles } from '../../theme/makeStyles';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 

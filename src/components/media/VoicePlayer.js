@@ -1,10 +1,10 @@
 import { buildWaveform, formatDuration } from '@constata/core';
-import { makeStyles } from '@rneui/themed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useVoicePlayback } from '../../hooks/useVoicePlayback';
+import { makeStyles } from '../../theme/makeStyles';
 import { IconButton } from '../IconButton';
 import { InlineMessage } from '../InlineMessage';
 import { Spinner } from '../Spinner';

@@ -1,6 +1,6 @@
 import { MAX_WAVEFORM_LEVEL } from '@constata/core';
-import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
+import { makeStyles } from '../../theme/makeStyles';
 
 const BAR_WIDTH = 3;
 

@@ -1,10 +1,10 @@
-import { makeStyles } from '@rneui/themed';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useInstanceName } from '../../hooks/useInstanceName';
 import { useServices } from '../../hooks/useServices';
 import { formatDay } from '../../i18n/timeFormats';
+import { makeStyles } from '../../theme/makeStyles';
 import { Card } from '../Card';
 import { getDraftTitle } from '../drafts/getDraftTitle';
 import { InlineMessage } from '../InlineMessage';

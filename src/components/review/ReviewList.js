@@ -1,7 +1,7 @@
 import { isPathWithin } from '@constata/core';
-import { makeStyles } from '@rneui/themed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { makeStyles } from '../../theme/makeStyles';
 import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';

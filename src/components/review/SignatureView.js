@@ -1,7 +1,7 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatDateTime } from '../../i18n/timeFormats';
+import { makeStyles } from '../../theme/makeStyles';
 import { PhotoThumbnail } from '../media/PhotoThumbnail';
 import { Text } from '../Text';
 

@@ -1,9 +1,9 @@
 import { convertToDateString } from '@constata/core';
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { IconButton, Text, Touchable } from '../../components';
+import { makeStyles } from '../../theme/makeStyles';
 import { useDateNames } from './useDateNames';
 
 const MONDAY = 1;

@@ -1,5 +1,5 @@
-import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
+import { makeStyles } from '../../theme/makeStyles';
 
 /** A row in the shape of a filled input: `children` on the left, `actions` on the right. */
 export function ValueBox({ children, actions }) {

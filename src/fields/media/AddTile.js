@@ -1,7 +1,7 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { Icon, Spinner, Text, Touchable } from '../../components';
 import { MediaGridCell } from '../../components/media/MediaGrid';
+import { makeStyles } from '../../theme/makeStyles';
 
 /** With `isFullWidth` the tile has room to show `label`, its accessible name. */
 export function AddTile({ icon, label, isFullWidth, isLoading, onPress }) {

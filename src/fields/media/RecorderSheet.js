@@ -1,9 +1,9 @@
 import { formatDuration, WAVEFORM_BAR_COUNT } from '@constata/core';
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Sheet, Text } from '../../components';
 import { Waveform } from '../../components/media/Waveform';
+import { makeStyles } from '../../theme/makeStyles';
 import { getLimitParams } from './getLimitParams';
 
 /** Shows a running recording. Every way of closing it but Discard calls `onSave`. */

@@ -1,9 +1,9 @@
 import { formatNumber, parseNumber } from '@constata/core';
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../components';
 import { NUMERIC_KEYBOARD_TYPE } from '../../components/keyboardTypes';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
+import { makeStyles } from '../../theme/makeStyles';
 import { ParsedInput } from '../text/ParsedInput';
 
 export function NumberEditor({

@@ -1,9 +1,9 @@
 import { findListItem } from '@constata/core';
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, IconButton, Text, Touchable } from '../../components';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
+import { makeStyles } from '../../theme/makeStyles';
 import { usePickerSheet } from '../usePickerSheet';
 import { ListItemSheet } from './ListItemSheet';
 import { SeverityDot } from './SeverityDot';

@@ -1,8 +1,8 @@
-import { makeStyles } from '@rneui/themed';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Text, Touchable } from '../../components';
 import { getItemTone } from '../../components/severityTones';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
+import { makeStyles } from '../../theme/makeStyles';
 
 // Estimating the fit, instead of measuring it, keeps the card's height fixed from its first frame.
 const AVERAGE_CHARACTER_WIDTH = 8.6;

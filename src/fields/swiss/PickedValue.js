@@ -1,7 +1,7 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, IconButton, Text, Touchable } from '../../components';
+import { makeStyles } from '../../theme/makeStyles';
 
 export function ClearButton({ label, onPress }) {
   const { t } = useTranslation('swiss');

@@ -1,5 +1,4 @@
 import { LOOKUP_QUERY_LENGTH } from '@constata/core';
-import { makeStyles } from '@rneui/themed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +7,7 @@ import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { usePagedSearch } from '../../hooks/usePagedSearch';
 import { useServices } from '../../hooks/useServices';
 import { formatDateTime } from '../../i18n/timeFormats';
+import { makeStyles } from '../../theme/makeStyles';
 
 const SKELETON_WIDTHS = ['70%', '55%', '65%'];
 

@@ -1,9 +1,9 @@
-import { makeStyles } from '@rneui/themed';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Divider, Text, Touchable } from '../../components';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { makeStyles } from '../../theme/makeStyles';
 import { HighlightedText } from './HighlightedText';
 
 /** `describeRecord` returns the `title`, `subtitle` and optional `badge` of a record. */

@@ -1,10 +1,10 @@
 import { getMaxItemCount } from '@constata/core';
 import { useNavigation } from '@react-navigation/native';
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, InlineMessage, Text } from '../../components';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
+import { makeStyles } from '../../theme/makeStyles';
 import { useRowActions } from './useRowActions';
 
 /** The head of a table. Its rows follow as separate items of the virtualised field list. */

@@ -1,12 +1,12 @@
 import { formatValue, isValueFilled, localizeText, resolveFieldPath } from '@constata/core';
 import { useNavigation } from '@react-navigation/native';
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, IconButton, InlineMessage, Text, Touchable } from '../../components';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useIsDraftReadOnly } from '../../hooks/useDraftProperty';
 import { useEditorState } from '../../hooks/useEditorState';
+import { makeStyles } from '../../theme/makeStyles';
 import { getRowState } from './getRowState';
 import { useRowActions } from './useRowActions';
 

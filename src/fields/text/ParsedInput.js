@@ -1,10 +1,10 @@
 import { LANGUAGES } from '@constata/core';
-import { makeStyles } from '@rneui/themed';
 import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Text } from '../../components';
+import { makeStyles } from '../../theme/makeStyles';
 import { AnswerInput } from './AnswerInput';
 
 function convertToValue(text, parseText, language) {

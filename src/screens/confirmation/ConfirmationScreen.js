@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -10,6 +9,7 @@ import { useServices } from '../../hooks/useServices';
 import { formatDay, formatTime } from '../../i18n/timeFormats';
 import { selectDraft } from '../../store/draftsSlice';
 import { selectSubmission } from '../../store/submissionsSlice';
+import { makeStyles } from '../../theme/makeStyles';
 import { StatusMark } from './StatusMark';
 import { SubmissionSummary } from './SubmissionSummary';
 

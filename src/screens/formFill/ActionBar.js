@@ -1,6 +1,6 @@
-import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../../theme/makeStyles';
 
 /** A row of buttons above the home bar. The keyboard covers it, which leaves more room for fields. */
 export function ActionBar({ children }) {

@@ -1,5 +1,4 @@
 import { splitFieldPath } from '@constata/core';
-import { makeStyles } from '@rneui/themed';
 import { memo, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -7,6 +6,7 @@ import { List } from '../../components';
 import { FieldCard } from '../../fields/FieldCard';
 import { FieldErrorBoundary } from '../../fields/FieldErrorBoundary';
 import { TableRowCard } from '../../fields/table/TableRowCard';
+import { makeStyles } from '../../theme/makeStyles';
 import { useScrollToIndex } from './useScrollToIndex';
 
 // Leaves room for suggestions and messages between the focused input and the keyboard.

@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { FlashList } from '@shopify/flash-list';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { Chip, ProgressBar, Text } from '../../components';
 import { summarizeSections } from '../../controllers/formFill/summarizeSections';
 import { useEditorState } from '../../hooks/useEditorState';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
+import { makeStyles } from '../../theme/makeStyles';
 import { useScrollToIndex } from './useScrollToIndex';
 
 const DRAW_DISTANCE = 150;

@@ -1,4 +1,4 @@
-import { makeStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
@@ -11,6 +11,7 @@ import { useServices } from '../../hooks/useServices';
 import { selectMemberPrincipal } from '../../store/accountSlice';
 import { selectIsOnline } from '../../store/connectivitySlice';
 import { selectCatalog } from '../../store/formsSlice';
+import { makeStyles } from '../../theme/makeStyles';
 import { buildListItems } from './buildListItems';
 import { NoDrafts, NoForms, NoMatches } from './emptyStates';
 import { FormCard } from './FormCard';

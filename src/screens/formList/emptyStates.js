@@ -1,6 +1,6 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ListRow, SkeletonCards } from '../../components';
+import { makeStyles } from '../../theme/makeStyles';
 
 export function NoDrafts() {
   const styles = useStyles();

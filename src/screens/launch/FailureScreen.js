@@ -1,7 +1,7 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { EmptyState, Screen } from '../../components';
+import { makeStyles } from '../../theme/makeStyles';
 
 /** Shown when the app fails to start or a screen fails to render. */
 export function FailureScreen({ resetErrorBoundary }) {

@@ -1,7 +1,7 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Logo } from '../../components';
+import { makeStyles } from '../../theme/makeStyles';
 
 /** Continues the native launch screen while stored data is read. */
 export function LaunchScreen() {

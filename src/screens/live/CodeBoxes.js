@@ -1,7 +1,7 @@
 import { SESSION_CODE_LENGTH } from '@constata/core';
-import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 import { Text } from '../../components';
+import { makeStyles } from '../../theme/makeStyles';
 
 /** One box per character of `code`. `variant` is `display`, `input` or `invalid`. */
 export function CodeBoxes({ code, variant, focusedIndex, ...props }) {

@@ -1,8 +1,9 @@
 import { parseSessionCodeInput, SESSION_CODE_LENGTH } from '@constata/core';
-import { makeStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { CODE_KEYBOARD_TYPE } from '../../components/keyboardTypes';
+import { makeStyles } from '../../theme/makeStyles';
 import { CodeBoxes } from './CodeBoxes';
 
 /**

@@ -1,9 +1,10 @@
-import { makeStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { Button, Card, Skeleton, Text } from '../../components';
 import { formatDateTime, formatTime, isToday } from '../../i18n/timeFormats';
+import { makeStyles } from '../../theme/makeStyles';
 import { CodeBoxes } from './CodeBoxes';
 import { useInvitation } from './useInvitation';
 

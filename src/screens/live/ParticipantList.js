@@ -1,5 +1,4 @@
 import { getSections, LIMITS, splitFieldPath } from '@constata/core';
-import { makeStyles } from '@rneui/themed';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +7,7 @@ import { ParticipantAvatar } from '../../components/live/ParticipantAvatar';
 import { listParticipantStates } from '../../controllers/live/participantStates';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
+import { makeStyles } from '../../theme/makeStyles';
 
 const STATUS_COLORS = {
   connected: 'success',

@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +7,7 @@ import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useDraftProperty } from '../../hooks/useDraftProperty';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
 import { selectLiveSession } from '../../store/liveSessionsSlice';
+import { makeStyles } from '../../theme/makeStyles';
 import { InvitationCard } from './InvitationCard';
 import { ParticipantList } from './ParticipantList';
 import { SessionStart } from './SessionStart';

@@ -1,9 +1,9 @@
-import { makeStyles } from '@rneui/themed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, IconButton } from '../../components';
 import { useServices } from '../../hooks/useServices';
+import { makeStyles } from '../../theme/makeStyles';
 import { GridMap } from './GridMap';
 import { PolygonOverlay } from './PolygonOverlay';
 import { useMapRegion } from './useMapRegion';

@@ -1,9 +1,9 @@
 import { formatArea, validatePolygon } from '@constata/core';
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton, InlineMessage, Text } from '../../components';
 import { PositionSearchError } from '../../components/location/PositionSearchError';
+import { makeStyles } from '../../theme/makeStyles';
 
 // Larger text would leave no room for the map.
 const MAX_FONT_SCALE = 1.3;

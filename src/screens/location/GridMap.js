@@ -4,13 +4,14 @@ import {
   formatNumber,
   getMetersPerPixel,
 } from '@constata/core';
-import { makeStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import { Badge } from '../../components';
+import { makeStyles } from '../../theme/makeStyles';
 
 const MIN_CELL_PIXELS = 32;
 const MAX_TAP_DISTANCE = 10;

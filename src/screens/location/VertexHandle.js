@@ -1,6 +1,6 @@
-import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { makeStyles } from '../../theme/makeStyles';
 
 const MIN_DRAG_DISTANCE = 4;
 

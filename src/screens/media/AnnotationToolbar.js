@@ -1,8 +1,8 @@
 import { ANNOTATION_COLORS } from '@constata/core';
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Icon, Text, Touchable } from '../../components';
+import { makeStyles } from '../../theme/makeStyles';
 
 const SHAPE_ICONS = { arrow: 'arrow-forward', circle: 'ellipse-outline', freehand: 'pencil' };
 

@@ -1,8 +1,8 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState, ProgressBar, Text } from '../../components';
 import { useAttachmentUri } from '../../hooks/useAttachmentUri';
+import { makeStyles } from '../../theme/makeStyles';
 
 /** Renders `children(uri)` once the file of `attachment` is on this phone. */
 export function AttachmentLoader({ scope, attachment, children }) {

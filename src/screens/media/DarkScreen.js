@@ -1,6 +1,6 @@
-import { makeStyles } from '@rneui/themed';
 import { Header, Screen } from '../../components';
 import { AppThemeProvider } from '../../theme/AppThemeProvider';
+import { makeStyles } from '../../theme/makeStyles';
 
 /** A black screen for media, in either colour scheme. Other props are the Header's. */
 export function DarkScreen({ footer, children, ...headerProps }) {

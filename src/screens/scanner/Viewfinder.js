@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { makeStyles } from '@rneui/themed';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner, EmptyState, IconButton, Screen, Text } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { findLinkRoute } from '../../navigation/findLinkRoute';
+import { makeStyles } from '../../theme/makeStyles';
 import { ScanFrame } from './ScanFrame';
 
 const UNRELATED_NOTICE_MS = 4000;

@@ -1,5 +1,4 @@
 import { LOOKUP_QUERY_LENGTH } from '@constata/core';
-import { makeStyles } from '@rneui/themed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,6 +18,7 @@ import { usePagedSearch } from '../../hooks/usePagedSearch';
 import { useServices } from '../../hooks/useServices';
 import { selectMemberPrincipal } from '../../store/accountSlice';
 import { selectIsOnline } from '../../store/connectivitySlice';
+import { makeStyles } from '../../theme/makeStyles';
 import { CenteredContent } from './CenteredContent';
 import { NoResponses } from './NoResponses';
 import { ResponseCard } from './ResponseCard';

@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,6 +15,7 @@ import {
   Text,
 } from '../../components';
 import { selectAccount } from '../../store/accountSlice';
+import { makeStyles } from '../../theme/makeStyles';
 import { DeleteDraftsRow } from './DeleteDraftsRow';
 import { SignOutButton } from './SignOutButton';
 

@@ -1,6 +1,5 @@
 import { getStrokeBounds, resolveFieldPath } from '@constata/core';
 import { usePreventRemove } from '@react-navigation/native';
-import { makeStyles } from '@rneui/themed';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
@@ -10,6 +9,7 @@ import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useDraftProperty } from '../../hooks/useDraftProperty';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
 import { useServices } from '../../hooks/useServices';
+import { makeStyles } from '../../theme/makeStyles';
 import { SignaturePad } from './SignaturePad';
 import { SignerDetails } from './SignerDetails';
 import { useSigning } from './useSigning';

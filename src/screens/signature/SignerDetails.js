@@ -1,12 +1,12 @@
 import { getCoveredValues, listAnswers, listAttachments } from '@constata/core';
 import { useNavigation } from '@react-navigation/native';
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button, Card, ListRow, TextField } from '../../components';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useEditorState } from '../../hooks/useEditorState';
 import { selectAccount } from '../../store/accountSlice';
+import { makeStyles } from '../../theme/makeStyles';
 
 const MAX_NAME_LENGTH = 100;
 

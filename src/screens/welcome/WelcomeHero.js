@@ -1,8 +1,8 @@
-import { makeStyles } from '@rneui/themed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, LANGUAGE_NAMES, LanguagePicker, Logo, Text, Touchable } from '../../components';
+import { makeStyles } from '../../theme/makeStyles';
 import { Skyline } from './Skyline';
 
 /** The brand and the language button. `isCompact` puts both in one row. */

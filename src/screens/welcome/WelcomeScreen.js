@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +6,7 @@ import { Button, Icon, Text } from '../../components';
 import { ReceiptsLink } from '../../components/reports/ReceiptsLink';
 import { useListedDrafts } from '../../hooks/useListedDrafts';
 import { selectReceipts } from '../../store/receiptsSlice';
+import { makeStyles } from '../../theme/makeStyles';
 import { SavedDrafts } from './SavedDrafts';
 import { WelcomeHero } from './WelcomeHero';
 
