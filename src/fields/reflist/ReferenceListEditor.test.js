@@ -64,7 +64,7 @@ describe('a long list', () => {
 
     await searchInSheet(user, 'oil');
 
-    expect(await screen.findByText('No match')).toBeOnTheScreen();
+    expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
   });
 
   test('a choice can be cleared', async () => {
