@@ -12,3 +12,9 @@ export function useDraftProperty(propertyName) {
 export function useIsDraftReadOnly() {
   return !['editing', 'refused'].includes(useDraftProperty('status'));
 }
+
+/** In a live session, only the host submits. */
+export function useCanSubmitDraft() {
+  const isReadOnly = useIsDraftReadOnly();
+  return useDraftProperty('mode') !== 'shared' && !isReadOnly;
+}

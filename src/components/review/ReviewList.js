@@ -27,7 +27,6 @@ export function ReviewList({
   errors = [],
   outdatedSignaturePaths = [],
   onSelectField,
-  header,
 }) {
   const styles = useStyles();
   const { t, i18n } = useTranslation('review');
@@ -91,6 +90,9 @@ export function ReviewList({
     }
   }
 
+  if (items.length === 0) {
+    return <EmptyState icon="reader-outline" title={t('empty.title')} hint={t('empty.hint')} />;
+  }
   return (
     <List
       testID="review-list"
@@ -99,10 +101,6 @@ export function ReviewList({
       keyExtractor={item => item.key}
       getItemType={item => item.type}
       renderItem={renderItem}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        <EmptyState icon="reader-outline" title={t('empty.title')} hint={t('empty.hint')} />
-      }
     />
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '../../components';
 import { useLiveHeaderAction } from '../../components/live';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
-import { useDraftProperty, useIsDraftReadOnly } from '../../hooks/useDraftProperty';
+import { useCanSubmitDraft, useDraftProperty } from '../../hooks/useDraftProperty';
 import { useEditorState } from '../../hooks/useEditorState';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
 
@@ -12,13 +12,11 @@ export function FormFillHeader({ isSubmitting, onSubmit }) {
   const { draftId, form } = useDraftEditor();
   const liveAction = useLiveHeaderAction(draftId);
   const title = useDraftProperty('title');
-  const mode = useDraftProperty('mode');
   const isStored = useDraftProperty('isStored');
-  const isReadOnly = useIsDraftReadOnly();
+  const canSubmit = useCanSubmitDraft();
   const saveStatus = useEditorState(editor => editor.getSaveStatus());
 
   const isUntouched = isStored === false && saveStatus === 'saved';
-  const canSubmit = mode !== 'shared' && !isReadOnly;
   const submitAction = {
     icon: 'send',
     label: t('submit'),

@@ -15,9 +15,12 @@ import { useSectionNavigation } from './useSectionNavigation';
 import { useSubmit } from './useSubmit';
 import { VersionChangeNotice } from './VersionChangeNotice';
 
-/** Route params: `draftId`, and optionally the `focusFieldPath` of a field or cell to show. */
+/**
+ * Route params: `draftId`, and optionally the `focusFieldPath` of a field or cell to show, or
+ * `isSubmitRequested`.
+ */
 export function FormFillScreen({ navigation, route }) {
-  const { draftId, focusFieldPath } = route.params;
+  const { draftId, focusFieldPath, isSubmitRequested } = route.params;
   const { principal } = useDraftEditor();
   const { sectionId, scrollTarget, showSection, showField } = useSectionNavigation();
   const { submitDraft, isSubmitting, errorPaths } = useSubmit(showField);
@@ -32,6 +35,16 @@ export function FormFillScreen({ navigation, route }) {
       consumeFocusRequest(focusFieldPath);
     }
   }, [focusFieldPath]);
+
+  const consumeSubmitRequest = useEffectEvent(() => {
+    navigation.setParams({ isSubmitRequested: undefined });
+    submitDraft();
+  });
+  useEffect(() => {
+    if (isSubmitRequested) {
+      consumeSubmitRequest();
+    }
+  }, [isSubmitRequested]);
 
   // A queued draft can be delivered while the user is reading it.
   const isSent = useSelector(state => selectSubmission(state, draftId).phase === 'sent');

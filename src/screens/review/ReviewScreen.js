@@ -1,15 +1,16 @@
 import {
   getCoveredValues,
   getVisibleValues,
+  listAnswers,
   listSignatures,
   validateResponse,
 } from '@constata/core';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Header, Screen } from '../../components';
+import { Banner, Button, Header, Screen } from '../../components';
 import { ReviewList } from '../../components/review/ReviewList';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
-import { useDraftProperty } from '../../hooks/useDraftProperty';
+import { useCanSubmitDraft, useDraftProperty } from '../../hooks/useDraftProperty';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
 
 /** Reviews the draft, or with the route param `signaturePath` only the answers that it covers. */
@@ -20,6 +21,7 @@ export function ReviewScreen({ navigation, route }) {
   const { form, listsById, principal, subscribe, getValues } = useDraftEditor();
   const values = useSyncExternalStore(subscribe, getValues);
   const subtitle = useDraftProperty('title') || localizeText(form.title);
+  const canSubmit = useCanSubmitDraft();
   const listProps = { form, listsById, scope: { principal, draftId } };
 
   if (signaturePath) {
@@ -32,14 +34,21 @@ export function ReviewScreen({ navigation, route }) {
 
   const errors = validateResponse(form, values, { listsById });
   const outdatedSignatures = listSignatures(form, values).filter(signature => signature.isOutdated);
+  const isComplete = errors.length === 0 && listAnswers(form, values).length > 0;
   const header = (
     <>
       <Header title={t('title')} subtitle={subtitle} />
-      {errors.length === 0 && <Banner tone="success" message={t('complete')} />}
+      {isComplete && <Banner tone="success" message={t('complete')} />}
     </>
   );
+  const footer = isComplete && canSubmit && (
+    <Button
+      label={t('formFill:submit')}
+      onPress={() => navigation.popTo('FormFill', { draftId, isSubmitRequested: true })}
+    />
+  );
   return (
-    <Screen isScrollable={false} header={header}>
+    <Screen isScrollable={false} header={header} footer={footer}>
       <ReviewList
         {...listProps}
         values={getVisibleValues(form, values)}

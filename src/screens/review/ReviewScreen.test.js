@@ -50,3 +50,20 @@ test('the review of a signature lists the covered answers only', async () => {
     'door',
   ]);
 });
+
+test('an incomplete review has no Submit button', async () => {
+  await openReview('Review answers');
+
+  expect(screen.queryByRole('button', { name: 'Submit' })).not.toBeOnTheScreen();
+});
+
+test('a complete review submits the draft', async () => {
+  const app = await renderFormFill(FIELDS, { lists: [STATES] });
+  await act(async () => enterValues(app.editor, { tenant: 'Luca Rossi' }));
+  await pressButton('Review answers');
+  await screen.findByTestId('review-list');
+
+  await pressButton('Submit');
+
+  expect(await screen.findByText('Form sent')).toBeOnTheScreen();
+});
