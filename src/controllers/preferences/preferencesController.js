@@ -17,9 +17,13 @@ function findSupportedLanguage(languageTags) {
 export function createPreferencesController({ adapters, storage, store }) {
   return {
     async start() {
-      const preferences = await storage.getItem(STORAGE_KEY).catch(adapters.logger.logError);
+      // The launch screen needs a language before storage has answered.
       const phoneLanguage = findSupportedLanguage(adapters.locale.getPreferredLanguages());
-      store.dispatch(setLanguage(preferences?.language ?? phoneLanguage ?? FALLBACK_LANGUAGE));
+      store.dispatch(setLanguage(phoneLanguage ?? FALLBACK_LANGUAGE));
+      const preferences = await storage.getItem(STORAGE_KEY).catch(adapters.logger.logError);
+      if (preferences?.language) {
+        store.dispatch(setLanguage(preferences.language));
+      }
     },
 
     async setLanguage(language) {
