@@ -26,5 +26,6 @@ const useStyles = makeStyles(({ spacing }) => ({
     paddingLeft: 2,
   },
   title: { flexShrink: 1 },
-  trailing: { marginLeft: 'auto' },
+  // The control's touch target must not make this heading taller than the others.
+  trailing: { marginLeft: 'auto', marginVertical: -10, marginRight: -spacing.sm },
 }));

@@ -1,3 +1,4 @@
+import { useTheme } from '@rneui/themed';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -35,8 +36,9 @@ export function showToast({ message, tone = 'success', action }) {
 }
 
 export function ToastHost() {
+  const { spacing } = useTheme().theme;
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_HEIGHT} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_HEIGHT + spacing.sm} />;
 }
 
 function ToastContent({ isVisible, message, tone, action }) {
@@ -72,7 +74,7 @@ function ToastContent({ isVisible, message, tone, action }) {
 const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   toast: {
     ...shadows.floating,
-    width: '96%',
+    width: '92%',
     maxWidth: sizes.contentMaxWidth,
     minHeight: sizes.input,
     flexDirection: 'row',

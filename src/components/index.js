@@ -8,6 +8,7 @@ export { Chip } from './Chip';
 export { ConfirmProvider, useConfirm } from './ConfirmProvider';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
+export { FadeInView } from './FadeInView';
 export { Header } from './Header';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';

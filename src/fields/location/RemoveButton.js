@@ -8,7 +8,7 @@ export function RemoveButton({ type, value, onChange }) {
   async function removeValue() {
     if (await onChange(null)) {
       const action = { label: t('common:undo'), onPress: () => onChange(value) };
-      showToast({ message: t(`${type}.removed`), action });
+      showToast({ message: t(`${type}.removed`), tone: 'neutral', action });
     }
   }
 

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Chip, ProgressBar, Text } from '../../components';
 import { summarizeSections } from '../../controllers/formFill/summarizeSections';
@@ -43,7 +43,9 @@ export function SectionTabs({ sectionId, errorPaths, onSelect }) {
   const isMotionReduced = useReducedMotion();
   const sections = useEditorState(editor => summarizeSections(editor, errorPaths));
   const progress = useEditorState(editor => editor.getOutline().progress);
-  const scrollProps = useScrollToIndex(sectionId, {
+  const { width } = useWindowDimensions();
+  // A rotation can move the selected tab out of view.
+  const scrollProps = useScrollToIndex(`${sectionId}/${width}`, {
     index: sections.findIndex(({ id }) => id === sectionId),
     viewPosition: 0.5,
     animated: !isMotionReduced,

@@ -33,7 +33,9 @@ export function SettingsScreen() {
         </View>
         <View style={styles.profileTexts}>
           <Text variant="heading">{member.displayName}</Text>
-          <Text variant="secondary">{member.email}</Text>
+          <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle">
+            {member.email}
+          </Text>
         </View>
       </Card>
 

@@ -76,5 +76,5 @@ export function SignerDetails({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  nameBox: { borderColor: colors.card, backgroundColor: colors.card },
+  nameBox: { borderColor: colors.border, backgroundColor: colors.card },
 }));
