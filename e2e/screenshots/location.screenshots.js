@@ -4,8 +4,10 @@ import {
   openAreaMap,
   tapVertices,
 } from '../pages/areaMapPage.js';
+import { closeConfirmation, expectQueued } from '../pages/confirmationPage.js';
 import { getButton } from '../pages/controls.js';
-import { openForm } from '../pages/formListPage.js';
+import { showCard, submitForm } from '../pages/formFillPage.js';
+import { openDraft, openForm } from '../pages/formListPage.js';
 import { captureScreenshot, expect, test } from '../support/fixtures.js';
 
 const FORM = {
@@ -62,6 +64,15 @@ test('position and area', async ({ createMember, openPhone, publishForm }) => {
   await getButton(phone, 'common:done').click();
   await expect(page.getByTestId('area-canvas')).toHaveCount(0);
   await captureScreenshot(phone, 'filled');
+
+  await phone.setOffline(true);
+  await submitForm(phone);
+  await expectQueued(phone);
+  await closeConfirmation(phone);
+  await openDraft(phone, t('formList:delivery.offline'));
+  await showCard(phone, 'position');
+  await captureScreenshot(phone, 'read-only');
+  await getButton(phone, 'formFill:editAgain').click();
 
   // A receiver without a signal, until the test makes it time out.
   await page.evaluate(() => {

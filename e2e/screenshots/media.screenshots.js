@@ -1,7 +1,7 @@
-import { getButton } from '../pages/controls.js';
+import { getButton, goBack } from '../pages/controls.js';
 import { showCard, submitForm } from '../pages/formFillPage.js';
 import { openDraft, openForm } from '../pages/formListPage.js';
-import { closeConfirmation } from '../pages/confirmationPage.js';
+import { closeConfirmation, expectSent } from '../pages/confirmationPage.js';
 import { returnToForm, startSession } from '../pages/liveSessionPage.js';
 import { addFromGallery, drawAnnotation, getTile, startRecording } from '../pages/mediaPage.js';
 import { createSamplePhotos, createSampleVideo } from '../pages/sampleMedia.js';
@@ -34,11 +34,13 @@ const FORM = {
   ],
 };
 
+let member;
 let phone;
 
 test.beforeEach(async ({ createMember, openPhone, publishForm }) => {
   await publishForm(FORM);
-  phone = await openPhone({ member: await createMember() });
+  member = await createMember();
+  phone = await openPhone({ member });
   await openForm(phone, FORM.title[phone.language]);
 });
 
@@ -86,6 +88,9 @@ test('video and voice note', async () => {
   await getTile(phone, videoCard, 'video', 1).click();
   await expect(phone.page.locator('video')).toBeVisible();
   await captureScreenshot(phone, 'video-viewer');
+  await phone.page.locator('video').dispatchEvent('error');
+  await expect(phone.page.getByText(phone.t('media:viewer.unplayableTitle'))).toBeVisible();
+  await captureScreenshot(phone, 'video-unplayable');
   await getButton(phone, 'common:close').click();
 
   await startRecording(phone, await showCard(phone, 'note'), 4);
@@ -118,9 +123,31 @@ test('uploading', async () => {
   await expect(page.getByText(progressText).last()).toBeVisible();
   await captureScreenshot(phone, 'uploading');
   await closeConfirmation(phone);
+  await captureScreenshot(phone, 'uploading-draft');
   await openDraft(phone, progressText);
-  await showCard(phone, 'photos');
+  const card = await showCard(phone, 'photos');
   await captureScreenshot(phone, 'read-only');
+  await getTile(phone, card, 'photo', 1).click();
+  await expect(getButton(phone, 'media:viewer.next')).toBeVisible();
+  await captureScreenshot(phone, 'viewer-read-only');
+});
+
+test('downloading', async ({ openPhone }) => {
+  await addFromGallery(phone, await showCard(phone, 'photos'), await createSamplePhotos(2));
+  await submitForm(phone);
+  await expectSent(phone);
+
+  const secondPhone = await openPhone({ member });
+  const { page, t, language } = secondPhone;
+  await page.route('**/api/media/*', () => {});
+  await getButton(secondPhone, 'sent:title').click();
+  await page.getByRole('button', { name: new RegExp(`${FORM.title[language]}.*\\d:\\d`) }).click();
+  const tile = getTile(secondPhone, page, 'photo', 1);
+  await expect(tile).toBeVisible();
+  await captureScreenshot(secondPhone, 'downloading');
+  await tile.click();
+  await expect(page.getByText(t('loading')).last()).toBeVisible();
+  await captureScreenshot(secondPhone, 'viewer-downloading');
 });
 
 test('missing file', async () => {
@@ -145,4 +172,8 @@ test('not shared yet', async () => {
   await addFromGallery(phone, card, await createSamplePhotos(1));
   await expect(card).toContainText(phone.t('media:sharing.failed'));
   await captureScreenshot(phone, 'not-shared');
+
+  await goBack(phone);
+  await expect(getButton(phone, 'formList:draft.options')).toBeVisible();
+  await captureScreenshot(phone, 'live-draft');
 });

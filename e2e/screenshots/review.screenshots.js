@@ -1,8 +1,11 @@
 import { seedForms } from '../../dev/seed/forms/index.js';
+import { closeConfirmation, expectQueued } from '../pages/confirmationPage.js';
 import { getButton, goBack } from '../pages/controls.js';
-import { fillField, getInput, selectSection, showCard } from '../pages/formFillPage.js';
-import { openForm } from '../pages/formListPage.js';
-import { drawSignature, getPad, saveSignature } from '../pages/signaturePage.js';
+import { fillField, getInput, selectSection, showCard, submitForm } from '../pages/formFillPage.js';
+import { openDraft, openForm } from '../pages/formListPage.js';
+import { addFromGallery } from '../pages/mediaPage.js';
+import { createSamplePhotos } from '../pages/sampleMedia.js';
+import { drawSignature, getPad, saveSignature, signField } from '../pages/signaturePage.js';
 import { captureScreenshot, expect, test } from '../support/fixtures.js';
 
 const HANDOVER = seedForms.find(form => form.id === 'flat-handover');
@@ -79,6 +82,54 @@ test('review and signature', async ({ createMember, openPhone }) => {
   await getButton(phone, 'formFill:review').click();
   await expect(page.getByTestId('review-list')).toBeVisible();
   await captureScreenshot(phone, 'incomplete');
+});
+
+test('an empty, a complete and a submitted form', async ({
+  createMember,
+  openPhone,
+  publishForm,
+}) => {
+  const getLabel = fieldId => HANDOVER.fields.find(({ id }) => id === fieldId).label;
+  const { title } = await publishForm({
+    title: {
+      en: 'Final inspection',
+      de: 'Nachkontrolle',
+      fr: 'Contrôle final',
+      it: 'Controllo finale',
+    },
+    fields: [
+      { id: 'tenant', type: 'text', label: getLabel('tenantName') },
+      {
+        id: 'photos',
+        type: 'photo',
+        label: { en: 'Photos', de: 'Fotos', fr: 'Photos', it: 'Foto' },
+      },
+      { id: 'signature', type: 'signature', label: getLabel('tenantSignature') },
+    ],
+  });
+  const phone = await openPhone({ member: await createMember() });
+  const { page, t, language } = phone;
+  await openForm(phone, title[language]);
+  await getButton(phone, 'formFill:review').click();
+  await expect(page.getByText(t('review:empty.title'))).toBeVisible();
+  await captureScreenshot(phone, 'empty');
+
+  await goBack(phone);
+  await fillField(phone, 'tenant', 'Luca Rossi');
+  await addFromGallery(phone, await showCard(phone, 'photos'), await createSamplePhotos(2));
+  await signField(phone, await showCard(phone, 'signature'), 'Luca Rossi');
+  await getButton(phone, 'formFill:review').click();
+  await expect(page.getByText(t('review:complete'))).toBeVisible();
+  await captureScreenshot(phone, 'complete');
+
+  await goBack(phone);
+  await phone.setOffline(true);
+  await submitForm(phone);
+  await expectQueued(phone);
+  await closeConfirmation(phone);
+  await openDraft(phone, t('formList:delivery.offline'));
+  await showCard(phone, 'signature');
+  await captureScreenshot(phone, 'signature-read-only');
 });
 
 test('a signature field that another participant hides', async ({
