@@ -43,6 +43,14 @@ test('German follows Swiss spelling', () => {
   expect(listStrings(de).filter(([, text]) => text.includes('ß'))).toEqual([]);
 });
 
+test('French punctuation cannot wrap onto a line of its own', () => {
+  expect(listStrings(fr).filter(([, text]) => / [:;?!»]|« /.test(text))).toEqual([]);
+});
+
+test('Italian capitalises the formal address', () => {
+  expect(listStrings(it).filter(([, text]) => /\b(lei|su[oae]|suoi)\b/.test(text))).toEqual([]);
+});
+
 test('an interpolated value stays text', () => {
   const title = '<b>$t(common:delete)</b> & {{title}}';
 
