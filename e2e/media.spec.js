@@ -124,15 +124,15 @@ test('a caption and the marks that were not undone are submitted', async () => {
 
   const [photo] = (await submitAndReadValues()).photos;
 
-  const near = value => expect.closeTo(value, -1);
+  const expectCloseTo = value => expect.closeTo(value, -1);
   expect(photo).toMatchObject({
     caption: 'Crack above the socket',
     annotations: [
       {
         shape: 'circle',
         points: [
-          { x: near(600), y: near(180) },
-          { x: near(900), y: near(540) },
+          { x: expectCloseTo(600), y: expectCloseTo(180) },
+          { x: expectCloseTo(900), y: expectCloseTo(540) },
         ],
       },
     ],

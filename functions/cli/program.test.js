@@ -64,7 +64,7 @@ describe('instance configure', () => {
 });
 
 describe('forms validate', () => {
-  const dependOn = fieldId => ({ condition: { fieldId, op: 'filled' } });
+  const buildCondition = fieldId => ({ condition: { fieldId, op: 'filled' } });
   const tooManyFields = Array.from({ length: LIMITS.formFieldCount + 1 }, (_, index) =>
     buildField(`field${index}`),
   );
@@ -77,7 +77,7 @@ describe('forms validate', () => {
     ],
     [
       'fields.a: condition cycle: a -> b -> a',
-      [buildField('a', dependOn('b')), buildField('b', dependOn('a'))],
+      [buildField('a', buildCondition('b')), buildField('b', buildCondition('a'))],
     ],
     ['fields.note: Unrecognized key: "requierd"', [buildField('note', { requierd: true })]],
     ['fields: Too big: expected array to have <=2000 items', tooManyFields],

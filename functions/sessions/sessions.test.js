@@ -14,7 +14,7 @@ function submitDraft(caller = session.host) {
   return server.submitResponse(caller, session.form, { note: 'Scratch' }, options);
 }
 
-async function cleanUpAfter(durationMs) {
+async function runCleanupAfter(durationMs) {
   server.advanceClock(durationMs);
   await deleteExpiredData(server.context);
 }
@@ -120,7 +120,7 @@ describe('submitting', () => {
     await session.joinAsGuest();
     await submitDraft().expect(200);
 
-    await cleanUpAfter(LIMITS.sessionDurationMs);
+    await runCleanupAfter(LIMITS.sessionDurationMs);
 
     expect(await isSessionStored()).toBe(false);
     expect(await session.listReceipts()).toMatchObject([{ responseId: session.draftId }]);
@@ -131,7 +131,7 @@ describe('clean-up of a session that was not submitted', () => {
   const retentionEndMs = LIMITS.sessionDurationMs + LIMITS.sessionRetentionMs;
 
   test('keeps the edits until 30 days after the expiry', async () => {
-    await cleanUpAfter(retentionEndMs - MINUTE_MS);
+    await runCleanupAfter(retentionEndMs - MINUTE_MS);
 
     expect(await countEdits()).toBe(1);
   });
@@ -139,7 +139,7 @@ describe('clean-up of a session that was not submitted', () => {
   test('then deletes the session, its edits and its receipts', async () => {
     await session.joinAsGuest();
 
-    await cleanUpAfter(retentionEndMs);
+    await runCleanupAfter(retentionEndMs);
 
     expect([await isSessionStored(), await countEdits(), await session.listReceipts()]).toEqual([
       false,

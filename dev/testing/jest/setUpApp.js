@@ -1,6 +1,7 @@
 /* eslint-env jest */
 import { setTimeout as sleep } from 'node:timers/promises';
-import { configure } from '@testing-library/react-native';
+import { act, configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 
 // The default of 1 s is shorter than the first render of a screen on a slow machine.
 configure({ asyncUtilTimeout: 15_000 });
@@ -16,6 +17,13 @@ console.warn = (message, ...details) => {
     printWarning(message, ...details);
   }
 };
+
+// The preset ends a native animation outside `act`, which warns after each screen transition.
+NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(
+  (_animationId, _nodeTag, _config, onEnd) => {
+    setTimeout(() => act(() => onEnd({ finished: true })), 16);
+  },
+);
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
