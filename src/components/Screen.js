@@ -8,13 +8,15 @@ import { makeStyles } from '../theme/makeStyles';
 /**
  * The frame of a screen: `header` (with any banner) on top, `footer` above the home bar or the
  * keyboard. Scrollable content gets the page gutter. With `isScrollable={false}` the children fill
- * the screen and handle the bottom inset themselves, as List does.
+ * the screen and handle the bottom inset themselves, as List does. `hasFooterEdge` draws the line
+ * above the footer for such children that scroll.
  */
 export function Screen({
   header,
   footer,
   background = 'background',
   isScrollable = true,
+  hasFooterEdge = false,
   contentStyle,
   children,
 }) {
@@ -25,7 +27,7 @@ export function Screen({
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
 
-  const isOverflowing = Math.floor(contentHeight) > Math.ceil(viewportHeight);
+  const isFooterEdgeShown = hasFooterEdge || Math.floor(contentHeight) > Math.ceil(viewportHeight);
   const surface = { backgroundColor: colors[background] };
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   const bottomPadding = { paddingBottom: spacing.lg + (footer ? 0 : insets.bottom) };
@@ -51,7 +53,11 @@ export function Screen({
         {Boolean(footer) && (
           <KeyboardStickyView
             offset={{ opened: insets.bottom }}
-            style={[surface, isOverflowing && styles.footerEdge, { paddingBottom: insets.bottom }]}
+            style={[
+              surface,
+              isFooterEdgeShown && styles.footerEdge,
+              { paddingBottom: insets.bottom },
+            ]}
           >
             <View
               style={[styles.column, styles.footer]}

@@ -30,7 +30,7 @@ export function AreaEditor({ fieldPath, value, isReadOnly, onChange }) {
   );
   return (
     <ValueBox actions={actions}>
-      <AreaOutline area={value} width={96} height={80} />
+      <AreaOutline area={value} width={64} height={64} />
       <View style={styles.texts}>
         <Text variant="label" isTabular>
           {value.areaM2 === null ? t('area.open') : formatArea(value.areaM2)}

@@ -76,6 +76,7 @@ export function FieldList({ fieldPaths, scrollTarget }) {
   return (
     <List
       testID="field-list"
+      tabIndex={0}
       data={fieldPaths}
       drawDistance={drawDistance}
       keyExtractor={getItemKey}

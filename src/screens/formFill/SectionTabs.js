@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -45,7 +45,8 @@ export function SectionTabs({ sectionId, errorPaths, onSelect }) {
   const progress = useEditorState(editor => editor.getOutline().progress);
   const { width } = useWindowDimensions();
   // A rotation can move the selected tab out of view.
-  const scrollProps = useScrollToIndex(`${sectionId}/${width}`, {
+  const scrollRequest = useMemo(() => ({ sectionId, width }), [sectionId, width]);
+  const scrollProps = useScrollToIndex(scrollRequest, {
     index: sections.findIndex(({ id }) => id === sectionId),
     viewPosition: 0.5,
     animated: !isMotionReduced,

@@ -48,7 +48,7 @@ export function ReviewScreen({ navigation, route }) {
     />
   );
   return (
-    <Screen isScrollable={false} header={header} footer={footer}>
+    <Screen isScrollable={false} header={header} footer={footer} hasFooterEdge>
       <ReviewList
         {...listProps}
         values={getVisibleValues(form, values)}

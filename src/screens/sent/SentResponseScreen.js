@@ -92,7 +92,7 @@ export function SentResponseScreen({ route }) {
     />
   );
   return (
-    <Screen isScrollable={false} header={header} footer={footer}>
+    <Screen isScrollable={false} header={header} footer={footer} hasFooterEdge>
       <ReviewList form={form} values={values} listsById={listsById} scope={{ principal }} />
     </Screen>
   );
