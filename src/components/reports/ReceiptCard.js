@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useInstanceName } from '../../hooks/useInstanceName';
 import { useServices } from '../../hooks/useServices';
 import { formatDay } from '../../i18n/timeFormats';
-import { makeStyles } from '../../theme/makeStyles';
 import { Card } from '../Card';
 import { getDraftTitle } from '../drafts/getDraftTitle';
 import { InlineMessage } from '../InlineMessage';
@@ -27,7 +26,6 @@ function useReceiptRefresh(receiptId, isPending) {
 /** The copy behind `receipt`: not submitted yet, ready to save, or no longer available. */
 export function ReceiptCard({ receipt, trailing }) {
   const { id, instanceHost, formTitle, title, createdAt, submittedAt, isRevoked } = receipt;
-  const styles = useStyles();
   const { t, i18n } = useTranslation('sent');
   const instanceName = useInstanceName(instanceHost);
   const isPending = !submittedAt && !isRevoked;
@@ -55,4 +53,4 @@ export function ReceiptCard({ receipt, trailing }) {
   );
 }
 
-const useStyles = makeStyles({ status: { paddingHorizontal: 14, paddingBottom: 14 } });
+const styles = StyleSheet.create({ status: { paddingHorizontal: 14, paddingBottom: 14 } });
