@@ -1,7 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Screen } from '../../components';
+import { FadeInView, Screen } from '../../components';
 import { LiveBar } from '../../components/live';
 import { RecipientBanner } from '../../components/publicForm/RecipientBanner';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
@@ -71,8 +72,12 @@ export function FormFillScreen({ navigation, route }) {
     <Screen header={header} isScrollable={false}>
       <SectionTabs sectionId={sectionId} errorPaths={errorPaths} onSelect={showSection} />
       <ErrorCountNotice count={errorPaths.length} onShow={() => showField(errorPaths[0])} />
-      <SectionFields key={sectionId} sectionId={sectionId} scrollTarget={scrollTarget} />
+      <FadeInView contentKey={sectionId} style={styles.section}>
+        <SectionFields key={sectionId} sectionId={sectionId} scrollTarget={scrollTarget} />
+      </FadeInView>
       <SectionActions sectionId={sectionId} onSelectSection={showSection} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ section: { flex: 1 } });

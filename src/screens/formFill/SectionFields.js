@@ -1,6 +1,4 @@
 import { joinFieldPath } from '@constata/core';
-import { StyleSheet } from 'react-native';
-import { FadeInView } from '../../components';
 import { useEditorState } from '../../hooks/useEditorState';
 import { FieldList } from './FieldList';
 import { getSectionFields } from './useSectionNavigation';
@@ -15,11 +13,5 @@ function listCardPaths(editor, sectionId) {
 /** The visible fields of one section, each table followed by its rows. */
 export function SectionFields({ sectionId, scrollTarget }) {
   const fieldPaths = useEditorState(editor => listCardPaths(editor, sectionId));
-  return (
-    <FadeInView style={styles.section}>
-      <FieldList fieldPaths={fieldPaths} scrollTarget={scrollTarget} />
-    </FadeInView>
-  );
+  return <FieldList fieldPaths={fieldPaths} scrollTarget={scrollTarget} />;
 }
-
-const styles = StyleSheet.create({ section: { flex: 1 } });
