@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../components';
 import { listAffectedSignatures } from '../controllers/formFill/listAffectedSignatures';
+import { joinNames } from '../i18n/joinNames';
 import { useDraftEditor } from './useDraftEditor';
 
 /**
@@ -21,7 +22,7 @@ export function useSignatureGuard() {
       const names = new Set(signatures.map(({ attachment }) => attachment.signing.signerName));
       return confirm({
         title: t('signature.editTitle'),
-        message: t('signature.editMessage', { names: [...names].join(', ') }),
+        message: t('signature.editMessage', { names: joinNames([...names], t) }),
         confirmLabel: t('signature.editConfirm'),
       });
     },

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
+import { joinNames } from '../../i18n/joinNames';
 
 /** Returns a function that says whose entries could be lost if the session ended now, or null. */
 export function useEndWarning(draftId) {
-  const { t } = useTranslation('live', { keyPrefix: 'endWarning' });
+  const { t, i18n } = useTranslation('live', { keyPrefix: 'endWarning' });
   const { liveSessions } = useServices();
 
   function describeParticipants(key, participants) {
     const names = participants.map(participant => participant.displayName);
-    return names.length > 0 && t(key, { count: names.length, names: names.join(', ') });
+    return names.length > 0 && t(key, { count: names.length, names: joinNames(names, i18n.t) });
   }
 
   return async function getEndWarning() {
