@@ -90,7 +90,7 @@ export function SheetPanel({
                   role="heading"
                   variant="heading"
                   numberOfLines={4}
-                  maxFontSizeMultiplier={1.4}
+                  maxFontSizeMultiplier={1.7}
                 >
                   {title}
                 </Text>

@@ -21,7 +21,7 @@ export function AddTile({ icon, label, isFullWidth, isLoading, onPress }) {
           variant={isFullWidth ? 'secondary' : 'caption'}
           weight="semiBold"
           color="primary"
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={isFullWidth ? 2 : 1.2}
         >
           {isFullWidth ? label : t('add')}
         </Text>

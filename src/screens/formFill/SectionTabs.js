@@ -60,7 +60,13 @@ export function SectionTabs({ sectionId, errorPaths, onSelect }) {
     return (
       <View style={[styles.bar, styles.progressOnly]}>
         <ProgressBar percent={progress} style={styles.insetProgress} />
-        <Text variant="caption" weight="semiBold" color="primary" isTabular>
+        <Text
+          variant="caption"
+          weight="semiBold"
+          color="primary"
+          isTabular
+          maxFontSizeMultiplier={1.4}
+        >
           {t('draft.percent', { percent: progress })}
         </Text>
       </View>
@@ -94,6 +100,8 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: 6,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
   },
   insetProgress: { flex: 1 },
   tabs: { paddingHorizontal: spacing.sm },

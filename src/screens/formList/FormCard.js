@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Card, IconTile, ListRow, showToast } from '../../components';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { Card, ListRow, showToast } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { formatDay } from '../../i18n/timeFormats';
 
@@ -10,7 +9,6 @@ export function FormCard({ principal, form, title }) {
   const { t } = useTranslation('formList');
   const navigation = useNavigation();
   const { adapters, drafts } = useServices();
-  const isLargeText = useIsLargeText();
   const icon = form.isPublic ? 'globe-outline' : 'document-text-outline';
   const date = formatDay(form.updatedAt);
 
@@ -34,8 +32,8 @@ export function FormCard({ principal, form, title }) {
   return (
     <Card isPadded={false}>
       <ListRow
-        leading={!isLargeText && <IconTile icon={icon} size={48} />}
-        trailing={isLargeText ? null : undefined}
+        icon={icon}
+        iconSize={48}
         title={title}
         subtitle={form.isPublic ? t('form.publicUpdated', { date }) : t('form.updated', { date })}
         onPress={startDraft}

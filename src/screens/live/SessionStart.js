@@ -5,7 +5,7 @@ import { useServices } from '../../hooks/useServices';
 import { InvitationSkeleton } from './InvitationCard';
 
 const FAILURES_BY_ERROR_CODE = {
-  networkFailure: { key: 'offline', icon: 'cloud-offline-outline', tone: 'warning' },
+  networkFailure: { key: 'offline', icon: 'cloud-offline-outline', tone: 'neutral' },
   formWithdrawn: { key: 'unavailable', icon: 'lock-closed-outline', tone: 'neutral' },
   formNotVisible: { key: 'unavailable', icon: 'lock-closed-outline', tone: 'neutral' },
 };
