@@ -7,12 +7,12 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 // At a larger scale, a long German word no longer fits on one line.
-const MAX_TITLE_SCALE = 1.8;
+const MAX_TITLE_SCALE = 1.7;
 
 /**
  * A row for a Card or a Sheet. With `onPress` it is a button with a chevron, which `trailing`
  * replaces (null removes it). With `isSelected` it is a radio button with a check mark. Large text
- * takes the space of `icon` and of the chevron.
+ * takes the space of `icon`.
  */
 export function ListRow({
   title,
@@ -54,9 +54,7 @@ export function ListRow({
       </View>
       {trailing}
       {isSelected && <Icon name="checkmark-circle" size={22} color="primary" />}
-      {hasChevron && !isLargeText && (
-        <Icon name="chevron-forward" size={18} color="secondaryText" />
-      )}
+      {hasChevron && <Icon name="chevron-forward" size={18} color="secondaryText" />}
     </Container>
   );
 }
