@@ -6,17 +6,26 @@ import { useCanSubmitDraft, useDraftProperty } from '../../hooks/useDraftPropert
 import { useEditorState } from '../../hooks/useEditorState';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
 
+// Both texts change with every autosave. As components, they do so without the header's buttons.
+function DraftTitle() {
+  const localizeText = useLocalizeText();
+  const { form } = useDraftEditor();
+  return useDraftProperty('title') || localizeText(form.title);
+}
+
+function SaveStatus() {
+  const { t } = useTranslation('formFill');
+  const isStored = useDraftProperty('isStored');
+  const saveStatus = useEditorState(editor => editor.getSaveStatus());
+  const isUntouched = isStored === false && saveStatus === 'saved';
+  return isUntouched ? t('newDraft') : t(`saveStatus.${saveStatus}`);
+}
+
 export function FormFillHeader({ isSubmitting, onSubmit }) {
   const { t } = useTranslation('formFill');
-  const localizeText = useLocalizeText();
-  const { draftId, form } = useDraftEditor();
-  const liveAction = useLiveHeaderAction(draftId);
-  const title = useDraftProperty('title');
-  const isStored = useDraftProperty('isStored');
+  const liveAction = useLiveHeaderAction(useDraftEditor().draftId);
   const canSubmit = useCanSubmitDraft();
-  const saveStatus = useEditorState(editor => editor.getSaveStatus());
 
-  const isUntouched = isStored === false && saveStatus === 'saved';
   const submitAction = {
     icon: 'send',
     label: t('submit'),
@@ -27,8 +36,8 @@ export function FormFillHeader({ isSubmitting, onSubmit }) {
 
   return (
     <Header
-      title={title || localizeText(form.title)}
-      subtitle={isUntouched ? t('newDraft') : t(`saveStatus.${saveStatus}`)}
+      title={<DraftTitle />}
+      subtitle={<SaveStatus />}
       actions={[liveAction, canSubmit && submitAction]}
     />
   );
