@@ -43,6 +43,8 @@ export default defineConfig(({ mode }) => ({
   },
   resolve: { dedupe: ['react-native'], extensions: EXTENSIONS },
   optimizeDeps: {
+    // The scan misses this import, which jsxInJsPlugin adds. Finding it later reloads the page.
+    include: ['react/jsx-runtime'],
     rolldownOptions: { moduleTypes: MODULE_TYPES, resolve: { extensions: EXTENSIONS } },
   },
   build: {
