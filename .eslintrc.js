@@ -38,6 +38,7 @@ module.exports = {
     'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
   },
   overrides: [
+    { files: ['*.mjs', '*.cjs'], parserOptions: { ecmaVersion: 'latest' } },
     {
       files: ['src/**/*.js'],
       excludedFiles: TEST_FILES,
