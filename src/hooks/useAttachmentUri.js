@@ -37,10 +37,10 @@ export function useAttachmentUri(scope, attachment) {
     return () => clearTimeout(timer);
   }, [state.error]);
 
-  function retry() {
+  function retryLoading() {
     setResult(null);
     startAttempt();
   }
 
-  return { ...state, retry };
+  return { ...state, retryLoading };
 }

@@ -9,10 +9,10 @@ export function useVoicePlayback(scope, attachment) {
   const [positionMs, setPositionMs] = useState(0);
   const abortControllerRef = useRef(null);
 
-  const pause = useCallback(() => abortControllerRef.current?.abort(), []);
-  useFocusEffect(useCallback(() => pause, [pause]));
+  const pausePlayback = useCallback(() => abortControllerRef.current?.abort(), []);
+  useFocusEffect(useCallback(() => pausePlayback, [pausePlayback]));
 
-  async function play() {
+  async function startPlayback() {
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
     try {
@@ -27,7 +27,7 @@ export function useVoicePlayback(scope, attachment) {
     }
   }
 
-  function seek(targetMs) {
+  function seekPlayback(targetMs) {
     const clampedMs = Math.min(Math.max(0, targetMs), attachment.durationMs);
     setPositionMs(clampedMs);
     if (status === 'playing') {
@@ -35,5 +35,5 @@ export function useVoicePlayback(scope, attachment) {
     }
   }
 
-  return { status, positionMs, play, pause, seek };
+  return { status, positionMs, startPlayback, pausePlayback, seekPlayback };
 }

@@ -19,12 +19,15 @@ const SEEK_ACTIONS = Object.keys(SEEK_STEPS_MS).map(name => ({ name }));
 export function VoicePlayer({ scope, attachment, number, onRemove }) {
   const styles = useStyles();
   const { t } = useTranslation('media');
-  const { status, positionMs, play, pause, seek } = useVoicePlayback(scope, attachment);
+  const { status, positionMs, startPlayback, pausePlayback, seekPlayback } = useVoicePlayback(
+    scope,
+    attachment,
+  );
   const [trackWidth, setTrackWidth] = useState(1);
   const { durationMs, waveform } = attachment;
   const isPlaying = status === 'playing';
 
-  const seekToPointer = ({ x }) => seek((x / trackWidth) * durationMs);
+  const seekToPointer = ({ x }) => seekPlayback((x / trackWidth) * durationMs);
   const seekGesture = Gesture.Race(
     Gesture.Pan().runOnJS(true).activeOffsetX([-6, 6]).onUpdate(seekToPointer),
     Gesture.Tap().runOnJS(true).onEnd(seekToPointer),
@@ -43,7 +46,7 @@ export function VoicePlayer({ scope, attachment, number, onRemove }) {
             icon={isPlaying ? 'pause' : 'play'}
             size={20}
             label={t(isPlaying ? 'voice.pause' : 'voice.play', { number })}
-            onPress={isPlaying ? pause : play}
+            onPress={isPlaying ? pausePlayback : startPlayback}
           />
         )}
         <GestureDetector gesture={seekGesture} touchAction="pan-y">
@@ -57,7 +60,7 @@ export function VoicePlayer({ scope, attachment, number, onRemove }) {
             aria-valuetext={formatDuration(positionMs)}
             accessibilityActions={SEEK_ACTIONS}
             onAccessibilityAction={event =>
-              seek(positionMs + SEEK_STEPS_MS[event.nativeEvent.actionName])
+              seekPlayback(positionMs + SEEK_STEPS_MS[event.nativeEvent.actionName])
             }
             onLayout={event => setTrackWidth(event.nativeEvent.layout.width)}
             style={styles.track}

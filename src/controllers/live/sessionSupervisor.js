@@ -19,10 +19,10 @@ export function createSessionSupervisor({
   let connection = null;
   let retryTimer;
   let lastRefusalTimeMs = 0;
-  // Each disconnect increments it, which cancels the step that is waiting for the network.
+  // closeConnection increments it, which cancels the step that is waiting for the network.
   let stepNumber = 0;
 
-  function disconnect() {
+  function closeConnection() {
     stepNumber += 1;
     clearTimeout(retryTimer);
     connection?.stop();
@@ -30,14 +30,14 @@ export function createSessionSupervisor({
   }
 
   function scheduleVerification(delayMs) {
-    disconnect();
+    closeConnection();
     membership.setConnectionStatus('reconnecting');
     retryTimer = setTimeout(() => runInBackground(verifySession), delayMs);
   }
 
   /** Disconnects and runs `step(isCurrent)`. If it fails, the session is verified later. */
   async function runStep(step) {
-    disconnect();
+    closeConnection();
     const currentNumber = stepNumber;
     const isCurrent = () => currentNumber === stepNumber;
     try {
@@ -119,6 +119,6 @@ export function createSessionSupervisor({
     endSession: () => runStep(endSession),
     start: () =>
       runInBackground(isCurrent => openConnection(isCurrent, { isClockVerified: false })),
-    stop: disconnect,
+    stop: closeConnection,
   };
 }

@@ -8,7 +8,7 @@ import { makeStyles } from '../../theme/makeStyles';
 export function AttachmentLoader({ scope, attachment, children }) {
   const styles = useStyles();
   const { t } = useTranslation('media');
-  const { status, uri, fraction, error, retry } = useAttachmentUri(scope, attachment);
+  const { status, uri, fraction, error, retryLoading } = useAttachmentUri(scope, attachment);
 
   if (status === 'failed') {
     return (
@@ -16,7 +16,7 @@ export function AttachmentLoader({ scope, attachment, children }) {
         icon="cloud-offline-outline"
         title={t('viewer.failedTitle')}
         hint={t(error.isTransient ? 'viewer.failedHint' : 'viewer.missingHint')}
-        action={{ label: t('common:retry'), onPress: retry }}
+        action={{ label: t('common:retry'), onPress: retryLoading }}
       />
     );
   }
