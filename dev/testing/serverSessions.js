@@ -32,6 +32,7 @@ export async function startServerSession(server) {
     requestEnd: (caller = host) => request.post(`${path}/end`).set(caller.headers),
     requestRemoval: (participant, caller = host) =>
       request.delete(`${path}/participants/${participant.id}`).set(caller.headers),
+    getCode: async () => (await reference.get()).get('code'),
     getParticipantIds: async () => (await reference.get()).get('participantIds'),
 
     async joinAsGuest(fields) {

@@ -3,22 +3,30 @@ import { HttpError } from '../http/HttpError.js';
 import { calculateSha256 } from '../storage/hashing.js';
 import { createGuestReceipt, queryGuestReceipts } from './guestReceipts.js';
 import { convertSnapshotToSession, getSessionReference } from './sessionAccess.js';
-import { querySessionsByCode } from './sessionStore.js';
+import { generateUnusedCode, querySessionsByCode } from './sessionStore.js';
 
 const RATE_LIMIT_NAME = 'wrongSessionCodesPerClient';
+
+function createInvalidCodeError() {
+  return new HttpError(404, 'invalidSessionCode', 'Code invalid or expired');
+}
 
 // Only wrong codes are counted, because a whole team may join at once from one network address.
 async function findSessionIdByCode(context, { code, clientKey }) {
   const [document] = (await querySessionsByCode(context, code).get()).docs;
   if (!document || document.get('expiresAt').toDate() <= context.getNow()) {
     await context.rateLimiter.consume(RATE_LIMIT_NAME, clientKey);
-    throw new HttpError(404, 'invalidSessionCode', 'Code invalid or expired');
+    throw createInvalidCodeError();
   }
   await context.rateLimiter.assertBelowLimit(RATE_LIMIT_NAME, clientKey);
   return document.id;
 }
 
-function assertSessionAdmits(session, participantId) {
+function assertSessionAdmits(session, participantId, code) {
+  // A removal may have replaced the code since it was looked up.
+  if (session.code !== code) {
+    throw createInvalidCodeError();
+  }
   if (session.status !== 'open') {
     throw new HttpError(410, 'sessionEnded', 'Session ended');
   }
@@ -35,11 +43,11 @@ function buildParticipantFields(participants, formerParticipants) {
   return { participants, participantIds: participants.map(({ id }) => id), formerParticipants };
 }
 
-function addParticipant(context, sessionId, { id, displayName, receiptToken }) {
+function addParticipant(context, sessionId, { id, displayName, code, receiptToken }) {
   const reference = getSessionReference(context, sessionId);
   return context.firestore.runTransaction(async transaction => {
     const session = convertSnapshotToSession(await transaction.get(reference));
-    assertSessionAdmits(session, id);
+    assertSessionAdmits(session, id, code);
 
     const everyone = [...session.participants, ...session.formerParticipants];
     const isOther = participant => participant.id !== id;
@@ -61,7 +69,7 @@ function addParticipant(context, sessionId, { id, displayName, receiptToken }) {
 
 export async function joinSessionAsMember(context, { member, code, clientKey }) {
   const sessionId = await findSessionIdByCode(context, { code, clientKey });
-  return { session: await addParticipant(context, sessionId, member) };
+  return { session: await addParticipant(context, sessionId, { ...member, code }) };
 }
 
 /**
@@ -72,20 +80,24 @@ export async function joinSessionAsGuest(context, { displayName, guestKey, code,
   const sessionId = await findSessionIdByCode(context, { code, clientKey });
   const id = GUEST_ID_PREFIX + calculateSha256(`id/${sessionId}/${guestKey}`).slice(0, 32);
   const receiptToken = calculateSha256(`receipt/${sessionId}/${guestKey}`);
-  const session = await addParticipant(context, sessionId, { id, displayName, receiptToken });
+  const session = await addParticipant(context, sessionId, { id, displayName, code, receiptToken });
   const customToken = await context.auth.createCustomToken(id, { callerType: 'guest', sessionId });
   return { session, customToken, receiptToken };
 }
 
 /**
- * Frees the slot of `participantId`, who can join again unless `isRemoved`. The receipt is revoked
- * either way: the host could not revoke that of someone who joined and left unnoticed.
+ * Frees the slot of `participantId`, who can join again unless `isRemoved`. A removal also replaces
+ * the code, because a guest has another id on another phone. The receipt is revoked either way: the
+ * host could not revoke that of someone who joined and left unnoticed.
  */
 export function removeParticipant(context, sessionId, { participantId, isRemoved }) {
   const reference = getSessionReference(context, sessionId);
   return context.firestore.runTransaction(async transaction => {
     const { participants, formerParticipants = [] } = (await transaction.get(reference)).data();
     const receipts = await transaction.get(queryGuestReceipts(context, sessionId, participantId));
+    if (isRemoved) {
+      transaction.update(reference, { code: await generateUnusedCode(context, transaction) });
+    }
     const participant = participants.find(({ id }) => id === participantId);
     if (participant) {
       const fields = buildParticipantFields(

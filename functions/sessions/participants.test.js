@@ -170,12 +170,24 @@ describe('removing and leaving', () => {
     expect(await session.listReceipts()).toEqual([]);
   });
 
-  test('a removed guest cannot rejoin', async () => {
+  test('a removed guest cannot rejoin from another phone with the old code', async () => {
     await session.requestRemoval(await session.joinAsGuest({ guestKey: GUEST_KEY }));
 
-    expect(await getErrorCode(session.requestJoin({ guestKey: GUEST_KEY }))).toBe(
-      'removedFromSession',
-    );
+    expect(await getErrorCode(session.requestJoin())).toBe('invalidSessionCode');
+  });
+
+  test('a removed guest cannot rejoin from the same phone with the new code', async () => {
+    await session.requestRemoval(await session.joinAsGuest({ guestKey: GUEST_KEY }));
+
+    const request = session.requestJoin({ guestKey: GUEST_KEY, code: await session.getCode() });
+
+    expect(await getErrorCode(request)).toBe('removedFromSession');
+  });
+
+  test('after a removal, another guest joins with the new code', async () => {
+    await session.requestRemoval(await session.joinAsGuest());
+
+    await session.requestJoin({ code: await session.getCode() }).expect(200);
   });
 
   test('a guest who left can rejoin', async () => {

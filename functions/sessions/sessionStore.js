@@ -15,7 +15,7 @@ export function querySessionsByCode(context, code) {
   return context.firestore.collection('sessions').where('code', '==', code).limit(1);
 }
 
-async function generateUnusedCode(context, transaction) {
+export async function generateUnusedCode(context, transaction) {
   const code = generateSessionCode(randomInt);
   const { empty } = await transaction.get(querySessionsByCode(context, code));
   return empty ? code : generateUnusedCode(context, transaction);

@@ -2,11 +2,12 @@ import { encodeEditDocument, getEditDocumentId } from '@constata/core';
 import { ApiError } from './ApiError';
 
 function convertSessionDocument(snapshot) {
-  const { code, status, participants, formerParticipants } = snapshot.data();
+  const { code, status, expiresAt, participants, formerParticipants } = snapshot.data();
   const omitTimestamp = ({ joinedAt, ...participant }) => participant;
   return {
     code,
     status,
+    expiresAt: expiresAt.toDate().toISOString(),
     participants: participants.map(omitTimestamp),
     formerParticipants: formerParticipants.map(omitTimestamp),
   };

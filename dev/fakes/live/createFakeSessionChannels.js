@@ -60,12 +60,13 @@ export function createFakeSessionChannels({ server, connectivity }) {
           onError(createRefusal());
           return;
         }
-        const { code, status, participants, formerParticipants, edits, presence } = getSession();
+        const { code, status, expiresAt, participants, formerParticipants, edits, presence } =
+          getSession();
         const documents = [...edits.values()].filter(edit => !deliveredDocuments.has(edit));
         documents.forEach(document => deliveredDocuments.add(document));
         onEditDocuments(documents, { isSynced: true });
         onPresenceDocuments([...presence.values()]);
-        onSession({ code, status, participants, formerParticipants });
+        onSession({ code, status, expiresAt, participants, formerParticipants });
       }
 
       const scheduleDelivery = () => Promise.resolve().then(deliverChanges);

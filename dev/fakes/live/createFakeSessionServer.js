@@ -10,7 +10,7 @@ const getCallerId = ({ headers }) =>
 export function createFakeSessionServer(router) {
   const sessionsById = new Map();
   const changeListeners = createListenerSet();
-  let startCount = 0;
+  let codeCount = 0;
   let clockOffsetMs = 0;
 
   const getTimeMs = () => Date.now() + clockOffsetMs;
@@ -18,6 +18,11 @@ export function createFakeSessionServer(router) {
   const isOpen = session => session.status === 'open' && !isExpired(session);
   const isParticipant = (session, userId) => session.participants.some(({ id }) => id === userId);
   const notifyChange = changeListeners.notifyListeners;
+
+  function generateCode() {
+    let characterIndex = codeCount++;
+    return generateSessionCode(max => characterIndex++ % max);
+  }
 
   function buildReply({ edits, presence, ...session }) {
     const status = session.status === 'open' && isExpired(session) ? 'expired' : session.status;
@@ -37,7 +42,7 @@ export function createFakeSessionServer(router) {
       if (isGuest && !isOpen(session)) {
         return createErrorReply(403, 'sessionEnded');
       }
-      Object.assign(session, updateSession(session, request.params));
+      Object.assign(session, updateSession(session, request.params, callerId));
       notifyChange();
       return buildReply(session);
     });
@@ -48,10 +53,9 @@ export function createFakeSessionServer(router) {
     const id = `session-${draftId}`;
     const hostUserId = getCallerId(request);
     if (!sessionsById.has(id) || !isOpen(sessionsById.get(id))) {
-      let characterIndex = startCount++;
       sessionsById.set(id, {
         id,
-        code: generateSessionCode(max => characterIndex++ % max),
+        code: generateCode(),
         formId,
         formVersion,
         hostUserId,
@@ -88,7 +92,8 @@ export function createFakeSessionServer(router) {
   addSessionRoute('GET /sessions/:sessionId', () => ({}));
   addSessionRoute('POST /sessions/:sessionId/end', () => ({ status: 'ended' }));
   addSessionRoute('DELETE /sessions/:sessionId', () => ({ status: 'ended', edits: new Map() }));
-  addSessionRoute('DELETE /sessions/:sessionId/participants/:id', (session, { id }) => ({
+  addSessionRoute('DELETE /sessions/:sessionId/participants/:id', (session, { id }, callerId) => ({
+    code: id === callerId ? session.code : generateCode(),
     participants: session.participants.filter(participant => participant.id !== id),
   }));
 

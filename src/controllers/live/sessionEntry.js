@@ -3,7 +3,7 @@ import uuid from 'react-native-uuid';
 import { createUnauthenticatedClient } from '../../api/apiClients';
 import { createSessionsApi } from '../../api/sessionsApi';
 import { selectMemberPrincipal } from '../../store/accountSlice';
-import { selectCanActAs } from '../../store/liveSessionsSlice';
+import { selectCanActAs, selectLiveSession } from '../../store/liveSessionsSlice';
 import { createListenerSet } from '../../utils/createListenerSet';
 
 const GUEST_KEY_BYTES = 32;
@@ -42,6 +42,11 @@ export function createSessionEntry(dependencies, registry) {
       .find(record => record.principal.instanceHost === instanceHost && isExpectedSession(record));
   }
 
+  // A record has the code from the time of joining, which a removal may have replaced.
+  function getCurrentCode({ draftId, session }) {
+    return (selectLiveSession(store.getState(), draftId)?.session ?? session).code;
+  }
+
   // This phone may have missed the end of an earlier session on the same draft.
   async function deleteOutdatedCopy(instanceHost, { id }) {
     const record = findRecord(instanceHost, ({ session, isHost }) => session.id === id && !isHost);
@@ -52,20 +57,22 @@ export function createSessionEntry(dependencies, registry) {
     }
   }
 
-  async function joinAsMember(principal, code) {
-    const reply = await getSessionsApi(principal).joinSession({ code });
-    await deleteOutdatedCopy(principal.instanceHost, reply.session);
-    return { ...reply, principal };
-  }
-
   async function joinAsGuest({ instanceHost, code, displayName }) {
     const api = createSessionsApi(createUnauthenticatedClient(adapters, instanceHost));
-    const guestKey = await getGuestKey(instanceHost);
-    const { customToken, ...reply } = await api.joinSession({ code, displayName, guestKey });
-    await deleteOutdatedCopy(instanceHost, reply.session);
-    const sessionId = reply.session.id;
-    const principal = await firebaseClients.signInGuest({ instanceHost, sessionId, customToken });
-    return { ...reply, principal };
+    return api.joinSession({ code, displayName, guestKey: await getGuestKey(instanceHost) });
+  }
+
+  async function createSharedDraft(principal, { session, clockOffsetMs, receiptToken }) {
+    const { id: sessionId, formId, formVersion } = session;
+    const source = { formId, formVersion, sessionId };
+    const form = await forms.cacheForm(principal, source);
+    const { id: draftId } = await drafts.createDraft({ ...source, principal, mode: 'shared' });
+    if (receiptToken) {
+      const event = { principal, receiptToken, form, draftId };
+      await Promise.all(guestJoinedListeners.notifyListeners(event));
+    }
+    await addMembership({ draftId, principal, isHost: false, session, clockOffsetMs });
+    return draftId;
   }
 
   return {
@@ -92,30 +99,30 @@ export function createSessionEntry(dependencies, registry) {
      * `displayName`. Resolves to the id of the shared draft.
      */
     async joinSession({ instanceHost, code, displayName }) {
-      const joinedRecord = findRecord(instanceHost, ({ session }) => session.code === code);
+      const joinedRecord = findRecord(instanceHost, record => getCurrentCode(record) === code);
       if (joinedRecord) {
         return joinedRecord.draftId;
       }
       const member = selectMemberPrincipal(store.getState());
-      const { receiptToken, ...membership } =
-        member?.instanceHost === instanceHost
-          ? await joinAsMember(member, code)
-          : await joinAsGuest({ instanceHost, code, displayName });
+      const isMember = member?.instanceHost === instanceHost;
+      const { customToken, ...reply } = isMember
+        ? await getSessionsApi(member).joinSession({ code })
+        : await joinAsGuest({ instanceHost, code, displayName });
 
-      const { principal, session } = membership;
-      const source = {
-        formId: session.formId,
-        formVersion: session.formVersion,
-        sessionId: session.id,
-      };
-      const form = await forms.cacheForm(principal, source);
-      const { id: draftId } = await drafts.createDraft({ ...source, principal, mode: 'shared' });
-      if (receiptToken) {
-        const event = { principal, receiptToken, form, draftId };
-        await Promise.all(guestJoinedListeners.notifyListeners(event));
+      // This phone may take part already, and not yet have received the new code.
+      const { id: sessionId, expiresAt } = reply.session;
+      const runningRecord = findRecord(
+        instanceHost,
+        ({ session }) => session.id === sessionId && session.expiresAt === expiresAt,
+      );
+      if (runningRecord) {
+        return runningRecord.draftId;
       }
-      await addMembership({ ...membership, draftId, isHost: false });
-      return draftId;
+      await deleteOutdatedCopy(instanceHost, reply.session);
+      const principal = isMember
+        ? member
+        : await firebaseClients.signInGuest({ instanceHost, sessionId, customToken });
+      return createSharedDraft(principal, reply);
     },
   };
 }

@@ -15,7 +15,7 @@ export function createSessionSupervisor({
   closeSession,
   logger,
 }) {
-  const { id: sessionId, code, expiresAt } = membership.getSession();
+  const { id: sessionId, expiresAt } = membership.getSession();
   let connection = null;
   let retryTimer;
   let lastRefusalTimeMs = 0;
@@ -54,8 +54,8 @@ export function createSessionSupervisor({
     runStep(step).catch(error => error instanceof ApiError || logger.logError(error));
   }
 
-  // A restarted session keeps its id, so a new code also means that the joined one has ended.
-  const getStatus = session => (session.code === code ? session.status : 'ended');
+  // A restarted session keeps its id, so a new expiry also means that the joined one has ended.
+  const getStatus = session => (session.expiresAt === expiresAt ? session.status : 'ended');
 
   function handleSession(session) {
     if (getStatus(session) === 'open') {

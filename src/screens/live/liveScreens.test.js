@@ -56,6 +56,18 @@ describe('Session Host', () => {
     expect(await screen.findByText('1 of 10')).toBeOnTheScreen();
   });
 
+  test('shows the new code after a removal', async () => {
+    const { host, guest } = await renderSessionWithGuest();
+
+    await pressButton('Remove Luca Rossi');
+    await pressButton('Remove');
+    await screen.findByText('1 of 10');
+
+    const { code } = host.instance.sessions.getSession(guest.session.id);
+    expect(code).not.toBe(guest.session.code);
+    expect(screen.getByLabelText(`Session code ${[...code].join(' ')}`)).toBeOnTheScreen();
+  });
+
   test('Submit warns about a participant who is still sending', async () => {
     const { guest } = await renderSessionWithGuest();
     guest.enterValues({ 'photos.a': buildPhoto() });
