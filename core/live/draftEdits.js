@@ -1,6 +1,7 @@
 import stringify from 'fast-json-stable-stringify';
 import { getValueAtPath, joinFieldPath, resolveFieldPath } from '../forms/index.js';
 import { convertToDraftEdit, getSharedValue } from './sharedValues.js';
+import { isSignaturePath } from './signatureRules.js';
 
 export function areValuesEqual(first, second) {
   return stringify(first) === stringify(second);
@@ -23,7 +24,13 @@ export function getDraftEdits({ form, editLog, values, fieldPaths }) {
     return (rowEdit ? rowEdit.value : getValueAtPath(form, values, rowPath)) === null;
   }
 
-  const winningEdits = new Set(fieldPaths.flatMap(path => editLog.listWinningEditsWithin(path)));
+  // A signature also decides whether a guest's deletion of its row applies.
+  function listAffectedEdits(fieldPath) {
+    const rowPath = isSignaturePath(form, fieldPath) && getEnclosingRowPath(form, fieldPath);
+    return editLog.listWinningEditsWithin(rowPath || fieldPath);
+  }
+
+  const winningEdits = new Set(fieldPaths.flatMap(listAffectedEdits));
   // A row's path is shorter than the paths of its cells, so the sort puts the row first.
   return [...winningEdits]
     .filter(edit => !isInMissingRow(edit.fieldPath))

@@ -15,6 +15,14 @@ export function getEditDocumentId({ editorId, deviceId, fieldPath }) {
   return [editorId, deviceId, fieldPath].join(ID_SEPARATOR);
 }
 
+/** Orders edits by `logicalTimestamp`, then by document id. The last one wins. */
+export function compareEdits(first, second) {
+  return (
+    first.logicalTimestamp - second.logicalTimestamp ||
+    (getEditDocumentId(first) < getEditDocumentId(second) ? -1 : 1)
+  );
+}
+
 /** Returns the fields of the document for `edit`, without the server timestamp `at`. */
 export function encodeEditDocument({ editorId, value, logicalTimestamp }) {
   return { schemaVersion: 1, editorId, value: JSON.stringify(value), logicalTimestamp };

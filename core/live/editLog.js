@@ -1,40 +1,16 @@
 import { joinFieldPath, resolveFieldPath, splitFieldPath } from '../forms/index.js';
-import { getEditDocumentId } from './editDocuments.js';
-import { isGuestId } from './participants.js';
-
-/** Orders edits by `logicalTimestamp`, then by document id. The last one wins. */
-export function compareEdits(first, second) {
-  return (
-    first.logicalTimestamp - second.logicalTimestamp ||
-    (getEditDocumentId(first) < getEditDocumentId(second) ? -1 : 1)
-  );
-}
+import { getEnclosingRowPath } from './draftEdits.js';
+import { compareEdits, getEditDocumentId } from './editDocuments.js';
+import {
+  filterSignatureEdits,
+  isSignaturePath,
+  replaceSignedRowDeletions,
+} from './signatureRules.js';
 
 /** Returns `fieldPath` preceded by the paths of the field, row and cell that contain it. */
 export function listEnclosingPaths(fieldPath) {
   const segments = splitFieldPath(fieldPath);
   return segments.map((_, index) => joinFieldPath(...segments.slice(0, index + 1)));
-}
-
-function isForged({ editorId, value }) {
-  return isGuestId(editorId) && value !== null && value.signing.signerId !== editorId;
-}
-
-// A signature belongs to the signer named in its first stored version; a client cannot forge that
-// order. A guest may only sign under their own id, and only change their own signature.
-function filterSignatureEdits(edits) {
-  const authenticEdits = edits.map(edit => (isForged(edit) ? { ...edit, value: null } : edit));
-  const [firstVersion] = authenticEdits
-    .filter(edit => edit.value)
-    .sort(
-      (first, second) =>
-        (first.storedAtMs ?? Infinity) - (second.storedAtMs ?? Infinity) ||
-        compareEdits(first, second),
-    );
-  const signerId = firstVersion?.value.signing.signerId;
-  return authenticEdits.filter(
-    ({ editorId }) => !isGuestId(editorId) || !firstVersion || editorId === signerId,
-  );
 }
 
 /**
@@ -47,17 +23,31 @@ export function createEditLog(form) {
   const editedPathsByEnclosingPath = new Map();
   const newestEditsByEnclosingPath = new Map();
 
-  function selectWinningEdit(fieldPath) {
-    const edits = [...editsByPath.get(fieldPath).values()];
-    const isSignature = resolveFieldPath(form, fieldPath).field.type === 'signature';
-    return (isSignature ? filterSignatureEdits(edits) : edits).sort(compareEdits).at(-1);
+  /** Returns the winning edits of `fieldPath` and of its rows, cells and attachments. */
+  function listWinningEditsWithin(fieldPath) {
+    return [...(editedPathsByEnclosingPath.get(fieldPath) ?? [])].map(editedPath =>
+      winningEditsByPath.get(editedPath),
+    );
   }
 
-  function setWinningEdit(edit) {
-    winningEditsByPath.set(edit.fieldPath, edit);
-    for (const enclosingPath of listEnclosingPaths(edit.fieldPath)) {
+  function listEffectiveEdits(fieldPath) {
+    const edits = [...editsByPath.get(fieldPath).values()];
+    const { type } = resolveFieldPath(form, fieldPath).field;
+    if (type === 'table') {
+      const signatureEdits = listWinningEditsWithin(fieldPath).filter(edit =>
+        isSignaturePath(form, edit.fieldPath),
+      );
+      return replaceSignedRowDeletions(edits, signatureEdits);
+    }
+    return type === 'signature' ? filterSignatureEdits(edits) : edits;
+  }
+
+  function updateWinningEdit(fieldPath) {
+    const edit = listEffectiveEdits(fieldPath).sort(compareEdits).at(-1);
+    winningEditsByPath.set(fieldPath, edit);
+    for (const enclosingPath of listEnclosingPaths(fieldPath)) {
       const editedPaths = editedPathsByEnclosingPath.get(enclosingPath) ?? new Set();
-      editedPathsByEnclosingPath.set(enclosingPath, editedPaths.add(edit.fieldPath));
+      editedPathsByEnclosingPath.set(enclosingPath, editedPaths.add(fieldPath));
       const newestEdit = newestEditsByEnclosingPath.get(enclosingPath);
       if (!newestEdit || compareEdits(edit, newestEdit) > 0) {
         newestEditsByEnclosingPath.set(enclosingPath, edit);
@@ -71,9 +61,14 @@ export function createEditLog(form) {
       const editsById = editsByPath.get(fieldPath) ?? new Map();
       const documentId = getEditDocumentId(edit);
       const isOutdated = editsById.get(documentId)?.logicalTimestamp > edit.logicalTimestamp;
-      if (!isOutdated) {
-        editsByPath.set(fieldPath, editsById.set(documentId, edit));
-        setWinningEdit(selectWinningEdit(fieldPath));
+      if (isOutdated) {
+        return;
+      }
+      editsByPath.set(fieldPath, editsById.set(documentId, edit));
+      updateWinningEdit(fieldPath);
+      const rowPath = isSignaturePath(form, fieldPath) && getEnclosingRowPath(form, fieldPath);
+      if (editsByPath.has(rowPath)) {
+        updateWinningEdit(rowPath);
       }
     },
 
@@ -85,11 +80,6 @@ export function createEditLog(form) {
       return newestEditsByEnclosingPath.get(fieldPath);
     },
 
-    /** Returns the winning edits of `fieldPath` and of its rows, cells and attachments. */
-    listWinningEditsWithin(fieldPath) {
-      return [...(editedPathsByEnclosingPath.get(fieldPath) ?? [])].map(editedPath =>
-        winningEditsByPath.get(editedPath),
-      );
-    },
+    listWinningEditsWithin,
   };
 }

@@ -5,3 +5,4 @@ export * from './participants.js';
 export * from './replica.js';
 export * from './sessionCode.js';
 export { listPendingUploadPaths, listSharedAttachments } from './sharedValues.js';
+export { isSignedRowDeletion } from './signatureRules.js';

@@ -1,12 +1,14 @@
 import { getNextSortIndex, resolveFieldPath } from '../forms/index.js';
 import { areValuesEqual, getDraftEdits, getEnclosingRowPath } from './draftEdits.js';
-import { compareEdits, createEditLog, listEnclosingPaths } from './editLog.js';
+import { compareEdits } from './editDocuments.js';
+import { createEditLog, listEnclosingPaths } from './editLog.js';
 import {
   getSharedValue,
   isPathVisible,
   listSharedEdits,
   listVisiblePaths,
 } from './sharedValues.js';
+import { isSignedRowDeletion } from './signatureRules.js';
 
 /**
  * Returns one device's copy of a session's edits. It does no I/O: the caller passes in the draft's
@@ -110,6 +112,22 @@ export function createReplica({ form, editorId, deviceId, clock, outbox = [] }) 
       const confirmedEdits = edits.filter(isConfirmation);
       confirmedEdits.forEach(edit => unconfirmedEditsByPath.delete(edit.fieldPath));
       return [...staleDeletions, ...confirmedEdits.filter(isOverridden)];
+    },
+
+    /**
+     * Queues the signed rows of `values` again that a guest deletes in the received `edits`, and
+     * returns their paths. This keeps their `sortIndex`, and signatures that are not yet uploaded.
+     */
+    recordSignedRows(values, edits) {
+      const isNewest = ({ fieldPath, logicalTimestamp }) =>
+        editLog.getWinningEdit(fieldPath).logicalTimestamp === logicalTimestamp;
+      const fieldPaths = edits
+        .filter(edit => isSignedRowDeletion(form, values, edit) && isNewest(edit))
+        .filter(edit => !isOwnEdit(edit))
+        .map(edit => edit.fieldPath);
+      return fieldPaths.length > 0
+        ? queueEdits(listSharedEdits(form, values, fieldPaths), clock.createTimestamp())
+        : [];
     },
 
     /** Returns the newest unacknowledged edit of each path. */

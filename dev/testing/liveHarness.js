@@ -10,7 +10,14 @@ export const LIVE_FIELDS = [
   { id: 'details', type: 'text', condition: { fieldId: 'remarks', op: 'eq', value: 'damage' } },
   { id: 'internal', type: 'text', isSessionHostOnly: true },
   { id: 'photos', type: 'photo' },
-  { id: 'keys', type: 'table', columns: [{ id: 'name', type: 'text' }] },
+  {
+    id: 'keys',
+    type: 'table',
+    columns: [
+      { id: 'name', type: 'text' },
+      { id: 'signature', type: 'signature' },
+    ],
+  },
 ];
 
 /** Adds the open draft `draftId` and views of its session to `app`. */

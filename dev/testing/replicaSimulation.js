@@ -51,6 +51,7 @@ export function createReplicaSimulation(fields) {
       receiveDocuments(documents = storedDocuments) {
         const edits = documents.map(document => decodeEditDocument(form, document)).filter(Boolean);
         const overriddenEdits = replica.receiveEdits(values, edits);
+        replica.recordSignedRows(values, edits);
         device.overriddenEdits.push(...overriddenEdits);
         updateValues([...edits, ...overriddenEdits].map(edit => edit.fieldPath));
       },

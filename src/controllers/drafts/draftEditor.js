@@ -1,6 +1,6 @@
 import { createListenerSet } from '../../utils/createListenerSet';
 import { createAutosave } from './autosave';
-import { createLimitChecker, findMalformedEditError } from './editLimits';
+import { createLimitChecker, findMalformedEditError, findSignedRowError } from './editLimits';
 import { createFormState } from './formState';
 
 /**
@@ -39,7 +39,10 @@ export function createDraftEditor({
     if (shapeError || origin !== 'user') {
       return shapeError;
     }
-    return isReadOnly() ? { code: 'readOnly' } : findLimitError(edits);
+    if (isReadOnly()) {
+      return { code: 'readOnly' };
+    }
+    return findSignedRowError(editor, edits) ?? findLimitError(edits);
   }
 
   const editor = {

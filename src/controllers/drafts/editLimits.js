@@ -5,6 +5,7 @@ import {
   findResponseSizeError,
   getValueAtPath,
   isEditWellFormed,
+  isSignedRowDeletion,
   joinFieldPath,
   LIMITS,
   measureJsonBytes,
@@ -22,6 +23,16 @@ export function findMalformedEditError(form, edits) {
   return typeof text === 'string' && text.length > LIMITS.textLength
     ? { code: 'textTooLong', params: { limit: LIMITS.textLength } }
     : { code: 'invalidValue' };
+}
+
+/** Returns `{ code }` if a guest's well-formed `edits` delete a row that someone else signed. */
+export function findSignedRowError({ form, principal, getValues }, edits) {
+  const isRefused =
+    principal.type === 'guest' &&
+    edits.some(edit =>
+      isSignedRowDeletion(form, getValues(), { ...edit, editorId: principal.userId }),
+    );
+  return isRefused ? { code: 'rowSignedByOther' } : null;
 }
 
 /** Returns `findLimitError(edits)`: the limit that the edits would exceed, or null. */

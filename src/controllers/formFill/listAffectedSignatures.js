@@ -1,16 +1,12 @@
-import {
-  applyEdits,
-  getSignableFields,
-  isEditWellFormed,
-  isValueFilled,
-  listSignatures,
-} from '@constata/core';
+import { applyEdits, getSignableFields, isValueFilled, listSignatures } from '@constata/core';
+import { findMalformedEditError, findSignedRowError } from '../drafts/editLimits';
 
 /** Returns the signatures that are valid now and would be outdated or hidden after `edits`. */
-export function listAffectedSignatures({ form, getValue, getValues }, edits) {
+export function listAffectedSignatures(editor, edits) {
+  const { form, getValue, getValues } = editor;
   // Runs on every keystroke, so an unsigned form must not reach the hashing.
   const canBeSigned = getSignableFields(form).some(field => isValueFilled(getValue(field.id)));
-  if (!canBeSigned || !edits.every(edit => isEditWellFormed(form, edit))) {
+  if (!canBeSigned || findMalformedEditError(form, edits) || findSignedRowError(editor, edits)) {
     return [];
   }
   const listValidSignatures = values =>

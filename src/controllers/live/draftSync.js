@@ -125,6 +125,7 @@ export function createDraftSync({
       const edits = documents.map(document => decodeEditDocument(form, document)).filter(Boolean);
       const overriddenEdits = replica.receiveEdits(editor.getValues(), edits);
       const overriddenPaths = getFieldPaths(overriddenEdits);
+      publishEdits(replica.recordSignedRows(editor.getValues(), edits));
       updateDraft(getFieldPaths(edits));
       // The replica answers a stale row deletion with an edit that restores the row.
       publishEdits(overriddenPaths);
