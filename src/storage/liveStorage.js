@@ -10,6 +10,7 @@ export function createLiveStorage(storage, logger) {
   // Outlives the running session, which an expired sign-in stops while the disk may still be full.
   const unsavedOutboxesByDraftId = new Map();
   const getOutboxKey = draftId => `liveOutboxes/${draftId}`;
+  const getLastEditorsKey = draftId => `liveLastEditors/${draftId}`;
   const addSchemaVersion = item => ({ schemaVersion: SCHEMA_VERSION, ...item });
 
   function createCollection(prefix) {
@@ -55,9 +56,19 @@ export function createLiveStorage(storage, logger) {
       }
     },
 
+    async readLastEditorIds(draftId) {
+      const item = await storage.getLargeItem(getLastEditorsKey(draftId)).catch(logger.logError);
+      return item?.editorIdsByPath ?? {};
+    },
+    writeLastEditorIds: (draftId, editorIdsByPath) =>
+      enqueueWrite(() =>
+        storage.setLargeItem(getLastEditorsKey(draftId), addSchemaVersion({ editorIdsByPath })),
+      ),
+
     async removeMembership(draftId) {
       unsavedOutboxesByDraftId.delete(draftId);
       await enqueueWrite(() => storage.removeByPrefix(getOutboxKey(draftId)));
+      await enqueueWrite(() => storage.removeByPrefix(getLastEditorsKey(draftId)));
       await memberships.removeItem(draftId);
     },
   };

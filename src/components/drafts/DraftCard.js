@@ -2,8 +2,10 @@ import { localizeText } from '@constata/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { useDeliveryStatus } from '../../hooks/useDeliveryStatus';
 import { formatDay, formatTime, isToday } from '../../i18n/timeFormats';
+import { selectIsSessionOpen } from '../../store/liveSessionsSlice';
 import { makeStyles } from '../../theme/makeStyles';
 import { Badge, Card, IconButton, ProgressBar, Text, Touchable } from '..';
 import { getDraftTitle } from './getDraftTitle';
@@ -21,6 +23,7 @@ export function DraftCard({ draft, onOpenMenu }) {
   const { t, i18n } = useTranslation('formList');
   const navigation = useNavigation();
   const { status, message, uploadPercent } = useDeliveryStatus(draft);
+  const isLive = useSelector(state => selectIsSessionOpen(state, draft.id));
 
   const badge = BADGES[status];
   const editedText = isToday(draft.updatedAt)
@@ -50,9 +53,7 @@ export function DraftCard({ draft, onOpenMenu }) {
           </View>
         ) : (
           <View style={styles.progress}>
-            {Boolean(draft.sessionId) && (
-              <Badge tone="success" icon="radio-outline" label={t('draft.live')} />
-            )}
+            {isLive && <Badge tone="success" icon="radio-outline" label={t('draft.live')} />}
             <ProgressBar percent={draft.progress} style={styles.progressBar} />
             <Text variant="secondary" weight="semiBold" color="primary" isTabular>
               {t('draft.percent', { percent: draft.progress })}

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { useDeliveryStatus } from '../../hooks/useDeliveryStatus';
 import { useServices } from '../../hooks/useServices';
 import { selectDraft } from '../../store/draftsSlice';
+import { selectIsSessionOpen } from '../../store/liveSessionsSlice';
 import { ActionMenu, showToast, useConfirm } from '..';
 import { getDraftTitle } from './getDraftTitle';
 
@@ -25,14 +26,14 @@ export function useDraftMenu() {
   };
 }
 
-function getDeletionMessageKey({ mode, sessionId, isDeliveryUncertain }) {
+function getDeletionMessageKey({ mode, isDeliveryUncertain }, isLive) {
   if (isDeliveryUncertain) {
     return 'deletion.uncertainMessage';
   }
   if (mode === 'shared') {
     return 'deletion.participantMessage';
   }
-  return sessionId ? 'deletion.hostMessage' : 'deletion.message';
+  return isLive ? 'deletion.hostMessage' : 'deletion.message';
 }
 
 function DraftMenu({ draft, isOpen, onClose }) {
@@ -41,12 +42,13 @@ function DraftMenu({ draft, isOpen, onClose }) {
   const confirm = useConfirm();
   const { adapters, drafts, submissions } = useServices();
   const { status } = useDeliveryStatus(draft);
+  const isLive = useSelector(state => selectIsSessionOpen(state, draft.id));
   const title = getDraftTitle(draft, i18n.language);
 
   async function deleteDraft() {
     const isConfirmed = await confirm({
       title: t('deletion.title'),
-      message: t(getDeletionMessageKey(draft), { title }),
+      message: t(getDeletionMessageKey(draft, isLive), { title }),
       confirmLabel: t('common:delete'),
       isDestructive: true,
     });

@@ -11,6 +11,7 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { ConflictButton } from './ConflictButton';
+import { ExpiryNotice } from './ExpiryNotice';
 import { ParticipantAvatar } from './ParticipantAvatar';
 
 const MAX_AVATAR_COUNT = 3;
@@ -25,7 +26,7 @@ export function LiveBar({ draftId }) {
   const isReconnecting = status === 'reconnecting';
   useAnnouncement(isReconnecting ? t('bar.reconnecting') : null);
   if (!session) {
-    return null;
+    return <ExpiryNotice draftId={draftId} />;
   }
   const hiddenCount = session.participants.length - MAX_AVATAR_COUNT;
 

@@ -197,3 +197,15 @@ describe('accounts', () => {
     expect(host.getLiveSession()).toBeUndefined();
   });
 });
+
+test('the last editors are known after a restart without a connection', async () => {
+  const { host, guest } = await startTwoPhones({ tenant: 'Rossi' });
+  await advanceTime(1000);
+
+  const restartedGuest = await guest.restart({ isOnline: false });
+  await advanceTime();
+
+  expect(restartedGuest.getLiveSession().lastEditorIdsByPath).toEqual({
+    tenant: host.principal.userId,
+  });
+});

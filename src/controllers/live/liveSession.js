@@ -1,6 +1,6 @@
 import { listPendingUploadPaths } from '@constata/core';
-import { setLastEditorIds } from '../../store/liveSessionsSlice';
 import { createDraftSync } from './draftSync';
+import { createLastEditors } from './lastEditors';
 import { createMembership } from './membership';
 import { openSessionConnection } from './sessionConnection';
 import { createSessionSupervisor } from './sessionSupervisor';
@@ -10,12 +10,14 @@ import { createSessionSupervisor } from './sessionSupervisor';
  * `onClosed({ reason, editor, unsentEdits })` runs once the session is over for this phone.
  */
 export async function openLiveSession(dependencies, record, onClosed) {
-  const { adapters, store, drafts, liveStorage, getSessionsApi, openSessionChannel } = dependencies;
+  const { adapters, drafts, liveStorage, getSessionsApi, openSessionChannel } = dependencies;
   const { draftId, principal, isHost, deviceId, joinedAtMs } = record;
   const { logger } = adapters;
   const storedOutbox = await liveStorage.readOutbox(draftId);
+  const storedEditorIds = await liveStorage.readLastEditorIds(draftId);
   const editor = await drafts.openDraft(draftId);
   const membership = createMembership(dependencies, record);
+  const lastEditors = createLastEditors(dependencies, draftId, storedEditorIds);
   const openChannel = () => openSessionChannel(principal, record.session.id);
   let focusedPath = null;
   let isStopped = false;
@@ -40,8 +42,7 @@ export async function openLiveSession(dependencies, record, onClosed) {
       onEditsQueued: () => supervisor.getConnection()?.sendEdits(),
       onRemoteChange: returnQueuedDraft,
       onConflictsChange: membership.setConflicts,
-      onLastEditorsChange: editorIdsByPath =>
-        store.dispatch(setLastEditorIds({ draftId, editorIdsByPath })),
+      onLastEditorsChange: lastEditors.updateIds,
     },
     logger,
   });
@@ -115,6 +116,7 @@ export async function openLiveSession(dependencies, record, onClosed) {
       isStopped = true;
       supervisor.stop();
       draftSync.stop();
+      lastEditors.stop();
       editor.release();
     },
   };

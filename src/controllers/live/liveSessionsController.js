@@ -64,6 +64,8 @@ export function createLiveSessionsController(dependencies) {
     onGuestJoined: entry.onGuestJoined,
     endSession,
     dismissEndNotice: draftId => exit.dismissEndNotice(draftId).catch(logError),
+    dismissExpiryNotice: draftId =>
+      drafts.updateDraft(draftId, { hasExpiryNotice: false }).catch(logError),
 
     /** Resolves to the current states of the host's other participants. */
     async pingParticipants(draftId) {

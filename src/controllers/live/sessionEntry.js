@@ -19,7 +19,7 @@ export function createSessionEntry(dependencies, registry) {
     const deviceId = uuid.v4();
     const record = { draftId, principal, isHost, deviceId, session, clockOffsetMs, joinedAtMs };
     await liveStorage.memberships.writeItem(record);
-    await drafts.updateDraft(draftId, { sessionId: session.id });
+    await drafts.updateDraft(draftId, { sessionId: session.id, hasExpiryNotice: false });
     registry.addRecord(record);
     await registry.getLiveSession(draftId);
   }

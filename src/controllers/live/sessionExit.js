@@ -73,6 +73,10 @@ export function createSessionExit(dependencies, registry) {
         };
         await liveStorage.endNotices.writeItem(notice).catch(adapters.logger.logError);
         store.dispatch(addEndNotice(notice));
+      } else if (reason === 'expired') {
+        await drafts
+          .updateDraft(draftId, { hasExpiryNotice: true })
+          .catch(adapters.logger.logError);
       }
       await removeLocalData(record);
     },
