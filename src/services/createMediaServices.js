@@ -22,7 +22,13 @@ export function createMediaServices(services) {
   const mediaFiles = createMediaFiles(fileSystem);
   const fileCleaner = createFileCleaner({ drafts, forms, mediaFiles, logger });
   const downloader = createDownloader({ fileSystem, mediaFiles, getMediaStore, isOnline });
-  const uploadAttachment = createUploader({ fileSystem, getMediaStore, isOnline });
+  const uploadAttachment = createUploader({
+    drafts,
+    downloader,
+    fileSystem,
+    getMediaStore,
+    isOnline,
+  });
 
   submissions.addPreparationStep(
     createUploadStep({ store, drafts, getMediaStore, uploadAttachment }),

@@ -1,4 +1,5 @@
 import { getVisibleValues, listAttachments } from '@constata/core';
+import { getResponseId } from '../../api/responsesApi';
 import { removeUploadProgress, setUploadProgress } from '../../store/uploadsSlice';
 import { indexByUploadKey } from './uploader';
 
@@ -16,11 +17,11 @@ function calculateProgress(fractionsByEntry) {
 
 /** Returns the submission step that uploads the visible attachments that the instance lacks. */
 export function createUploadStep({ store, drafts, getMediaStore, uploadAttachment }) {
-  async function findPendingEntries({ id: draftId, principal, sessionId }, entries) {
+  async function findPendingEntries(draft, entries) {
     const uploaded = entries.map(entry => entry.attachment).filter(({ remoteKey }) => remoteKey);
-    const missing = await getMediaStore(principal).findMissingUploads(uploaded, {
-      draftId,
-      sessionId,
+    const missing = await getMediaStore(draft.principal).findMissingUploads(uploaded, {
+      draftId: getResponseId(draft),
+      sessionId: draft.sessionId,
     });
     return entries.filter(
       ({ attachment }) => !attachment.remoteKey || missing.includes(attachment),

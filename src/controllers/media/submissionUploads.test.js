@@ -147,6 +147,16 @@ test('a file that exists nowhere returns the draft with the attachment marked', 
   expect(editor.getValue('photos')[0].status).toBe('failed');
 });
 
+test('a file that neither the phone nor the instance has any more returns the draft', async () => {
+  const [{ id, ...photo }] = await attachPhotos(1);
+  enterValues(editor, { [`photos.${id}`]: { ...photo, remoteKey: 'b'.repeat(64) } });
+  await app.adapters.fileSystem.deletePath(photo.localUri);
+
+  await submitAndWait();
+
+  expect(app.services.drafts.getDraft(editor.draftId).failureCode).toBe('mediaMissing');
+});
+
 test('cancelling the submission stops its uploads', async () => {
   await attachPhotos(5);
   delayUploads();

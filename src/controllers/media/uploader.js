@@ -2,6 +2,7 @@ import { createAttachmentEdit, listAttachments } from '@constata/core';
 import isEqual from 'fast-deep-equal';
 import pLimit from 'p-limit';
 import { ApiError } from '../../api/ApiError';
+import { getResponseId } from '../../api/responsesApi';
 import { getFilePath } from '../../storage/mediaFiles';
 import { retryTransfer } from './retryTransfer';
 
@@ -28,16 +29,30 @@ function updateAttachments(editor, uploadKey, changes) {
   editor.applyEdits(edits, 'system');
 }
 
-export function createUploader({ fileSystem, getMediaStore, isOnline }) {
+export function createUploader({ drafts, downloader, fileSystem, getMediaStore, isOnline }) {
   const limitUploads = pLimit(PARALLEL_UPLOAD_COUNT);
+
+  // The instance may have a file that this phone lacks, in a response that was sent earlier.
+  async function restoreFile(scope, attachment) {
+    const message = `No file with sha256 ${attachment.sha256} in draft ${scope.draftId}`;
+    if (!attachment.remoteKey) {
+      throw new ApiError('mediaMissing', { message });
+    }
+    await downloader.loadUri(scope, attachment).catch(error => {
+      const isRefusal = error instanceof ApiError && !error.isTransient;
+      throw isRefusal ? new ApiError('mediaMissing', { message, cause: error }) : error;
+    });
+  }
 
   async function uploadFile({ draftId, principal }, { field, attachment }, options) {
     const { mime, bytes, sha256 } = attachment;
     const localUri = getFilePath({ draftId }, attachment);
     if (!(await fileSystem.hasFile(localUri))) {
-      throw new ApiError('mediaMissing', { message: `No file at localUri ${localUri}` });
+      await restoreFile({ draftId, principal }, attachment);
     }
-    const uploadOptions = { ...options, draftId, fieldType: field.type, bytes, sha256 };
+    // The instance accepts an upload only in the response whose id is its `draftId`.
+    const responseId = getResponseId(drafts.getDraft(draftId) ?? { id: draftId });
+    const uploadOptions = { ...options, draftId: responseId, fieldType: field.type, bytes, sha256 };
     return retryTransfer(
       () => getMediaStore(principal).upload(localUri, mime, uploadOptions),
       () => isOnline() && !options.signal.aborted,

@@ -83,9 +83,10 @@ export function createSentResponsesController({ store, storage, logger, getApi }
     },
 
     cacheSubmission({ draft, form, values, listsById, reply }) {
-      const { id, principal, title } = draft;
+      const { principal, title } = draft;
+      const { id, submittedAt } = reply;
       return updateCache(principal, async () => {
-        const summary = { id, title, formTitle: form.title, submittedAt: reply.submittedAt };
+        const summary = { id, title, formTitle: form.title, submittedAt };
         const others = (await cache.readSummaries(principal)).filter(other => other.id !== id);
         await cache.writeSummaries(principal, [summary, ...others].slice(0, CACHED_RESPONSE_COUNT));
         await cache.writeResponse(principal, {

@@ -1,4 +1,5 @@
 import { getVisibleValues, omitLocalPropertiesFromValues } from '@constata/core';
+import uuid from 'react-native-uuid';
 import { ApiError } from '../../api/ApiError';
 import { putResponse } from '../../api/responsesApi';
 import { setSubmission } from '../../store/submissionsSlice';
@@ -22,9 +23,12 @@ function getFailureChanges({ isDeliveryUncertain }, error) {
   if (error.code === 'mediaIncomplete' && isDeliveryUncertain) {
     return { isDeliveryUncertain: false };
   }
-  return error.isTransient
-    ? null
-    : { status: 'refused', failureCode: error.code, isDeliveryUncertain: false };
+  if (error.isTransient) {
+    return null;
+  }
+  const refusal = { status: 'refused', failureCode: error.code, isDeliveryUncertain: false };
+  // A stored response never changes, so the next Submit sends the draft as a new one.
+  return error.code === 'responseConflict' ? { ...refusal, responseId: uuid.v4() } : refusal;
 }
 
 /** Sends each submitted draft exactly once. The queue is the drafts with the status 'queued'. */

@@ -10,6 +10,7 @@ import { formatDay, formatTime } from '../../i18n/timeFormats';
 import { selectDraft } from '../../store/draftsSlice';
 import { selectSubmission } from '../../store/submissionsSlice';
 import { makeStyles } from '../../theme/makeStyles';
+import { useStorageErrorHandler } from '../formFill/useStorageErrorHandler';
 import { StatusMark } from './StatusMark';
 import { SubmissionSummary } from './SubmissionSummary';
 
@@ -28,12 +29,14 @@ export function ConfirmationScreen({ navigation, route }) {
   const styles = useStyles();
   const { t } = useTranslation('formList');
   const { submissions } = useServices();
+  const handleStorageError = useStorageErrorHandler();
   const submission = useSelector(state => selectSubmission(state, draftId));
   const draft = useSelector(state => selectDraft(state, draftId)) ?? submission.draft;
   const { status, message, uploadPercent } = useDeliveryStatus(draft);
 
   const { tone, icon, titleKey } = APPEARANCES[status];
   const needsAttention = status === 'refused' || status === 'editing';
+  const hasConflict = draft.failureCode === 'responseConflict';
   const goHome = () => navigation.popToTop();
   useAnnouncement(t(titleKey));
 
@@ -54,17 +57,26 @@ export function ConfirmationScreen({ navigation, route }) {
       {status === 'retrying' && (
         <Button variant="outline" label={t('delivery.sendNow')} onPress={submissions.retryNow} />
       )}
+      {hasConflict && (
+        <Button
+          label={t('delivery.sendAsNew')}
+          onPress={() => submissions.submitDraft(draftId).catch(handleStorageError)}
+        />
+      )}
       {needsAttention && (
         <Button
+          variant={hasConflict ? 'outline' : 'primary'}
           label={t('draft.open')}
           onPress={() => navigation.replace('FormFill', { draftId })}
         />
       )}
-      <Button
-        variant={needsAttention ? 'outline' : 'primary'}
-        label={t('common:done')}
-        onPress={goHome}
-      />
+      {!hasConflict && (
+        <Button
+          variant={needsAttention ? 'outline' : 'primary'}
+          label={t('common:done')}
+          onPress={goHome}
+        />
+      )}
     </>
   );
 

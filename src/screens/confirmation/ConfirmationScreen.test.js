@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { pressButton } from '../../../dev/testing/buttons';
+import { enterValues, openNewDraft } from '../../../dev/testing/draftHarness';
 import { buildForm } from '../../../dev/testing/formBuilders';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { putResponse } from '../../api/responsesApi';
 import { setUploadProgress } from '../../store/uploadsSlice';
 
 const form = buildForm([{ id: 'note', type: 'text' }]);
@@ -66,4 +68,26 @@ test('a refusal gives the reason and leads back to the answers', async () => {
   await pressButton('Open draft');
 
   expect(await screen.findByDisplayValue('All in order')).toBeOnTheScreen();
+});
+
+test('a changed draft whose earlier version has arrived is sent as a new response', async () => {
+  const app = await renderApp({ forms: [form] });
+  const { drafts, getApiClient } = app.services;
+  await act(async () => {
+    const editor = await openNewDraft(app, form, { note: 'First' });
+    await putResponse(
+      getApiClient(app.principal),
+      drafts.getDraft(editor.draftId),
+      editor.getValues(),
+    );
+    enterValues(editor, { note: 'Second' });
+    await editor.release();
+  });
+  await pressButton('Second');
+  await pressButton('Submit');
+
+  await pressButton('Send as a new response');
+
+  await screen.findByText('Form sent');
+  expect(app.instance.getResponses().map(({ values }) => values.note)).toEqual(['First', 'Second']);
 });
