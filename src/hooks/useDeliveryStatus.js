@@ -6,11 +6,11 @@ import { selectUploadProgress } from '../store/uploadsSlice';
 
 /**
  * Returns `{ status, message?, uploadPercent? }` for `draft`. `status` is `editing`, `sending`,
- * `offline`, `retrying`, `refused` or `sent`; `message` explains it to the user.
+ * `offline`, `retrying`, `storageFull`, `refused` or `sent`; `message` explains it to the user.
  */
 export function useDeliveryStatus(draft) {
   const { t } = useTranslation('formList');
-  const { phase } = useSelector(state => selectSubmission(state, draft.id));
+  const { phase, hasStorageFailure } = useSelector(state => selectSubmission(state, draft.id));
   const upload = useSelector(state => selectUploadProgress(state, draft.id));
   const isOnline = useSelector(selectIsOnline);
 
@@ -25,6 +25,9 @@ export function useDeliveryStatus(draft) {
   }
   if (!isOnline) {
     return { status: 'offline', message: t('delivery.offline') };
+  }
+  if (hasStorageFailure) {
+    return { status: 'storageFull', message: t('delivery.storageFull') };
   }
   if (phase === 'waiting') {
     return { status: 'retrying', message: t('delivery.retrying') };

@@ -15,6 +15,9 @@ const submissionsSlice = createSlice({
 export const submissionsReducer = submissionsSlice.reducer;
 export const { setSubmission } = submissionsSlice.actions;
 
-/** `phase` is 'waiting', 'sending' or 'sent'; a sent one holds the deleted `draft` and the `reply`. */
+/**
+ * `phase` is 'waiting', 'sending' or 'sent'. A waiting submission may have `hasStorageFailure`; a
+ * sent one holds the deleted `draft` and the `reply`.
+ */
 export const selectSubmission = (state, draftId) =>
   state.submissions[draftId] ?? WAITING_SUBMISSION;

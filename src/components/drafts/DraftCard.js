@@ -14,6 +14,7 @@ const BADGES = {
   sending: { tone: 'primary', icon: 'cloud-upload-outline', labelKey: 'delivery.sending' },
   offline: { tone: 'warning', icon: 'time-outline', labelKey: 'delivery.notSent' },
   retrying: { tone: 'warning', icon: 'time-outline', labelKey: 'delivery.notSent' },
+  storageFull: { tone: 'warning', icon: 'warning-outline', labelKey: 'delivery.notSent' },
   refused: { tone: 'error', icon: 'alert-circle-outline', labelKey: 'delivery.notSent' },
 };
 

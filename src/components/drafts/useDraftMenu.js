@@ -69,7 +69,7 @@ function DraftMenu({ draft, isOpen, onClose }) {
       label: t('draft.open'),
       onPress: () => navigation.navigate('FormFill', { draftId: draft.id }),
     },
-    status === 'retrying' && {
+    ['retrying', 'storageFull'].includes(status) && {
       icon: 'cloud-upload-outline',
       label: t('delivery.sendNow'),
       onPress: submissions.retryNow,

@@ -43,14 +43,18 @@ export function createSubmissionController({ store, drafts, getApiClient, appSta
     store.dispatch(setSubmission({ draftId, phase: 'sending' }));
     let editor;
     let delivery;
+    let hasStorageFailure = false;
     try {
       editor = await drafts.openDraft(draftId).catch(throwOpeningError);
       delivery = await deliverDraft(queuedDraft, editor);
     } catch (error) {
-      await recordFailure(queuedDraft, error);
+      await recordFailure(queuedDraft, error).catch(storageError => {
+        hasStorageFailure = true;
+        throw storageError;
+      });
     } finally {
       if (!delivery) {
-        store.dispatch(setSubmission({ draftId, phase: 'waiting' }));
+        store.dispatch(setSubmission({ draftId, phase: 'waiting', hasStorageFailure }));
       }
       await editor?.release();
     }
@@ -87,6 +91,7 @@ export function createSubmissionController({ store, drafts, getApiClient, appSta
     return delivery;
   }
 
+  /** Rejects if the storage fails, or if `error` is no ApiError and so came from the storage. */
   async function recordFailure(queuedDraft, error) {
     if (!(error instanceof ApiError)) {
       throw error;

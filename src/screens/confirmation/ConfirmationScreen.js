@@ -19,6 +19,7 @@ const APPEARANCES = {
   sent: { tone: 'success', icon: 'checkmark', titleKey: 'confirmation.sent' },
   offline: { tone: 'warning', icon: 'cloud-offline-outline', titleKey: 'confirmation.queued' },
   retrying: { tone: 'warning', icon: 'time-outline', titleKey: 'confirmation.queued' },
+  storageFull: { tone: 'warning', icon: 'warning-outline', titleKey: 'confirmation.queued' },
   refused: { tone: 'error', icon: 'alert', titleKey: 'delivery.notSent' },
   editing: { tone: 'warning', icon: 'create-outline', titleKey: 'delivery.notSent' },
 };
@@ -53,8 +54,10 @@ export function ConfirmationScreen({ navigation, route }) {
 
   const footer = (
     <>
-      {status === 'sent' && <SubmissionReportButton draft={draft} />}
-      {status === 'retrying' && (
+      {status === 'sent' && (
+        <SubmissionReportButton draft={draft} responseId={submission.reply.id} />
+      )}
+      {['retrying', 'storageFull'].includes(status) && (
         <Button variant="outline" label={t('delivery.sendNow')} onPress={submissions.retryNow} />
       )}
       {hasConflict && (

@@ -91,3 +91,34 @@ test('a changed draft whose earlier version has arrived is sent as a new respons
   await screen.findByText('Form sent');
   expect(app.instance.getResponses().map(({ values }) => values.note)).toEqual(['First', 'Second']);
 });
+
+describe('a queued form on a full disk', () => {
+  async function submitOnFullDisk() {
+    const app = await renderApp({ forms: [form] });
+    const { connectivity, keyValueStorage } = app.adapters;
+    act(() => connectivity.setOnline(false));
+    await submitForm(app);
+    await screen.findByText('Not sent yet');
+    keyValueStorage.setFull(true);
+    act(() => connectivity.setOnline(true));
+    await screen.findByText(/Free up storage on this phone. Your answers are saved/);
+    return app;
+  }
+
+  test('says on its card why it waits', async () => {
+    await submitOnFullDisk();
+
+    await pressButton('Done');
+
+    expect(await screen.findByText('Free up storage on this phone to send it')).toBeOnTheScreen();
+  });
+
+  test('is sent when the user returns after freeing up storage', async () => {
+    const { adapters } = await submitOnFullDisk();
+
+    adapters.keyValueStorage.setFull(false);
+    act(() => adapters.appState.setActive(true));
+
+    expect(await screen.findByText('Form sent')).toBeOnTheScreen();
+  });
+});
