@@ -2,6 +2,7 @@ import { WORKSPACE_HOST } from '../dev/localInstance.js';
 import { runAdminCommand } from '../dev/testing/serverCli.js';
 import { getResponse } from '../functions/responses/responseStore.js';
 import { closeConfirmation, expectQueued, expectSent } from './pages/confirmationPage.js';
+import { getButton } from './pages/controls.js';
 import { fillField, getInput, showCard, submitForm } from './pages/formFillPage.js';
 import { getDraft, getForm, openDraft } from './pages/formListPage.js';
 import { addFromGallery } from './pages/mediaPage.js';
@@ -23,7 +24,8 @@ const test = baseTest.extend({
       ],
     });
     const runLinksCommand = (...words) => runAdminCommand(serverContext, 'links', ...words);
-    const output = await runLinksCommand('create', form.id, '--output', testInfo.outputDir);
+    const createLink = () => runLinksCommand('create', form.id, '--output', testInfo.outputDir);
+    const output = await createLink();
     const readOutputLine = label => new RegExp(`${label}: +(.+)`).exec(output)[1];
     const responses = serverContext.firestore
       .collection('responses')
@@ -33,6 +35,7 @@ const test = baseTest.extend({
       url: readOutputLine('Link'),
       qrImagePath: readOutputLine('QR code'),
       revokeLink: () => runLinksCommand('revoke', readOutputLine('Token')),
+      createOtherUrl: async () => /Link: +(.+)/.exec(await createLink())[1],
       async listResponses() {
         const { docs } = await responses.get();
         return Promise.all(docs.map(({ id }) => getResponse(serverContext, id)));
@@ -100,6 +103,30 @@ test('a link that is revoked during filling gives the reason and keeps the draft
   await expect(getDraft(phone, 'Broken lamp')).toContainText('QR code is no longer valid');
   await openDraft(phone, 'Broken lamp');
   await expect(getInput(phone, 'damage')).toHaveValue('Broken lamp');
+});
+
+test('the open draft of a revoked link is sent with its photo through a new link', async ({
+  openPhone,
+  publicForm,
+}) => {
+  const phone = await openPhone({ link: publicForm.url });
+  await fillField(phone, 'damage', 'Broken lamp');
+  await addFromGallery(phone, await showCard(phone, 'photos'), await createSamplePhotos(1));
+  // The photo has been uploaded under the old link by the time of this request.
+  const revokeBeforeRequest = route => publicForm.revokeLink().then(() => route.fallback());
+  await phone.page.route('**/api/responses/*', revokeBeforeRequest, { times: 1 });
+  await submitForm(phone);
+  await getButton(phone, 'formList:draft.open').click();
+  await expect(getInput(phone, 'damage')).toBeVisible();
+
+  await phone.openLink(await publicForm.createOtherUrl());
+  await expect(phone.page.getByTestId('field-list')).toHaveCount(2);
+  await submitForm(phone);
+
+  await expectSent(phone);
+  expect(await publicForm.listResponses()).toMatchObject([
+    { values: { damage: 'Broken lamp', photos: [{ remoteKey: expect.any(String) }] } },
+  ]);
 });
 
 test('a published form appears on an open Form List', async ({

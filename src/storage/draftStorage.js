@@ -5,8 +5,9 @@ const SUMMARY_COPY_PREFIX = 'draftCopies/';
 const VALUES_PREFIX = 'draftValues/';
 const PREFIXES = [SUMMARY_PREFIX, SUMMARY_COPY_PREFIX, VALUES_PREFIX];
 
-function getDraftKey(prefix, principal, draftId = '') {
-  return `${prefix}${getPrincipalKey(principal)}/${draftId}`;
+// A draft that moves to another public link keeps its keys, so that the move is a single write.
+function getDraftKey(prefix, { principal, originalPrincipal = principal, id = '' }) {
+  return `${prefix}${getPrincipalKey(originalPrincipal)}/${id}`;
 }
 
 /**
@@ -34,26 +35,26 @@ export function createDraftStorage(storage, logger) {
     },
 
     /** Rejects with a SyntaxError if the entry is corrupt. */
-    async readValues({ principal, id }) {
-      return (await storage.getItem(getDraftKey(VALUES_PREFIX, principal, id))) ?? {};
+    async readValues(draft) {
+      return (await storage.getItem(getDraftKey(VALUES_PREFIX, draft))) ?? {};
     },
 
     /** Writes the summary `draft` and, if given, its `values` in one transaction. */
     writeDraft(draft, values) {
       return storage.setItems({
-        [getDraftKey(SUMMARY_PREFIX, draft.principal, draft.id)]: draft,
-        [getDraftKey(SUMMARY_COPY_PREFIX, draft.principal, draft.id)]: draft,
-        ...(values && { [getDraftKey(VALUES_PREFIX, draft.principal, draft.id)]: values }),
+        [getDraftKey(SUMMARY_PREFIX, draft)]: draft,
+        [getDraftKey(SUMMARY_COPY_PREFIX, draft)]: draft,
+        ...(values && { [getDraftKey(VALUES_PREFIX, draft)]: values }),
       });
     },
 
-    removeDraft({ principal, id }) {
-      return storage.removeItems(PREFIXES.map(prefix => getDraftKey(prefix, principal, id)));
+    removeDraft(draft) {
+      return storage.removeItems(PREFIXES.map(prefix => getDraftKey(prefix, draft)));
     },
 
     async removeDrafts(principal) {
       for (const prefix of PREFIXES) {
-        await storage.removeByPrefix(getDraftKey(prefix, principal));
+        await storage.removeByPrefix(getDraftKey(prefix, { principal }));
       }
     },
   };

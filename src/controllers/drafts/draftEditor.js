@@ -13,6 +13,7 @@ export function createDraftEditor({
   listsById,
   values,
   writeDraft,
+  getPrincipal,
   isReadOnly,
   logger,
 }) {
@@ -47,7 +48,10 @@ export function createDraftEditor({
 
   const editor = {
     draftId: draft.id,
-    principal: draft.principal,
+    // An open draft can move to another public link.
+    get principal() {
+      return getPrincipal();
+    },
     form,
     listsById,
     getValues: formState.getValues,

@@ -103,8 +103,9 @@ export function createDraftsController({ store, storage, forms, appState, logger
     if (summaryChanges) {
       await updateDraft(draftId, summaryChanges, content.values);
     }
+    const getPrincipal = () => (getDraft(draftId) ?? draft).principal;
     const isReadOnly = () => getDraft(draftId)?.status === 'queued';
-    return createDraftEditor({ ...content, draft, writeDraft, isReadOnly, logger });
+    return createDraftEditor({ ...content, draft, writeDraft, getPrincipal, isReadOnly, logger });
   }
 
   async function deleteDraft(draftId) {

@@ -59,6 +59,24 @@ export function createFormsController({ store, storage, logger, getApiClient }) 
     return form;
   }
 
+  /**
+   * Copies the cached form version of `draft`, and the lists that `principal` lacks, to the cache of
+   * `principal`. The instance no longer serves a list that only an old version uses.
+   */
+  async function copyDraftForm(draft, principal) {
+    const form = await formStorage.readForm(draft.principal, draft.formId, draft.formVersion);
+    if (!form) {
+      return;
+    }
+    await formStorage.writeForm(principal, form);
+    for (const listId of getReferencedListIds(form)) {
+      const list = await formStorage.readList(draft.principal, listId);
+      if (list && !(await formStorage.readListVersion(principal, listId))) {
+        await formStorage.writeList(principal, list);
+      }
+    }
+  }
+
   /** Puts the cached catalog of `principal` into the store and resolves to its form summaries. */
   async function loadCatalog(principal) {
     const catalog = await formStorage.readCatalog(principal);
@@ -134,6 +152,7 @@ export function createFormsController({ store, storage, logger, getApiClient }) 
     loadCatalog,
     syncCatalog,
     cacheForm,
+    copyDraftForm,
     getForm,
     getLists,
     clearCache,

@@ -8,11 +8,40 @@ export function createPublicFormsController({ store, instances, forms, drafts })
     return { type: 'anonymous', instanceHost, publicToken };
   }
 
+  function listEditableDrafts() {
+    return selectDrafts(store.getState(), null).filter(
+      draft => draft.principal.type === 'anonymous' && draft.status !== 'queued',
+    );
+  }
+
   /** Returns the newest draft of `link` that can still be edited. */
   function findDraft(link) {
-    return selectDrafts(store.getState(), null).find(
-      draft => isSamePrincipal(draft.principal, getPrincipal(link)) && draft.status !== 'queued',
+    return listEditableDrafts().find(draft => isSamePrincipal(draft.principal, getPrincipal(link)));
+  }
+
+  function checkIsRevoked(principal) {
+    return forms.syncCatalog(principal).then(
+      () => false,
+      error => error.code === 'publicLinkRevoked',
     );
+  }
+
+  /** Moves the drafts of `formId` from the instance's revoked links to the link of `principal`. */
+  async function moveRevokedDrafts(principal, formId) {
+    const otherDrafts = listEditableDrafts()
+      .filter(draft => draft.formId === formId && !isSamePrincipal(draft.principal, principal))
+      .filter(draft => draft.principal.instanceHost === principal.instanceHost);
+    for (const draft of otherDrafts) {
+      if (await checkIsRevoked(draft.principal)) {
+        await forms.copyDraftForm(draft, principal);
+        await drafts.updateDraft(draft.id, {
+          principal,
+          originalPrincipal: draft.originalPrincipal ?? draft.principal,
+          status: 'editing',
+          failureCode: null,
+        });
+      }
+    }
   }
 
   /** Falls back to the cached form while the instance cannot be reached. */
@@ -37,6 +66,7 @@ export function createPublicFormsController({ store, instances, forms, drafts })
     if (!form) {
       throw new ApiError('formWithdrawn');
     }
+    await moveRevokedDrafts(principal, form.id);
     return (
       findDraft(link) ??
       drafts.createDraft({ principal, formId: form.id, formVersion: form.version })

@@ -75,7 +75,7 @@ export function PublicFormScreen({ navigation, route }) {
       {keptDraft && (
         <Banner
           isInset
-          message={t('draftKept')}
+          message={t([`${failureName}.draftKept`, 'draftKept'])}
           action={{ label: t('formList:draft.open'), onPress: openKeptDraft }}
         />
       )}
