@@ -14,6 +14,10 @@ function isFormVisible(caller, summary) {
   return caller.type === 'anonymous' && caller.formId === summary.id;
 }
 
+function isFormListed(caller, summary) {
+  return !summary.isWithdrawn && isFormVisible(caller, summary);
+}
+
 /** Returns `{ formId, formVersion, hostUserId? }` of the live session of `caller`, or null. */
 async function findSessionForm(context, caller, sessionId) {
   if (caller.type === 'guest') {
@@ -49,8 +53,9 @@ export async function getFillableForm(context, caller, { formId, formVersion }) 
 }
 
 /**
- * Like `getFillableForm`, but a participant of a live session may also read its pinned version. A
- * guest receives it without host-only fields.
+ * Like `getFillableForm`, but a participant of a live session may also read its pinned version.
+ * Unless they host the session or may fill in the form themselves, it lacks the host-only fields
+ * and has `isSessionCopy`.
  */
 export async function getReadableForm(context, caller, { formId, formVersion, sessionId }) {
   const sessionForm = await findSessionForm(context, caller, sessionId);
@@ -58,7 +63,11 @@ export async function getReadableForm(context, caller, { formId, formVersion, se
     return getFillableForm(context, caller, { formId, formVersion });
   }
   const form = await getFormVersion(context, formId, formVersion);
-  return caller.type === 'guest' ? getSharedForm(form) : form;
+  const isHost = sessionForm.hostUserId === caller.id;
+  if (isHost || isFormListed(caller, await getFormSummary(context, formId))) {
+    return form;
+  }
+  return { ...getSharedForm(form), isSessionCopy: true };
 }
 
 /**
@@ -75,5 +84,5 @@ export async function listReadableForms(context, caller, sessionId) {
     return [{ ...form, isPublic: form.isPublic ?? false, listIds }];
   }
   const summaries = await listFormSummaries(context);
-  return summaries.filter(summary => !summary.isWithdrawn && isFormVisible(caller, summary));
+  return summaries.filter(summary => isFormListed(caller, summary));
 }

@@ -100,7 +100,8 @@ export function createFormsController({ store, storage, logger, getApiClient }) 
 
     async function syncForm({ id, version }) {
       let form = await formStorage.readForm(principal, id, version);
-      if (!form) {
+      // A session's copy lacks the host-only fields.
+      if (!form || form.isSessionCopy) {
         form = await getApi(principal).fetchForm(id, version);
         await runIfCurrent(() => formStorage.writeForm(principal, form));
       }

@@ -32,6 +32,17 @@ test("a session's form is cached without the list of a host-only field", async (
   expect(instance.getRequests('GET /lists/:id')).toEqual([]);
 });
 
+test("the complete form replaces a session's copy once the member may fill it in", async () => {
+  const { services, instance, principal } = await createTestServices({ lists: [list] });
+  instance.publishForm({ ...form, fields: [], isSessionCopy: true });
+  await services.forms.cacheForm(principal, { formId: form.id, formVersion: 1, sessionId: 's1' });
+  instance.publishForm(form);
+
+  await services.forms.syncCatalog(principal);
+
+  expect((await services.forms.getForm(principal, form.id, 1)).fields).toEqual(form.fields);
+});
+
 test('a changed list replaces the cached one', async () => {
   const app = await startSyncedApp();
   const changedList = { ...list, version: 2, items: [{ id: 'worn', label: 'Worn' }] };
