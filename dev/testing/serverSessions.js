@@ -45,8 +45,8 @@ export async function startServerSession(server) {
 
     async joinAsMember() {
       const member = await server.createMember({ displayName: 'Marie Favre' });
-      await requestJoin().set(member.headers).expect(200);
-      return member;
+      const { body } = await requestJoin().set(member.headers).expect(200);
+      return { ...member, receiptToken: body.receiptToken };
     },
 
     async listReceipts() {

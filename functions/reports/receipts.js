@@ -1,6 +1,8 @@
-// A receipt token opens one response. Guests receive theirs on joining (sessions/guestReceipts.js).
+// A receipt token opens one response. The participants of a session receive theirs on joining.
 import { randomBytes } from 'node:crypto';
+import { isGuestId } from '@constata/core';
 import { HttpError } from '../http/HttpError.js';
+import { findMember } from '../members/memberStore.js';
 import { getResponse } from '../responses/responseStore.js';
 import { deleteMatchingDocuments, SCHEMA_VERSION } from '../storage/documents.js';
 import { calculateSha256 } from '../storage/hashing.js';
@@ -17,6 +19,18 @@ function queryReceipts({ firestore }, responseId) {
   return firestore.collection('receipts').where('responseId', '==', responseId);
 }
 
+export function generateReceiptToken() {
+  return randomBytes(TOKEN_BYTES).toString('hex');
+}
+
+async function isHeldByDisabledMember(context, { participantId }) {
+  if (!participantId || isGuestId(participantId)) {
+    return false;
+  }
+  const member = await findMember(context, participantId);
+  return !member || member.isDisabled;
+}
+
 /** Returns `{ receiptToken }` for the reply to an anonymous submission, and `{}` for any other. */
 export async function issueAnonymousReceipt(context, { caller, responseId }) {
   if (
@@ -25,7 +39,7 @@ export async function issueAnonymousReceipt(context, { caller, responseId }) {
   ) {
     return {};
   }
-  const receiptToken = randomBytes(TOKEN_BYTES).toString('hex');
+  const receiptToken = generateReceiptToken();
   await getReceiptReference(context, receiptToken).set({
     schemaVersion: SCHEMA_VERSION,
     responseId,
@@ -39,7 +53,7 @@ export async function findReceiptResponse(context, receiptToken) {
     throw new HttpError(401, 'unauthenticated', 'An X-Receipt-Token header is required');
   }
   const receipt = (await getReceiptReference(context, receiptToken).get()).data();
-  if (!receipt) {
+  if (!receipt || (await isHeldByDisabledMember(context, receipt))) {
     throw new HttpError(403, 'receiptRevoked', 'The receipt token is unknown or revoked');
   }
   return receipt.responseId ? getResponse(context, receipt.responseId) : null;

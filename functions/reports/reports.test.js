@@ -136,13 +136,16 @@ describe("an anonymous respondent's receipt", () => {
   });
 });
 
-describe("a guest's receipt", () => {
+describe.each([
+  ['guest', 'joinAsGuest'],
+  ['member', 'joinAsMember'],
+])('the receipt of a %s in a session', (_type, joinMethodName) => {
   let session;
-  let guest;
+  let participant;
 
   beforeEach(async () => {
     session = await startServerSession(server);
-    guest = await session.joinAsGuest();
+    participant = await session[joinMethodName]();
   });
 
   function submitAsHost() {
@@ -150,7 +153,7 @@ describe("a guest's receipt", () => {
     return server.submitResponse(session.host, session.form, VALUES, ids).expect(200);
   }
 
-  const requestReport = () => requestWithReceipt(guest, '/receipt/reports/en');
+  const requestReport = () => requestWithReceipt(participant, '/receipt/reports/en');
 
   test('has no report until the host submits', async () => {
     expect((await requestReport()).body.error.code).toBe('responseNotSubmitted');
@@ -164,10 +167,20 @@ describe("a guest's receipt", () => {
     expect(await extractPdfText((await requestReport()).body)).toContain(VALUES.note);
   });
 
-  test('is revoked when the host removes the guest', async () => {
-    await session.requestRemoval(guest).expect(200);
+  test('is revoked when the host removes them', async () => {
+    await session.requestRemoval(participant).expect(200);
     await submitAsHost();
 
     expect((await requestReport()).body.error.code).toBe('receiptRevoked');
   });
+});
+
+test("a disabled member's receipt opens nothing", async () => {
+  const participant = await (await startServerSession(server)).joinAsMember();
+
+  await server.context.firestore.doc(`members/${participant.id}`).update({ isDisabled: true });
+
+  expect((await requestWithReceipt(participant, '/receipt')).body.error.code).toBe(
+    'receiptRevoked',
+  );
 });

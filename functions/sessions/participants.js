@@ -1,7 +1,8 @@
 import { GUEST_ID_PREFIX, LIMITS } from '@constata/core';
 import { HttpError } from '../http/HttpError.js';
+import { generateReceiptToken } from '../reports/receipts.js';
 import { calculateSha256 } from '../storage/hashing.js';
-import { createGuestReceipt, queryGuestReceipts } from './guestReceipts.js';
+import { createParticipantReceipt, queryParticipantReceipts } from './participantReceipts.js';
 import { convertSnapshotToSession, getSessionReference } from './sessionAccess.js';
 import { generateUnusedCode, querySessionsByCode } from './sessionStore.js';
 
@@ -61,7 +62,11 @@ function addParticipant(context, sessionId, { id, displayName, code, receiptToke
     );
     transaction.update(reference, fields);
     if (receiptToken) {
-      createGuestReceipt(context, transaction, { receiptToken, sessionId, participantId: id });
+      createParticipantReceipt(context, transaction, {
+        receiptToken,
+        sessionId,
+        participantId: id,
+      });
     }
     return { ...session, ...fields };
   });
@@ -69,7 +74,9 @@ function addParticipant(context, sessionId, { id, displayName, code, receiptToke
 
 export async function joinSessionAsMember(context, { member, code, clientKey }) {
   const sessionId = await findSessionIdByCode(context, { code, clientKey });
-  return { session: await addParticipant(context, sessionId, { ...member, code }) };
+  const receiptToken = generateReceiptToken();
+  const session = await addParticipant(context, sessionId, { ...member, code, receiptToken });
+  return { session, receiptToken };
 }
 
 /**
@@ -94,7 +101,9 @@ export function removeParticipant(context, sessionId, { participantId, isRemoved
   const reference = getSessionReference(context, sessionId);
   return context.firestore.runTransaction(async transaction => {
     const { participants, formerParticipants = [] } = (await transaction.get(reference)).data();
-    const receipts = await transaction.get(queryGuestReceipts(context, sessionId, participantId));
+    const receipts = await transaction.get(
+      queryParticipantReceipts(context, sessionId, participantId),
+    );
     if (isRemoved) {
       transaction.update(reference, { code: await generateUnusedCode(context, transaction) });
     }

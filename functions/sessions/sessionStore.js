@@ -3,7 +3,7 @@ import { generateSessionCode, LIMITS } from '@constata/core';
 import { HttpError } from '../http/HttpError.js';
 import { deleteMatchingDocuments, SCHEMA_VERSION } from '../storage/documents.js';
 import { calculateSha256 } from '../storage/hashing.js';
-import { assignReceiptsToResponse, deleteSessionReceipts } from './guestReceipts.js';
+import { assignReceiptsToResponse, deleteSessionReceipts } from './participantReceipts.js';
 import {
   convertSnapshotToSession,
   findSession,

@@ -13,9 +13,10 @@ export function createReportServices(services) {
 
   forms.onCacheCleared(reports.clearCache);
   forms.onCacheCleared(sentResponses.clearCache);
+  forms.onCacheCleared(receipts.deleteMemberReceipts);
   submissions.onSubmitted(sentResponses.cacheSubmission);
   submissions.onSubmitted(receipts.addSubmissionReceipt);
-  liveSessions.onGuestJoined(receipts.addGuestReceipt);
+  liveSessions.onSessionJoined(receipts.addSessionReceipt);
 
   return { sentResponses, receipts, reports };
 }

@@ -85,8 +85,8 @@ export function createFakeSessionServer(router) {
       session.participants = [...session.participants, { id, displayName, joinIndex }];
       notifyChange();
     }
-    const credentials = { customToken: createFakeCustomToken(id), receiptToken: `receipt-${id}` };
-    return { ...buildReply(session), ...(guestKey && credentials) };
+    const customToken = guestKey && createFakeCustomToken(id);
+    return { ...buildReply(session), customToken, receiptToken: `receipt-${id}` };
   });
 
   addSessionRoute('GET /sessions/:sessionId', () => ({}));

@@ -5,7 +5,7 @@ import { selectReceipts } from '../../store/receiptsSlice';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 
-/** Leads to the copies of forms that were filled in without an account, if there are any. */
+/** Leads to the copies of public forms and joined sessions, if there are any. */
 export function ReceiptsLink() {
   const { t } = useTranslation('sent');
   const navigation = useNavigation();

@@ -70,10 +70,10 @@ describe('joining', () => {
     expect(host.getParticipants()).toHaveLength(2);
   });
 
-  test('onGuestJoined delivers the receipt token', async () => {
+  test('onSessionJoined delivers the receipt token', async () => {
     const { app, joinSession } = await prepareGuest();
     const listener = jest.fn();
-    app.services.liveSessions.onGuestJoined(listener);
+    app.services.liveSessions.onSessionJoined(listener);
 
     await joinSession();
 

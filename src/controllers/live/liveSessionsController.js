@@ -61,7 +61,7 @@ export function createLiveSessionsController(dependencies) {
   return {
     startSession: draftId => runExclusively(entry.startSession, draftId),
     joinSession: request => runExclusively(entry.joinSession, request),
-    onGuestJoined: entry.onGuestJoined,
+    onSessionJoined: entry.onSessionJoined,
     endSession,
     dismissEndNotice: draftId => exit.dismissEndNotice(draftId).catch(logError),
     dismissExpiryNotice: draftId =>

@@ -12,7 +12,7 @@ const GUEST_KEY_BYTES = 32;
 export function createSessionEntry(dependencies, registry) {
   const { adapters, store, drafts, forms, firebaseClients, liveStorage, getSessionsApi } =
     dependencies;
-  const guestJoinedListeners = createListenerSet();
+  const joinedListeners = createListenerSet();
 
   async function addMembership({ draftId, principal, isHost, session, clockOffsetMs }) {
     const joinedAtMs = Date.now() + clockOffsetMs;
@@ -67,17 +67,15 @@ export function createSessionEntry(dependencies, registry) {
     const source = { formId, formVersion, sessionId };
     const form = await forms.cacheForm(principal, source);
     const { id: draftId } = await drafts.createDraft({ ...source, principal, mode: 'shared' });
-    if (receiptToken) {
-      const event = { principal, receiptToken, form, draftId };
-      await Promise.all(guestJoinedListeners.notifyListeners(event));
-    }
+    const event = { principal, sessionId, receiptToken, form };
+    await Promise.all(joinedListeners.notifyListeners(event));
     await addMembership({ draftId, principal, isHost: false, session, clockOffsetMs });
     return draftId;
   }
 
   return {
-    /** `listener({ principal, receiptToken, form, draftId })` may return a promise. */
-    onGuestJoined: guestJoinedListeners.addListener,
+    /** `listener({ principal, sessionId, receiptToken, form })` may return a promise. */
+    onSessionJoined: joinedListeners.addListener,
 
     async startSession(draftId) {
       if (registry.getRecord(draftId)) {

@@ -1,13 +1,20 @@
-import { getPrincipalKey } from '@constata/core';
+import { isSamePrincipal } from '@constata/core';
 import { ApiError } from '../../api/ApiError';
 import { createReceiptApi } from '../../api/reportsApi';
-import { removeReceipt, selectReceipt, setReceipt, setReceipts } from '../../store/receiptsSlice';
+import {
+  getSessionReceiptId,
+  removeReceipt,
+  selectAllReceipts,
+  selectReceipt,
+  setReceipt,
+  setReceipts,
+} from '../../store/receiptsSlice';
 
 const KEY_PREFIX = 'receipts/';
 
 /**
- * Keeps the receipts with which guests and anonymous respondents reach their copy. They outlive
- * the draft and the session. A guest's has their principal key as its id, any other the draft id.
+ * Keeps the receipts with which session participants and anonymous respondents reach their copy.
+ * They outlive the draft and the session. A respondent's has the draft id as its id.
  */
 export function createReceiptsController({ adapters, store, storage }) {
   // The store comes first, so that a full disk does not withhold the copy from the open screen.
@@ -22,8 +29,14 @@ export function createReceiptsController({ adapters, store, storage }) {
       formTitle: form.title,
       createdAt: new Date().toISOString(),
       isRevoked: false,
+      ...(principal.type === 'member' && { memberPrincipal: principal }),
       ...properties,
     });
+  }
+
+  async function deleteReceipt(receiptId) {
+    await storage.removeItems([KEY_PREFIX + receiptId]);
+    store.dispatch(removeReceipt(receiptId));
   }
 
   async function fetchChanges(receipt) {
@@ -45,8 +58,8 @@ export function createReceiptsController({ adapters, store, storage }) {
       store.dispatch(setReceipts(items));
     },
 
-    addGuestReceipt({ principal, form, receiptToken: token }) {
-      const id = getPrincipalKey(principal);
+    addSessionReceipt({ principal, sessionId, form, receiptToken: token }) {
+      const id = getSessionReceiptId(principal, sessionId);
       return addReceipt({ id, principal, form, token, title: '', submittedAt: null });
     },
 
@@ -67,9 +80,13 @@ export function createReceiptsController({ adapters, store, storage }) {
       }
     },
 
-    async deleteReceipt(receiptId) {
-      await storage.removeItems([KEY_PREFIX + receiptId]);
-      store.dispatch(removeReceipt(receiptId));
+    deleteReceipt,
+
+    async deleteMemberReceipts(principal) {
+      const receipts = selectAllReceipts(store.getState()).filter(receipt =>
+        isSamePrincipal(principal, receipt.memberPrincipal),
+      );
+      await Promise.all(receipts.map(receipt => deleteReceipt(receipt.id)));
     },
   };
 }

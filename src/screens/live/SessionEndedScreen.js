@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner, Button, EmptyState, Header, Screen } from '../../components';
 import { EditSummary } from '../../components/live/EditSummary';
-import { GuestReceiptCard } from '../../components/reports/GuestReceiptCard';
+import { SessionReceiptCard } from '../../components/reports/SessionReceiptCard';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
 import { useServices } from '../../hooks/useServices';
 
@@ -15,7 +15,8 @@ const REASON_ICONS = {
 
 /** Tells a participant why their session is over. Route params: the end `notice`. */
 export function SessionEndedScreen({ navigation, route }) {
-  const { draftId, principal, reason, formTitle, hostName, unsentEdits } = route.params.notice;
+  const { draftId, principal, sessionId, reason, formTitle, hostName, unsentEdits } =
+    route.params.notice;
   const { t } = useTranslation('live');
   const localizeText = useLocalizeText();
   const { liveSessions } = useServices();
@@ -50,7 +51,7 @@ export function SessionEndedScreen({ navigation, route }) {
       {unsentEdits.map(description => (
         <EditSummary key={description.fieldPath} description={description} />
       ))}
-      {reason !== 'removed' && <GuestReceiptCard principal={principal} />}
+      {reason !== 'removed' && <SessionReceiptCard principal={principal} sessionId={sessionId} />}
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ import { useServices } from '../../hooks/useServices';
 import { selectReceipts } from '../../store/receiptsSlice';
 import { CenteredContent } from './CenteredContent';
 
-/** The copies of the public forms and live sessions that were filled in without an account. */
+/** The copies of public forms, and of live sessions that someone else hosted. */
 export function ReceiptsScreen() {
   const { t } = useTranslation('sent');
   const services = useServices();

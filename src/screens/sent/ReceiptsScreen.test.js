@@ -6,6 +6,7 @@ import { pressButton } from '../../../dev/testing/buttons';
 import { buildForm } from '../../../dev/testing/formBuilders';
 import { startHostPhone, startParticipantPhone } from '../../../dev/testing/liveHarness';
 import { mountApp, renderApp } from '../../../dev/testing/renderApp';
+import { selectReceipts } from '../../store/receiptsSlice';
 
 const form = buildForm([{ id: 'damage', type: 'text' }]);
 
@@ -68,4 +69,36 @@ test("a guest's copy becomes available when the host submits after the session",
   await act(() => host.services.submissions.submitDraft(host.draftId));
 
   expect(await screen.findByText('Save PDF copy', {}, { timeout: 20000 })).toBeOnTheScreen();
+});
+
+describe("a member who joined a colleague's session", () => {
+  beforeEach(async () => {
+    const host = await startHostPhone({ remarks: 'Walk-through' });
+    addReportRoutes(host.instance, host.editor.form);
+    app = await mountApp(await startParticipantPhone(host, { id: 'member-2' }));
+    await act(() => host.services.submissions.submitDraft(host.draftId));
+    await screen.findByText('Session ended');
+    await waitFor(() => expect(host.instance.getResponses()).toHaveLength(1));
+  });
+
+  test('finds their copy under Sent', async () => {
+    await pressButton('Done');
+    await pressButton('Sent');
+
+    await pressButton('Your copies');
+
+    expect(await screen.findByText('Save PDF copy')).toBeOnTheScreen();
+  });
+
+  test('leaves no receipt on the phone after signing out', async () => {
+    await act(() => app.services.account.signOut());
+
+    expect(await app.services.storage.listKeys('receipts/')).toEqual([]);
+  });
+
+  test('has their copy hidden while their sign-in is expired', async () => {
+    await act(() => app.services.account.expireSignIn(app.principal));
+
+    expect(selectReceipts(app.services.store.getState())).toEqual([]);
+  });
 });

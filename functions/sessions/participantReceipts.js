@@ -5,8 +5,8 @@ function querySessionReceipts({ firestore }, sessionId) {
   return firestore.collection('receipts').where('sessionId', '==', sessionId);
 }
 
-/** Stores the hash of `receiptToken`, with which a guest later reaches the session's response. */
-export function createGuestReceipt(
+/** Stores the hash of `receiptToken`, with which a participant later reaches the response. */
+export function createParticipantReceipt(
   context,
   transaction,
   { receiptToken, sessionId, participantId },
@@ -15,7 +15,7 @@ export function createGuestReceipt(
   transaction.set(reference, { schemaVersion: SCHEMA_VERSION, sessionId, participantId });
 }
 
-export function queryGuestReceipts(context, sessionId, participantId) {
+export function queryParticipantReceipts(context, sessionId, participantId) {
   return querySessionReceipts(context, sessionId).where('participantId', '==', participantId);
 }
 
