@@ -1,5 +1,5 @@
 import { closeConfirmation, expectSent } from './pages/confirmationPage.js';
-import { getButton } from './pages/controls.js';
+import { getButton, getText } from './pages/controls.js';
 import { fillField, showCard, submitForm } from './pages/formFillPage.js';
 import { openDraft, openForm } from './pages/formListPage.js';
 import { addFromGallery } from './pages/mediaPage.js';
@@ -7,23 +7,25 @@ import { downloadReportText } from './pages/reportPage.js';
 import { createSamplePhotos } from './pages/sampleMedia.js';
 import { expect, test } from './support/fixtures.js';
 
-/** Resolves to the draft's stored entries as they are when its uploads have finished. */
-async function submitWithBackup(phone) {
-  const { page } = phone;
-  const submission = new Promise(resolve =>
-    page.route('**/api/responses/*', resolve, { times: 1 }),
-  );
-  await submitForm(phone);
-  const route = await submission;
-  const backup = await page.evaluate(async () => {
+function readDraftEntries({ page }) {
+  return page.evaluate(async () => {
     const { storage } = window.services;
     const readEntry = async key => [key, await storage.getItem(key)];
     return Object.fromEntries(await Promise.all((await storage.listKeys('draft')).map(readEntry)));
   });
-  await route.fallback();
+}
+
+/** Sends the open draft, and resolves to its entries after a refused attempt with all uploads. */
+async function submitWithBackup(phone) {
+  const refusal = { status: 422, json: { error: { code: 'invalidResponse' } } };
+  await phone.page.route('**/api/responses/*', route => route.fulfill(refusal), { times: 1 });
+  await submitForm(phone);
+  await getButton(phone, 'formList:draft.open').click();
+  const backup = await readDraftEntries(phone);
+  await submitForm(phone);
   await expectSent(phone);
   await closeConfirmation(phone);
-  await expect(page.getByText(phone.t('formList:noDrafts.title'))).toBeVisible();
+  await expect(getText(phone, 'formList:noDrafts.title')).toBeVisible();
   return backup;
 }
 

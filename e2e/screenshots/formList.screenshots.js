@@ -132,3 +132,33 @@ test('submission', async ({ createMember, openPhone, publishForm }) => {
   await expect(getDraft(phone, 'Rue du Lac 12')).toBeVisible();
   await captureScreenshot(phone, 'not-sent');
 });
+
+test('conflict and full storage', async ({ createMember, openPhone, publishForm }) => {
+  const form = await publishForm(KEY_FORM);
+  const phone = await openPhone({ member: await createMember() });
+  const { page } = phone;
+
+  await saveDraft(phone, form, { address: 'Via Nassa 5, Lugano' });
+  await page.route(RESPONSE_URL, route =>
+    route.fulfill({ status: 409, json: { error: { code: 'responseConflict' } } }),
+  );
+  await submitDraft(phone, 'Via Nassa 5');
+  await captureWithText(phone, 'formList:delivery.sendAsNew', 'confirmation-conflict');
+  await page.getByRole('button', { name: phone.t('close') }).click();
+
+  await saveDraft(phone, form, { address: 'Rue du Lac 12, Vevey' });
+  await phone.setOffline(true);
+  await submitDraft(phone, 'Rue du Lac 12');
+  await expectQueued(phone);
+  await page.evaluate(() => {
+    window.services.adapters.keyValueStorage.setMany = () => Promise.reject(new Error('ENOSPC'));
+  });
+  await phone.setOffline(false);
+  await captureWithText(
+    phone,
+    'formList:confirmation.storageFullHint',
+    'confirmation-storage-full',
+  );
+  await closeConfirmation(phone);
+  await captureWithText(phone, 'formList:delivery.storageFull', 'storage-full');
+});

@@ -1,7 +1,7 @@
 import { API_BASE_URL } from '../../dev/scripts/environment.js';
 import { flatHandoverForm } from '../../dev/seed/forms/flatHandoverForm.js';
 import { getText, getTopmostButton } from '../pages/controls.js';
-import { fillField, showCard } from '../pages/formFillPage.js';
+import { addRow, closeRow, fillField, getRow, showCard } from '../pages/formFillPage.js';
 import { openForm, searchFormList } from '../pages/formListPage.js';
 import {
   fillJoinForm,
@@ -12,6 +12,7 @@ import {
   startSession,
   waitUntilLive,
 } from '../pages/liveSessionPage.js';
+import { signField } from '../pages/signaturePage.js';
 import { captureScreenshot, expect, test } from '../support/fixtures.js';
 
 async function captureWithText(phone, name, textKey, parameters) {
@@ -116,11 +117,48 @@ test('filling in together', async ({ createMember, openPhone, request }) => {
 test('removing a guest', async ({ createMember, openPhone }) => {
   const host = await openHandover({ createMember, openPhone });
   const guest = await openPhone();
-  await joinAsGuest(guest, await startSession(host));
+  const code = await startSession(host);
+  await joinAsGuest(guest, code);
   await waitUntilLive(guest);
 
   await getTopmostButton(host, 'live:participants.remove', { name: 'Luca Rossi' }).click();
   await captureWithText(host, 'remove-question', 'live:remove.message');
   await getTopmostButton(host, 'live:remove.action').click();
   await captureWithText(guest, 'ended-removed', 'live:ended.removed.title');
+  await expect(host.page.getByTestId('session-code')).not.toHaveText(code);
+  await host.page.getByTestId('session-code').scrollIntoViewIfNeeded();
+  await captureScreenshot(host, 'host-new-code');
+});
+
+test('deleting a signed row', async ({ createMember, openPhone, publishForm }) => {
+  const columns = [
+    { id: 'key', type: 'text', label: { en: 'Key', de: 'Schlüssel' } },
+    { id: 'signature', type: 'signature', label: { en: 'Signature', de: 'Unterschrift' } },
+  ];
+  await publishForm({
+    title: 'Rue du Lac 12',
+    fields: [{ id: 'keys', type: 'table', label: { en: 'Keys', de: 'Schlüssel' }, columns }],
+  });
+  const host = await openPhone({ member: await createMember() });
+  await openForm(host, 'Rue du Lac 12');
+  await addRow(host, 'keys');
+  await fillField(host, 'key', 'KABA 20');
+  await signField(host, await showCard(host, 'signature'), 'Anna Keller');
+  await closeRow(host);
+  const guest = await openPhone();
+  await joinAsGuest(guest, await startSession(host));
+  await expect(getRow(guest, 'keys', 1)).toContainText(/Signature|Unterschrift/);
+
+  await getTopmostButton(guest, 'fields:table.deleteRow', { rowNumber: 1 }).click();
+  await captureWithText(guest, 'form-signed-row', 'fields:errors.rowSignedByOther');
+});
+
+test('after the expiry', async ({ createMember, openPhone }) => {
+  const host = await openHandover({ createMember, openPhone });
+  await fillField(host, 'flat', '3.5, 2. OG');
+  await host.page.evaluate(() => {
+    const { drafts, store } = window.services;
+    return drafts.updateDraft(store.getState().drafts.ids[0], { hasExpiryNotice: true });
+  });
+  await captureWithText(host, 'form-expired', 'live:ended.expired.hostHint');
 });
