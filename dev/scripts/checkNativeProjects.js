@@ -1,12 +1,14 @@
 // Runs the steps of a native build that need no SDK: autolinking and codegen.
 import assert from 'node:assert/strict';
-import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { LANGUAGES } from '@constata/core';
 import { execa } from 'execa';
 import { CACHE_DIRECTORY, ROOT_DIRECTORY } from './environment.js';
 
 const CODEGEN_DIRECTORY = path.join(CACHE_DIRECTORY, 'codegen');
+// Codegen leaves one directory per library in TMPDIR.
+const TEMPORARY_DIRECTORY = path.join(CACHE_DIRECTORY, 'codegen-temporary');
 const PERMISSION_PATTERN = /android\.permission\.\w+/g;
 const PURPOSE_KEY_PATTERN = /NS\w+UsageDescription/g;
 
@@ -33,7 +35,10 @@ function checkAutolinking({ project, dependencies: libraries }) {
 
 async function checkCodegen(libraries) {
   rmSync(CODEGEN_DIRECTORY, { recursive: true, force: true });
-  await runCommand`react-native codegen --platform all --outputPath ${CODEGEN_DIRECTORY}`;
+  mkdirSync(TEMPORARY_DIRECTORY, { recursive: true });
+  const codegenArguments = ['codegen', '--platform', 'all', '--outputPath', CODEGEN_DIRECTORY];
+  await runCommand('react-native', codegenArguments, { env: { TMPDIR: TEMPORARY_DIRECTORY } });
+  rmSync(TEMPORARY_DIRECTORY, { recursive: true });
   const generatedPaths = readdirSync(CODEGEN_DIRECTORY, { recursive: true });
   for (const { name, root } of libraries) {
     const { codegenConfig } = JSON.parse(readText(root, 'package.json'));
