@@ -1,5 +1,5 @@
 import { deleteApp, initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { connectFirestoreEmulator, doc, getDocFromServer, getFirestore } from 'firebase/firestore';
 import { createFakePushChannel } from '../../dev/fakes/createFakePushChannel';
 import { startTestServer } from '../../dev/testing/serverHarness';
 import { createFirestorePushChannel } from './pushChannel';
@@ -9,7 +9,7 @@ const DELIVERY_TIMEOUT_MS = 1000;
 
 async function createFakeFixture() {
   const channel = createFakePushChannel();
-  return { channel, publishForm: channel.notifyFormsChanged, stop() {} };
+  return { channel, publishForm: channel.notifyFormsChanged, waitUntilListening() {}, stop() {} };
 }
 
 async function createFirestoreFixture() {
@@ -28,6 +28,9 @@ async function createFirestoreFixture() {
       logger: { logError: console.error },
     }),
     publishForm: server.publishForm,
+    // If a write coincides with the start of a listener, the emulator can send the old data last.
+    // This read shares the listener's query, so it ends with the listener's first snapshot.
+    waitUntilListening: () => getDocFromServer(doc(firestore, 'notifications/forms')),
     stop: () => deleteApp(app).then(server.stop),
   };
 }
@@ -44,6 +47,7 @@ describe.each([
   beforeEach(async () => {
     fixture = await createFixture();
     unregister = await fixture.channel.register({ type: 'member' });
+    await fixture.waitUntilListening();
   });
 
   afterEach(() => {

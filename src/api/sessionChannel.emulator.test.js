@@ -48,6 +48,7 @@ describe.each([
   ['the fake SessionChannel', createFakeFixture],
   ['the Firestore SessionChannel', createFirestoreFixture],
 ])('%s', (_name, createFixture) => {
+  const unsubscribers = [];
   let fixture;
 
   function buildEdit(overrides) {
@@ -56,7 +57,7 @@ describe.each([
   }
 
   /** Subscribes, and resolves to the first event of `listenerName` that satisfies `isExpected`. */
-  function waitForEvent(listenerName, isExpected) {
+  function waitForEvent(listenerName, isExpected = () => true) {
     return new Promise((resolve, reject) => {
       const unsubscribe = fixture.channel.subscribe({
         onSession() {},
@@ -65,18 +66,27 @@ describe.each([
         onError: reject,
         [listenerName](event, metadata) {
           if (isExpected(event, metadata)) {
-            unsubscribe();
             resolve(event);
           }
         },
       });
+      unsubscribers.push(unsubscribe);
     });
+  }
+
+  // If a write coincides with the start of a listener, the emulator can send the old data last.
+  function waitUntilListening() {
+    const listenerNames = ['onSession', 'onEditDocuments', 'onPresenceDocuments'];
+    return Promise.all(listenerNames.map(listenerName => waitForEvent(listenerName)));
   }
 
   beforeEach(async () => {
     fixture = await createFixture();
   });
-  afterEach(() => fixture.stop());
+  afterEach(() => {
+    unsubscribers.splice(0).forEach(unsubscribe => unsubscribe());
+    return fixture.stop();
+  });
 
   test('reports that an empty session is synced', async () => {
     expect(await waitForEvent('onEditDocuments', (_, { isSynced }) => isSynced)).toEqual([]);
@@ -84,6 +94,7 @@ describe.each([
 
   test('delivers an own edit once it is stored', async () => {
     const delivery = waitForEvent('onEditDocuments', documents => documents.length > 0);
+    await waitUntilListening();
 
     await fixture.channel.writeEdits([buildEdit()]);
 
@@ -94,6 +105,7 @@ describe.each([
 
   test('delivers presence', async () => {
     const delivery = waitForEvent('onPresenceDocuments', documents => documents.length > 0);
+    await waitUntilListening();
 
     await fixture.channel.writePresence(fixture.hostId, {
       fieldPath: 'note',
@@ -106,6 +118,7 @@ describe.each([
 
   test('delivers the end of the session', async () => {
     const delivery = waitForEvent('onSession', session => session.status !== 'open');
+    await waitUntilListening();
 
     await fixture.endSession();
 
