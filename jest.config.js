@@ -5,6 +5,7 @@ const REACT_NATIVE_PACKAGES =
 const SERVER_TEST_PATTERNS = ['/functions/.*\\.test\\.js$', '[./](emulator|rules)\\.test\\.js$'];
 
 const sharedOptions = {
+  testEnvironment: '<rootDir>/dev/testing/jest/TimerCleanupEnvironment.cjs',
   // The preview's node_modules has react-native-web under the name react-native.
   modulePathIgnorePatterns: [
     '<rootDir>/.cache/',
@@ -16,13 +17,14 @@ const sharedOptions = {
 
 const nodeOptions = {
   ...sharedOptions,
-  testEnvironment: 'node',
   transform: { '\\.m?js$': ESBUILD_TRANSFORMER },
 };
 
 const reactNativeOptions = {
   ...sharedOptions,
   preset: '@react-native/jest-preset',
+  // The conditions of the preset's own environment.
+  testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
   resolver: 'react-native-reanimated/jest/resolver',
   transform: {
     [`/node_modules/(?!${REACT_NATIVE_PACKAGES}).*\\.m?js$`]: ESBUILD_TRANSFORMER,
@@ -35,6 +37,8 @@ const reactNativeOptions = {
 
 module.exports = {
   testTimeout: 60_000,
+  // A single process that runs every file grows to a heap of more than 2 GB.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     { ...nodeOptions, displayName: 'core', testMatch: ['<rootDir>/core/**/*.test.js'] },
     {
@@ -53,6 +57,7 @@ module.exports = {
       ...nodeOptions,
       displayName: 'server',
       testRegex: SERVER_TEST_PATTERNS,
+      resolver: '<rootDir>/dev/testing/jest/serverResolver.cjs',
       setupFiles: ['<rootDir>/dev/testing/jest/setUpServer.js'],
       // This dependency of pdfmake has only an `import` export, which `require` cannot resolve.
       moduleNameMapper: {

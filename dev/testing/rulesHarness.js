@@ -12,6 +12,7 @@ export const DEFAULT_SETTINGS = { requires2fa: false, isDemo: false };
 
 /** Runs the tests of the calling file against firestore.rules, in a project of their own. */
 export function installRulesEnvironment() {
+  const openClients = [];
   let environment;
 
   beforeAll(async () => {
@@ -22,16 +23,26 @@ export function installRulesEnvironment() {
       firestore: { rules: readFileSync(path.join(ROOT_DIRECTORY, 'firestore.rules'), 'utf8') },
     });
   });
-  afterEach(() => environment.clearFirestore());
+  afterEach(async () => {
+    // `environment.cleanup` does not wait for its clients to close.
+    await Promise.all(openClients.splice(0).map(firestore => firestore.terminate()));
+    await environment.clearFirestore();
+  });
   afterAll(() => environment.cleanup());
+
+  function openClient(context) {
+    const firestore = context.firestore();
+    openClients.push(firestore);
+    return firestore;
+  }
 
   function connectAsUser(userId, claims) {
     const defaults = { auth_time: SIGN_IN_TIME_SECONDS, firebase: { sign_in_provider: 'custom' } };
-    return environment.authenticatedContext(userId, { ...defaults, ...claims }).firestore();
+    return openClient(environment.authenticatedContext(userId, { ...defaults, ...claims }));
   }
 
   return {
-    connectWithoutSignIn: () => environment.unauthenticatedContext().firestore(),
+    connectWithoutSignIn: () => openClient(environment.unauthenticatedContext()),
     connectAsMember: (userId, claims) =>
       connectAsUser(userId, { callerType: 'member', hasSecondFactor: false, ...claims }),
     connectAsGuest: (userId, sessionId, claims) =>
