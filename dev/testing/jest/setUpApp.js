@@ -1,14 +1,12 @@
 /* eslint-env jest */
-import { setTimeout as sleep } from 'node:timers/promises';
-import { act, configure } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 // The default of 1 s is shorter than the first render of a screen on a slow machine.
 configure({ asyncUtilTimeout: 15_000 });
 
-// A closing sheet has a 200 ms timer that unmounting does not cancel. After the environment's
-// teardown it would throw, and fail a test of the next file.
-afterAll(() => sleep(250));
+// The automatic cleanup yields to the event loop first, so due timers would render outside `act`.
+afterEach(cleanupAsync);
 
 // @react-navigation/stack causes this warning on import, once in every file of screen tests.
 const printWarning = console.warn;
@@ -17,13 +15,6 @@ console.warn = (message, ...details) => {
     printWarning(message, ...details);
   }
 };
-
-// The preset ends a native animation outside `act`, which warns after each screen transition.
-NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(
-  (_animationId, _nodeTag, _config, onEnd) => {
-    setTimeout(() => act(() => onEnd({ finished: true })), 16);
-  },
-);
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
