@@ -1,15 +1,14 @@
-import { useTheme } from '@rneui/themed';
 import { View } from 'react-native';
-import { makeStyles } from '../theme/makeStyles';
+import { makeStyles, mapToStyles } from '../theme/makeStyles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** A small pill that shows a count or a status. */
-export function Badge({ label, tone = 'primary', icon, style }) {
+export function Badge({ label, tone = 'primary', icon, style, ...props }) {
   const styles = useStyles();
-  const { colors } = useTheme().theme;
+  const backgroundStyles = useBackgroundStyles();
   return (
-    <View style={[styles.badge, { backgroundColor: colors[`${tone}Tint`] }, style]}>
+    <View style={[styles.badge, backgroundStyles[`${tone}Tint`], style]} {...props}>
       {icon && <Icon name={icon} size={14} allowFontScaling color={tone} />}
       <Text variant="caption" weight="semiBold" color={tone} style={styles.label}>
         {label}
@@ -17,6 +16,8 @@ export function Badge({ label, tone = 'primary', icon, style }) {
     </View>
   );
 }
+
+const useBackgroundStyles = makeStyles(({ colors }) => mapToStyles(colors, 'backgroundColor'));
 
 const useStyles = makeStyles(({ radii, spacing }) => ({
   badge: {

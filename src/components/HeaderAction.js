@@ -25,7 +25,8 @@ export function HeaderAction({
 }) {
   const styles = useStyles();
   const [labelledWidth, setLabelledWidth] = useState(0);
-  const isLabelShown = ['pill', 'primary'].includes(variant) && labelledWidth <= maxWidth;
+  const hasLabel = ['pill', 'primary'].includes(variant);
+  const isLabelShown = hasLabel && labelledWidth <= maxWidth;
   const isIconShown = !isLoading && (variant !== 'primary' || !isLabelShown);
   const color = variant === 'primary' ? 'brand' : 'onHeader';
 
@@ -38,7 +39,7 @@ export function HeaderAction({
       aria-label={label}
       aria-busy={isLoading}
       isDisabled={isDisabled || isLoading}
-      onLayout={measureWidth}
+      onLayout={hasLabel ? measureWidth : undefined}
       style={[styles.action, styles[variant], isLabelShown && styles.labelled]}
       {...props}
     >

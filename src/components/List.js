@@ -1,5 +1,6 @@
 import { useTheme } from '@rneui/themed';
 import { FlashList } from '@shopify/flash-list';
+import { memo } from 'react';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 const NO_SCROLL_ANCHOR = { disabled: true };
 
 /** A FlashList with the page gutter that ends clear of the home bar. */
-export function List({ contentContainerStyle, ...props }) {
+export const List = memo(({ contentContainerStyle, ...props }) => {
   const { spacing } = useTheme().theme;
   const insets = useSafeAreaInsets();
   return (
@@ -23,4 +24,4 @@ export function List({ contentContainerStyle, ...props }) {
       {...props}
     />
   );
-}
+});

@@ -12,3 +12,9 @@ export function makeStyles(buildStyles) {
     return getStyleSheet(useTheme().theme);
   };
 }
+
+/** Returns one style per string in `valuesByName`, which sets `propertyName` to that string. */
+export function mapToStyles(valuesByName, propertyName) {
+  const entries = Object.entries(valuesByName).filter(([, value]) => typeof value === 'string');
+  return Object.fromEntries(entries.map(([name, value]) => [name, { [propertyName]: value }]));
+}
