@@ -1,4 +1,5 @@
 import { joinFieldPath } from './fieldPaths.js';
+import { memoizeByObject } from './memoizeByObject.js';
 import { isAttachmentField, isValueFilled } from './valueTypes.js';
 
 /** Returns every field of `form`, each table followed by its columns. */
@@ -27,9 +28,14 @@ function listFieldAnswers(field, fieldPath, value) {
   return [{ field, fieldPath, value }, ...cellAnswers];
 }
 
+const getAttachmentFields = memoizeByObject(form =>
+  form.fields.filter(field => (field.columns ?? [field]).some(isAttachmentField)),
+);
+
 /** Returns `{ field, fieldPath, attachment }` for each attachment; `fieldPath` ends at its id. */
 export function listAttachments(form, values) {
-  return listAnswers(form, values)
+  return getAttachmentFields(form)
+    .flatMap(field => listFieldAnswers(field, field.id, values[field.id]))
     .filter(({ field }) => isAttachmentField(field))
     .flatMap(({ field, fieldPath, value }) =>
       value.map(attachment => ({

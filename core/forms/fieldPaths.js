@@ -1,5 +1,5 @@
 import { memoizeByObject } from './memoizeByObject.js';
-import { idSchema, isItemListField } from './valueTypes.js';
+import { isItemListField, isValidId } from './valueTypes.js';
 
 const PATH_SEPARATOR = '.';
 
@@ -31,7 +31,7 @@ export function isPathWithin(fieldPath, ancestorPath) {
 export function resolveFieldPath(form, fieldPath) {
   const [fieldId, ...childIds] = splitFieldPath(fieldPath);
   const rootField = findField(form.fields, fieldId);
-  if (!rootField || !childIds.every(id => idSchema.safeParse(id).success)) {
+  if (!rootField || !childIds.every(isValidId)) {
     return null;
   }
   const isInCell = rootField.type === 'table' && childIds.length >= 2;

@@ -18,11 +18,17 @@ export const VALUE_TYPES = {
   ...swissValueTypes,
 };
 
+const ID_PATTERN = /^[\w-]{1,64}$/;
+
 // Ids are object keys, so the names that every object inherits are excluded.
+const isReservedName = id => id in Object.prototype || id === 'prototype';
+
+export const isValidId = id => ID_PATTERN.test(id) && !isReservedName(id);
+
 export const idSchema = z
   .string()
-  .regex(/^[\w-]{1,64}$/, 'must be 1 to 64 ASCII letters, digits, "_" or "-"')
-  .refine(id => !(id in Object.prototype) && id !== 'prototype', 'is a reserved name');
+  .regex(ID_PATTERN, 'must be 1 to 64 ASCII letters, digits, "_" or "-"')
+  .refine(id => !isReservedName(id), 'is a reserved name');
 
 const sortIndexSchema = z.number().optional();
 const cellsSchema = z.record(z.string(), z.unknown());
