@@ -1,5 +1,7 @@
 import { useTheme } from '@rneui/themed';
+import { useMemo } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -17,13 +19,8 @@ const HEADER_HEIGHT = 60;
 // At the largest text size, a toast would cover the field that it refers to.
 const TEXT_PROPS = { variant: 'secondary', maxFontSizeMultiplier: 1.3 };
 
-// A dark toast stands out from the cards under it.
 const TOAST_CONFIG = {
-  notice: ({ isVisible, props }) => (
-    <AppThemeProvider isAlwaysDark>
-      <ToastContent isVisible={isVisible} {...props} />
-    </AppThemeProvider>
-  ),
+  notice: ({ isVisible, props }) => <ToastContent isVisible={isVisible} {...props} />,
 };
 
 /** Shows `message` at the top of the screen. `action` is `{ label, onPress }`. */
@@ -36,9 +33,21 @@ export function showToast({ message, tone = 'success', action }) {
 }
 
 export function ToastHost() {
-  const { spacing } = useTheme().theme;
+  const { durationsMs, spacing } = useTheme().theme;
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_HEIGHT + spacing.sm} />;
+  const duration = useReducedMotion() ? 0 : durationsMs.long;
+  const animationConfig = useMemo(() => ({ type: 'timing', duration }), [duration]);
+
+  // A dark toast stands out from the cards under it.
+  return (
+    <AppThemeProvider isAlwaysDark>
+      <Toast
+        config={TOAST_CONFIG}
+        animationConfig={animationConfig}
+        topOffset={insets.top + HEADER_HEIGHT + spacing.sm}
+      />
+    </AppThemeProvider>
+  );
 }
 
 function ToastContent({ isVisible, message, tone, action }) {
