@@ -2,7 +2,7 @@ import { getResponse } from '../functions/responses/responseStore.js';
 import { IN_ZURICH, openAreaMap, tapVertices } from './pages/areaMapPage.js';
 import { expectSent } from './pages/confirmationPage.js';
 import { getButton } from './pages/controls.js';
-import { addRow, getCard, submitForm } from './pages/formFillPage.js';
+import { addRow, getCard, getRow, submitForm } from './pages/formFillPage.js';
 import { openForm } from './pages/formListPage.js';
 import { joinAsGuest, returnToForm, startSession, waitUntilLive } from './pages/liveSessionPage.js';
 import { signField } from './pages/signaturePage.js';
@@ -45,7 +45,7 @@ test("a guest's position, area and signature in a table row are submitted by the
   await returnToForm(host);
 
   await fillNewRow(guest);
-  await expect(host.page.getByTestId('row-plots-1')).toContainText('signature:');
+  await expect(getRow(host, 'plots', 1)).toContainText('signature:');
   await submitForm(host);
   await expectSent(host);
 

@@ -35,7 +35,15 @@ export function getInput(phone, fieldId) {
 }
 
 export function getRow(phone, tableId, rowNumber) {
-  return getFieldList(phone).getByTestId(`row-${tableId}-${rowNumber}`);
+  return getFieldList(phone)
+    .getByTestId(new RegExp(`^row-${tableId}\\.`))
+    .filter({ has: phone.page.getByTestId(`rowNumber-${rowNumber}`) });
+}
+
+/** `action` is `duplicateRow` or `deleteRow`. */
+export function getRowButton(phone, tableId, rowNumber, action) {
+  const name = phone.t(`fields:table.${action}`, { title: '' });
+  return getRow(phone, tableId, rowNumber).getByRole('button', { name });
 }
 
 function getTab(phone, title) {

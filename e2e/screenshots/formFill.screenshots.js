@@ -10,6 +10,7 @@ import {
   closeRow,
   fillField,
   getCard,
+  getRowButton,
   goToNextSection,
   markRestInOrder,
   pickListItem,
@@ -87,9 +88,9 @@ test('tables', async ({ createMember, openPhone }) => {
   await fillField(phone, 'reading', '18240');
   await closeRow(phone);
 
-  await getButton(phone, 'fields:table.duplicateRow', { rowNumber: 1 }).click();
-  await getButton(phone, 'fields:table.duplicateRow', { rowNumber: 1 }).click();
-  await getButton(phone, 'fields:table.deleteRow', { rowNumber: 1 }).click();
+  await getRowButton(phone, 'meters', 1, 'duplicateRow').click();
+  await getRowButton(phone, 'meters', 1, 'duplicateRow').click();
+  await getRowButton(phone, 'meters', 1, 'deleteRow').click();
   await captureScreenshot(phone, 'table');
 });
 

@@ -1,7 +1,7 @@
 import { isValueFilled, resolveFieldPath } from '@constata/core';
+import { memo } from 'react';
 import { Card, InlineMessage } from '../components';
 import { useLiveFocus } from '../components/live';
-import { useApplyEdits } from '../hooks/useApplyEdits';
 import { useDraftEditor } from '../hooks/useDraftEditor';
 import { useIsDraftReadOnly } from '../hooks/useDraftProperty';
 import { useEditorState } from '../hooks/useEditorState';
@@ -11,12 +11,19 @@ import { makeStyles } from '../theme/makeStyles';
 import { FieldHeading } from './FieldHeading';
 import { FIELD_TYPES } from './registry';
 
-/** The card of the field or table cell at `fieldPath`. It subscribes to that value only. */
-export function FieldCard({ fieldPath, isHighlighted, onFocusChange }) {
+function FieldError({ error, fieldType }) {
+  const getErrorText = useErrorText();
+  const { errorNamespace } = FIELD_TYPES[fieldType];
+  return <InlineMessage message={getErrorText(error, { errorNamespace, fieldType })} />;
+}
+
+/**
+ * The card of the field or table cell at `fieldPath`. It subscribes to that value only. `onEdits`
+ * is the result of useApplyEdits.
+ */
+export const FieldCard = memo(({ fieldPath, isHighlighted, onEdits, onFocusChange }) => {
   const styles = useStyles();
   const editor = useDraftEditor();
-  const applyEdits = useApplyEdits();
-  const getErrorText = useErrorText();
   const localizeText = useLocalizeText();
   const isReadOnly = useIsDraftReadOnly();
   const liveFocus = useLiveFocus(editor.draftId, fieldPath);
@@ -24,18 +31,18 @@ export function FieldCard({ fieldPath, isHighlighted, onFocusChange }) {
   const error = useEditorState(() => editor.getError(fieldPath));
 
   const { field } = resolveFieldPath(editor.form, fieldPath);
-  const { icon, Editor, errorNamespace } = FIELD_TYPES[field.type];
+  const { icon, Editor } = FIELD_TYPES[field.type];
   const hasError = Boolean(error);
 
   function handleFocus() {
     liveFocus.onFocus();
-    onFocusChange(fieldPath);
+    onFocusChange?.(fieldPath);
   }
 
   function handleBlur() {
     editor.markTouched(fieldPath);
     liveFocus.onBlur();
-    onFocusChange(null);
+    onFocusChange?.(null);
   }
 
   return (
@@ -57,17 +64,15 @@ export function FieldCard({ fieldPath, isHighlighted, onFocusChange }) {
         value={value}
         isReadOnly={isReadOnly}
         hasError={hasError}
-        onChange={nextValue => applyEdits([{ fieldPath, value: nextValue }])}
-        onEdits={applyEdits}
+        onChange={nextValue => onEdits([{ fieldPath, value: nextValue }])}
+        onEdits={onEdits}
         onFocus={handleFocus}
         onBlur={handleBlur}
       />
-      {hasError && (
-        <InlineMessage message={getErrorText(error, { errorNamespace, fieldType: field.type })} />
-      )}
+      {hasError && <FieldError error={error} fieldType={field.type} />}
     </Card>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   highlighted: { borderColor: colors.primary },

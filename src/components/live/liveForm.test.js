@@ -20,7 +20,7 @@ test('a guest is told why a row that the host signed cannot be deleted', async (
   const guest = await startParticipantPhone(host);
   await showDraft(guest);
 
-  await pressButton('Delete row 1');
+  await pressButton(/^Delete row/);
 
   expect(await screen.findByText(/Another person has signed in this row/)).toBeOnTheScreen();
   expect(guest.editor.getValue('keys')).toHaveLength(1);

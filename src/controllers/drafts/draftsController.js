@@ -137,6 +137,7 @@ export function createDraftsController({ store, storage, forms, appState, logger
     deleteDraft,
     deleteDrafts,
     openDraft: editorPool.acquireEditor,
+    findOpenEditor: editorPool.findOpenEditor,
     listStoredDraftIds: draftStorage.listDraftIds,
     onDraftOpened: openedListeners.addListener,
     onDraftDeleted: deletedListeners.addListener,

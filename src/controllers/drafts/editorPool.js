@@ -42,6 +42,9 @@ export function createEditorPool({ loadEditor, onEditorOpened, logger }) {
       return entry.editorPromise;
     },
 
+    /** Returns the editor of `draftId` if it is loaded, without acquiring it. */
+    findOpenEditor: draftId => entriesByDraftId.get(draftId)?.editor,
+
     saveEditors() {
       entriesByDraftId.forEach(entry => entry.editor?.save().catch(logger.logError));
     },

@@ -8,12 +8,12 @@ import { makeStyles } from '../../theme/makeStyles';
 import { useRowActions } from './useRowActions';
 
 /** The head of a table. Its rows follow as separate items of the virtualised field list. */
-export function TableEditor({ field, value, isReadOnly }) {
+export function TableEditor({ field, value, isReadOnly, onEdits }) {
   const styles = useStyles();
   const { t } = useTranslation('fields');
   const navigation = useNavigation();
   const { draftId } = useDraftEditor();
-  const { addRow } = useRowActions(field);
+  const { addRow } = useRowActions(field, onEdits);
 
   const rowCount = value?.length ?? 0;
   const isFull = rowCount >= getMaxItemCount(field);

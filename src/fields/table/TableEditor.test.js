@@ -47,7 +47,7 @@ test('a new row that is left empty is removed', async () => {
 
 test('Add another continues with the next row', async () => {
   const { typeInCell, getCellsOfRows } = await renderTable([CELLAR]);
-  await pressButton(/Cellar/);
+  await pressButton(/^1 Cellar/);
 
   await pressButton('Add another');
   await screen.findByRole('heading', { name: 'Row 2' });
@@ -59,7 +59,7 @@ test('Add another continues with the next row', async () => {
 test('a column is hidden in a row that does not meet its condition', async () => {
   await renderTable([CELLAR, { door: 'Garage' }]);
 
-  await pressButton(/Garage/);
+  await pressButton(/^2 Garage/);
 
   expect(await screen.findByLabelText('quantity')).toBeOnTheScreen();
   expect(screen.queryByLabelText('holder')).toBeNull();
@@ -68,14 +68,14 @@ test('a column is hidden in a row that does not meet its condition', async () =>
 test('deleting a row keeps the others', async () => {
   const { getCellsOfRows } = await renderTable([CELLAR, ATTIC]);
 
-  await pressButton('Delete row 1');
+  await pressButton('Delete row: Cellar');
 
   expect(getCellsOfRows()).toEqual([ATTIC]);
 });
 
 test('Undo restores a deleted row at its index', async () => {
   const { getCellsOfRows } = await renderTable([CELLAR, ATTIC]);
-  await pressButton('Delete row 1');
+  await pressButton('Delete row: Cellar');
 
   await pressButton('Undo');
 
@@ -85,7 +85,7 @@ test('Undo restores a deleted row at its index', async () => {
 test('a duplicate follows its original', async () => {
   const { getCellsOfRows } = await renderTable([CELLAR, ATTIC]);
 
-  await pressButton('Duplicate row 1');
+  await pressButton('Duplicate row: Cellar');
 
   expect(getCellsOfRows()).toEqual([CELLAR, CELLAR, ATTIC]);
 });
@@ -100,7 +100,7 @@ test('a full table disables Add row and says why', async () => {
 test('a full table refuses a duplicate and names the limit', async () => {
   const { getCellsOfRows } = await renderTable([CELLAR, ATTIC], { maxCount: 2 });
 
-  await pressButton('Duplicate row 1');
+  await pressButton('Duplicate row: Cellar');
 
   expect(await screen.findByText(/maximum: 2/)).toBeOnTheScreen();
   expect(getCellsOfRows()).toHaveLength(2);
@@ -114,7 +114,7 @@ test('a table with 500 rows mounts only the rows near the viewport', async () =>
 
 test('the row editor says when another participant deletes its row', async () => {
   const { editor } = await renderTable([CELLAR]);
-  await pressButton(/Cellar/);
+  await pressButton(/^1 Cellar/);
   await screen.findByLabelText('door');
 
   applyRemoteEdit(editor, 'keys.row0', null);

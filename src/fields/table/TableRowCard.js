@@ -2,13 +2,13 @@ import { formatValue, isValueFilled, localizeText, resolveFieldPath } from '@con
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Card, IconButton, InlineMessage, Text, Touchable } from '../../components';
+import { Badge, Card, InlineMessage, Text, Touchable } from '../../components';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useIsDraftReadOnly } from '../../hooks/useDraftProperty';
 import { useEditorState } from '../../hooks/useEditorState';
 import { makeStyles } from '../../theme/makeStyles';
 import { getRowState } from './getRowState';
-import { useRowActions } from './useRowActions';
+import { RowButtons } from './RowButtons';
 
 /** Returns the first answer of `row` as `title`, and the others with their labels as `details`. */
 function summarizeRow(row, columns, context) {
@@ -22,17 +22,25 @@ function summarizeRow(row, columns, context) {
   };
 }
 
+// Deleting a row renumbers all rows after it, which renders only this part of their cards.
+function RowNumberBadge({ rowPath }) {
+  const rowNumber = useEditorState(editor => getRowState(editor, rowPath).rowNumber);
+  return <Badge testID={`rowNumber-${rowNumber}`} label={String(rowNumber)} />;
+}
+
+function getRowContent(editor, rowPath) {
+  const { tableField, row, columns } = getRowState(editor, rowPath);
+  return { tableField, row, columns };
+}
+
 /** The summary of the table row at `fieldPath`. It opens the row editor. */
-export function TableRowCard({ fieldPath }) {
+export function TableRowCard({ fieldPath, onEdits }) {
   const styles = useStyles();
   const { t, i18n } = useTranslation('fields');
   const navigation = useNavigation();
   const { draftId, form, listsById } = useDraftEditor();
   const isReadOnly = useIsDraftReadOnly();
-  const { tableField, row, rowNumber, columns } = useEditorState(editor =>
-    getRowState(editor, fieldPath),
-  );
-  const { duplicateRow, deleteRow } = useRowActions(tableField);
+  const { tableField, row, columns } = useEditorState(editor => getRowContent(editor, fieldPath));
   const errorPath = useEditorState(editor => editor.getError(fieldPath)?.fieldPath);
   if (!row) {
     return null;
@@ -40,6 +48,7 @@ export function TableRowCard({ fieldPath }) {
 
   const { language } = i18n;
   const { title, details } = summarizeRow(row, columns, { language, listsById });
+  const shownTitle = title || t('table.emptyRow');
   const errorLabel =
     errorPath && localizeText(resolveFieldPath(form, errorPath).field.label, language);
   const openRow = () =>
@@ -47,21 +56,21 @@ export function TableRowCard({ fieldPath }) {
 
   return (
     <Card
-      testID={`row-${tableField.id}-${rowNumber}`}
+      testID={`row-${fieldPath}`}
       isPadded={false}
       hasError={Boolean(errorPath)}
       style={styles.card}
     >
       <Touchable style={styles.summary} onPress={openRow}>
         <View style={[styles.titleRow, !isReadOnly && styles.besideActions]}>
-          <Badge label={String(rowNumber)} />
+          <RowNumberBadge rowPath={fieldPath} />
           <Text
             variant="label"
             color={title ? 'text' : 'secondaryText'}
             numberOfLines={2}
             style={styles.title}
           >
-            {title || t('table.emptyRow')}
+            {shownTitle}
           </Text>
         </View>
         {Boolean(details) && (
@@ -74,20 +83,7 @@ export function TableRowCard({ fieldPath }) {
         )}
       </Touchable>
       {!isReadOnly && (
-        <View style={styles.actions}>
-          <IconButton
-            icon="copy-outline"
-            size={20}
-            label={t('table.duplicateRow', { rowNumber })}
-            onPress={() => duplicateRow(row.id)}
-          />
-          <IconButton
-            icon="trash-outline"
-            size={20}
-            label={t('table.deleteRow', { rowNumber })}
-            onPress={() => deleteRow(row.id)}
-          />
-        </View>
+        <RowButtons tableField={tableField} rowId={row.id} title={shownTitle} onEdits={onEdits} />
       )}
     </Card>
   );
@@ -99,5 +95,4 @@ const useStyles = makeStyles(({ radii, sizes, spacing }) => ({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   besideActions: { marginRight: 2 * sizes.touchTarget - spacing.md },
   title: { flex: 1 },
-  actions: { position: 'absolute', top: 2, right: 2, flexDirection: 'row' },
 }));

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 import { showToast } from '../../components';
 import { buildAddRowEdit, buildDuplicateRowEdits } from '../../controllers/formFill/rowEdits';
-import { useApplyEdits } from '../../hooks/useApplyEdits';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 
-export function useRowActions(tableField) {
+/** `applyEdits` is the result of useApplyEdits. */
+export function useRowActions(tableField, applyEdits) {
   const { t } = useTranslation('fields');
   const editor = useDraftEditor();
-  const applyEdits = useApplyEdits();
 
   /** Resolves to the path of the new row, or to null if it was refused. */
   async function addRow() {

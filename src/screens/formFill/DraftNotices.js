@@ -20,11 +20,16 @@ export function SaveFailureNotice() {
   return hasFailed && <Banner tone="error" message={t('saveFailure')} />;
 }
 
+function selectSubmittedDraft(state, draftId) {
+  const draft = selectDraft(state, draftId);
+  return draft?.status === 'editing' ? null : draft;
+}
+
 /** Says why a submitted draft is still on the phone: it is queued, or the server refused it. */
 export function SubmissionNotice() {
   const { draftId } = useDraftEditor();
-  const draft = useSelector(state => selectDraft(state, draftId));
-  return draft && draft.status !== 'editing' && <DeliveryBanner draft={draft} />;
+  const draft = useSelector(state => selectSubmittedDraft(state, draftId));
+  return draft && <DeliveryBanner draft={draft} />;
 }
 
 function DeliveryBanner({ draft }) {

@@ -1,28 +1,26 @@
 import { splitFieldPath } from '@constata/core';
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { List } from '../../components';
 import { FieldCard } from '../../fields/FieldCard';
 import { FieldErrorBoundary } from '../../fields/FieldErrorBoundary';
 import { TableRowCard } from '../../fields/table/TableRowCard';
+import { useApplyEdits } from '../../hooks/useApplyEdits';
 import { makeStyles } from '../../theme/makeStyles';
+import { FieldScrollView } from './FieldScrollView';
 import { useScrollToIndex } from './useScrollToIndex';
 
-// Leaves room for suggestions and messages between the focused input and the keyboard.
-const KEYBOARD_CLEARANCE = 120;
 // Cards that grow, appear or vanish above the visible ones must not move what the user is reading.
 const SCROLL_ANCHOR = { disabled: false };
+// About one screen of cards. Each batch costs the list a synchronous layout.
+const FIRST_BATCH = { initialDrawBatchSize: 6 };
 const DRAW_DISTANCE = 250;
 const MAX_SHIFTED_CARD_COUNT = 20;
 
-const isRowPath = fieldPath => splitFieldPath(fieldPath).length === 2;
+const isRowPath = fieldPath => splitFieldPath(fieldPath).length > 1;
 const getItemKey = fieldPath => fieldPath;
 const getItemType = fieldPath => (isRowPath(fieldPath) ? 'row' : 'field');
-
-function renderScrollView(props) {
-  return <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...props} />;
-}
+const renderScrollView = props => <FieldScrollView {...props} />;
 
 /**
  * Cards added or removed above the focused input shift it until the list has corrected its offset.
@@ -41,7 +39,7 @@ const FieldListItem = memo(({ fieldPath, ...cardProps }) => {
     <View style={[styles.item, isRow && styles.rowItem]}>
       <FieldErrorBoundary fieldPath={fieldPath}>
         {isRow ? (
-          <TableRowCard fieldPath={fieldPath} />
+          <TableRowCard fieldPath={fieldPath} onEdits={cardProps.onEdits} />
         ) : (
           <FieldCard fieldPath={fieldPath} {...cardProps} />
         )}
@@ -51,39 +49,40 @@ const FieldListItem = memo(({ fieldPath, ...cardProps }) => {
 });
 
 /**
- * The virtualised cards of `fieldPaths`: fields, table rows or cells. The list scrolls to
+ * The virtualised cards of `fieldPaths`: fields and table rows. The list scrolls to
  * `scrollTarget.fieldPath` each time `scrollTarget` is a new object.
  */
 export function FieldList({ fieldPaths, scrollTarget }) {
   const styles = useStyles();
   const [focusedPath, setFocusedPath] = useState(null);
   const drawDistance = useDrawDistance(fieldPaths, focusedPath);
-  const scrollProps = useScrollToIndex(scrollTarget, {
-    index: fieldPaths.indexOf(scrollTarget?.fieldPath),
-    animated: false,
-  });
+  const applyEdits = useApplyEdits();
+  const highlightedPath = scrollTarget?.fieldPath;
+  const scrollProps = useScrollToIndex(scrollTarget, fieldPaths.indexOf(highlightedPath));
 
   // The key stops a recycled cell from carrying one field's focus and state over to another.
-  const renderItem = ({ item: fieldPath }) => (
-    <FieldListItem
-      key={fieldPath}
-      fieldPath={fieldPath}
-      isHighlighted={fieldPath === scrollTarget?.fieldPath}
-      onFocusChange={setFocusedPath}
-    />
+  const renderItem = useCallback(
+    ({ item: fieldPath }) => (
+      <FieldListItem
+        key={fieldPath}
+        fieldPath={fieldPath}
+        isHighlighted={fieldPath === highlightedPath}
+        onEdits={applyEdits}
+        onFocusChange={setFocusedPath}
+      />
+    ),
+    [highlightedPath, applyEdits],
   );
 
   return (
     <List
-      testID="field-list"
-      tabIndex={0}
       data={fieldPaths}
       drawDistance={drawDistance}
       keyExtractor={getItemKey}
       getItemType={getItemType}
       renderItem={renderItem}
       renderScrollComponent={renderScrollView}
-      keyboardDismissMode="interactive"
+      overrideProps={FIRST_BATCH}
       maintainVisibleContentPosition={SCROLL_ANCHOR}
       contentContainerStyle={styles.content}
       {...scrollProps}

@@ -1,19 +1,20 @@
 import { isValueFilled, joinFieldPath } from '@constata/core';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, EmptyState, Header, Screen } from '../../components';
 import { LiveBar } from '../../components/live';
 import { getRowState } from '../../fields/table/getRowState';
 import { useRowActions } from '../../fields/table/useRowActions';
+import { useApplyEdits } from '../../hooks/useApplyEdits';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useIsDraftReadOnly } from '../../hooks/useDraftProperty';
 import { useEditorState } from '../../hooks/useEditorState';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
 import { useServices } from '../../hooks/useServices';
 import { ActionBar } from './ActionBar';
+import { CellList } from './CellList';
 import { SaveFailureNotice } from './DraftNotices';
-import { FieldList } from './FieldList';
 
 /** Leaves out the cell values, so that a keystroke does not re-render the whole screen. */
 function getRowLayout(editor, rowPath) {
@@ -36,11 +37,8 @@ export function TableRowScreen({ navigation, route }) {
   const { tableField, rowNumber, columns, isDeleted, isEmpty } = useEditorState(() =>
     getRowLayout(editor, fieldPath),
   );
-  const { addRow } = useRowActions(tableField);
-  const scrollTarget = useMemo(
-    () => focusFieldPath && { fieldPath: focusFieldPath },
-    [focusFieldPath],
-  );
+  const applyEdits = useApplyEdits();
+  const { addRow } = useRowActions(tableField, applyEdits);
 
   useEffect(() => {
     return navigation.addListener('beforeRemove', async () => {
@@ -88,9 +86,10 @@ export function TableRowScreen({ navigation, route }) {
 
   return (
     <Screen header={header} isScrollable={false}>
-      <FieldList
-        fieldPaths={columns.map(column => joinFieldPath(fieldPath, column.id))}
-        scrollTarget={scrollTarget}
+      <CellList
+        cellPaths={columns.map(column => joinFieldPath(fieldPath, column.id))}
+        highlightedPath={focusFieldPath}
+        onEdits={applyEdits}
       />
       <ActionBar>
         {!isReadOnly && (

@@ -1,6 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { DraftEditorContext } from '../../contexts/DraftEditorContext';
 import { useServices } from '../../hooks/useServices';
+import { createListenerSet } from '../../utils/createListenerSet';
 import { OpeningScreen } from './OpeningScreen';
 
 /** Wraps a screen whose route has a `draftId`, so that it renders with that draft's editor open. */
@@ -17,14 +19,15 @@ export function withDraftEditor(DraftScreen) {
 
 function useOpenedEditor(draftId) {
   const { drafts, adapters } = useServices();
-  const [result, setResult] = useState({});
+  // A screen above Form Fill shares its editor, and so has its content in the first frame.
+  const [result, setResult] = useState({ editor: drafts.findOpenEditor(draftId) });
   const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
     async function openEditor() {
       try {
         const editor = await drafts.openDraft(draftId);
-        setResult({ editor });
+        setResult(current => (current.editor === editor ? current : { editor }));
         return editor;
       } catch (error) {
         adapters.logger.logError(error);
@@ -46,10 +49,28 @@ function useOpenedEditor(draftId) {
   return { ...result, retryOpening };
 }
 
+/** Provides `editor` with a `subscribe` that is silent while another screen covers this one. */
+function FocusedEditorProvider({ editor, children }) {
+  const [listeners] = useState(createListenerSet);
+  const value = useMemo(
+    () => ({ ...editor, subscribe: listeners.addListener }),
+    [editor, listeners],
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      listeners.notifyListeners();
+      return editor.subscribe(listeners.notifyListeners);
+    }, [editor, listeners]),
+  );
+
+  return <DraftEditorContext value={value}>{children}</DraftEditorContext>;
+}
+
 function DraftEditorProvider({ draftId, children }) {
   const { editor, error, retryOpening } = useOpenedEditor(draftId);
   return editor ? (
-    <DraftEditorContext value={editor}>{children}</DraftEditorContext>
+    <FocusedEditorProvider editor={editor}>{children}</FocusedEditorProvider>
   ) : (
     <OpeningScreen draftId={draftId} error={error} onRetry={retryOpening} />
   );
