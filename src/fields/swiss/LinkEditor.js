@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { InlineMessage, Sheet } from '../../components';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
+import { PickedValue } from '../PickedValue';
 import { usePickerSheet } from '../usePickerSheet';
-import { PickedValue } from './PickedValue';
 import { ResponseSearch } from './ResponseSearch';
 
 export function LinkEditor({ field, label, value, isReadOnly, onChange, onFocus, onBlur }) {
@@ -20,6 +20,7 @@ export function LinkEditor({ field, label, value, isReadOnly, onChange, onFocus,
         label={label}
         title={value?.title}
         placeholder={isReadOnly ? t('link.none') : t('link.choose')}
+        clearLabel={t('clear', { label })}
         isReadOnly={isReadOnly || !isMember}
         onPress={openSheet}
         onClear={() => onChange(null)}

@@ -8,9 +8,10 @@ import { useDebouncedSearch } from '../../hooks/useDebouncedSearch';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useServices } from '../../hooks/useServices';
 import { selectIsOnline } from '../../store/connectivitySlice';
+import { ClearButton } from '../ClearButton';
+import { PickedValue } from '../PickedValue';
 import { AnswerInput } from '../text/AnswerInput';
 import { LookupStatus } from './LookupStatus';
-import { ClearButton, PickedValue } from './PickedValue';
 import { SuggestionList } from './SuggestionList';
 
 function hasQueryLength(text) {
@@ -102,6 +103,7 @@ export function LookupEditor({
           label={label}
           title={record.title}
           subtitle={[record.subtitle, record.badge].filter(Boolean).join(' · ')}
+          clearLabel={t('clear', { label })}
           isReadOnly={isReadOnly}
           onPress={startEditing}
           onClear={() => changeText('')}
@@ -138,7 +140,9 @@ export function LookupEditor({
             <Spinner />
           ) : (
             text !== '' &&
-            !isReadOnly && <ClearButton label={label} onPress={() => changeText('')} />
+            !isReadOnly && (
+              <ClearButton label={t('clear', { label })} onPress={() => changeText('')} />
+            )
           )
         }
         onChangeText={changeText}

@@ -1,17 +1,20 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, IconButton, Text, Touchable } from '../../components';
-import { makeStyles } from '../../theme/makeStyles';
+import { Icon, Text, Touchable } from '../components';
+import { makeStyles } from '../theme/makeStyles';
+import { ClearButton } from './ClearButton';
 
-export function ClearButton({ label, onPress }) {
-  const { t } = useTranslation('swiss');
-  return (
-    <IconButton icon="close-circle" size={20} label={t('clear', { label })} onPress={onPress} />
-  );
-}
-
-/** A picked record in the shape of an input, or `placeholder` while there is no `title`. */
-export function PickedValue({ label, title, subtitle, placeholder, isReadOnly, onPress, onClear }) {
+/** A picked item or record in the shape of an input, or `placeholder` while there is no `title`. */
+export function PickedValue({
+  label,
+  title,
+  subtitle,
+  placeholder,
+  leading,
+  clearLabel,
+  isReadOnly,
+  onPress,
+  onClear,
+}) {
   const styles = useStyles();
   const hasValue = title !== undefined;
   const text = hasValue ? title : placeholder;
@@ -24,6 +27,7 @@ export function PickedValue({ label, title, subtitle, placeholder, isReadOnly, o
         style={[styles.button, hasValue && !isReadOnly && styles.beforeClearButton]}
         onPress={onPress}
       >
+        {leading}
         <View style={styles.texts}>
           <Text
             weight={hasValue ? 'medium' : 'regular'}
@@ -35,7 +39,7 @@ export function PickedValue({ label, title, subtitle, placeholder, isReadOnly, o
         </View>
         {!hasValue && !isReadOnly && <Icon name="chevron-down" size={18} color="secondaryText" />}
       </Touchable>
-      {hasValue && !isReadOnly && <ClearButton label={label} onPress={onClear} />}
+      {hasValue && !isReadOnly && <ClearButton label={clearLabel} onPress={onClear} />}
     </View>
   );
 }
