@@ -4,5 +4,9 @@ export * from './logicalClock.js';
 export * from './participants.js';
 export * from './replica.js';
 export * from './sessionCode.js';
-export { listPendingUploadPaths, listSharedAttachments } from './sharedValues.js';
+export {
+  listDroppedUploads,
+  listPendingUploadPaths,
+  listSharedAttachments,
+} from './sharedValues.js';
 export { isSignedRowDeletion } from './signatureRules.js';

@@ -9,7 +9,7 @@ import {
   listAttachments,
   resolveFieldPath,
 } from '../forms/index.js';
-import { omitLocalProperties } from '../media/localProperties.js';
+import { createAttachmentEdit, omitLocalProperties } from '../media/localProperties.js';
 
 /** Returns whether `fieldPath` addresses a part of `form` outside its host-only fields. */
 export function isPathShared(form, fieldPath) {
@@ -78,4 +78,12 @@ export function listPendingUploadPaths(form, values) {
   return listSharedAttachments(form, values)
     .filter(({ attachment }) => !attachment.remoteKey)
     .map(({ fieldPath }) => fieldPath);
+}
+
+/** Returns an edit for each pending upload of `previousValues` that `values` no longer holds. */
+export function listDroppedUploads(form, previousValues, values) {
+  return listSharedAttachments(form, previousValues)
+    .filter(({ attachment }) => !attachment.remoteKey)
+    .filter(({ fieldPath }) => !getValueAtPath(form, values, fieldPath))
+    .map(({ fieldPath, attachment }) => createAttachmentEdit(fieldPath, attachment));
 }

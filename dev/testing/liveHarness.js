@@ -15,6 +15,7 @@ export const LIVE_FIELDS = [
     type: 'table',
     columns: [
       { id: 'name', type: 'text' },
+      { id: 'photos', type: 'photo' },
       { id: 'signature', type: 'signature' },
     ],
   },

@@ -2,6 +2,7 @@ import {
   createLogicalClock,
   createReplica,
   decodeEditDocument,
+  listDroppedUploads,
   listFieldsAndColumns,
   MAX_CLOCK_LEAD_MS,
   splitFieldPath,
@@ -66,11 +67,21 @@ export function createDraftSync({
     }
   }
 
+  // An attachment has no edit before its upload, so the replica cannot report that its row is gone.
+  function reportDroppedUploads(previousValues) {
+    const droppedUploads = listDroppedUploads(form, previousValues, editor.getValues());
+    replaceConflicts(getFieldPaths(droppedUploads), droppedUploads);
+  }
+
   function updateDraft(fieldPaths) {
-    const edits = replica.getDraftEdits(editor.getValues(), fieldPaths);
+    const previousValues = editor.getValues();
+    const edits = replica.getDraftEdits(previousValues, fieldPaths);
     if (edits.length > 0) {
       listeners.onRemoteChange();
       editor.applyEdits(edits, 'remote');
+    }
+    if (edits.some(edit => edit.value === null)) {
+      reportDroppedUploads(previousValues);
     }
     listeners.onLastEditorsChange(replica.getLastEditorIds(fieldPaths));
   }

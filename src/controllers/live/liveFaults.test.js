@@ -1,5 +1,6 @@
 import { DAY_MS } from '@constata/core';
 import { advanceTime, changePhoneClock, installFakeTimers } from '../../../dev/testing/fakeClock';
+import { buildPhoto } from '../../../dev/testing/liveAttachments';
 import { startTwoPhones } from '../../../dev/testing/liveHarness';
 import { signInMember } from '../../../dev/testing/signInMember';
 
@@ -208,4 +209,16 @@ test('the last editors are known after a restart without a connection', async ()
   expect(restartedGuest.getLiveSession().lastEditorIdsByPath).toEqual({
     tenant: host.principal.userId,
   });
+});
+
+test('the author of a photo that is not yet uploaded is told when its row is deleted', async () => {
+  const { host, guest } = await startTwoPhones({ 'keys.A': { sortIndex: 0 } });
+  guest.setOnline(false);
+  guest.enterValues({ 'keys.A.photos.a': buildPhoto() });
+  host.enterValues({ 'keys.A': null });
+
+  guest.setOnline(true);
+  await advanceTime();
+
+  expect(guest.getLiveSession().conflicts).toMatchObject([{ fieldPath: 'keys.A.photos.a' }]);
 });
