@@ -14,8 +14,9 @@ import { Touchable } from './Touchable';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
-// Toasts appear under the header, so that its actions stay reachable.
+// Toasts stay clear of the header and the footer, so that their actions stay reachable.
 const HEADER_HEIGHT = 60;
+const FOOTER_HEIGHT = 76;
 // At the largest text size, a toast would cover the field that it refers to.
 const TEXT_PROPS = { variant: 'secondary', maxFontSizeMultiplier: 1.3 };
 
@@ -23,10 +24,14 @@ const TOAST_CONFIG = {
   notice: ({ isVisible, props }) => <ToastContent isVisible={isVisible} {...props} />,
 };
 
-/** Shows `message` at the top of the screen. `action` is `{ label, onPress }`. */
+/**
+ * Shows `message` at the top of the screen. With an `action`, `{ label, onPress }`, it stays longer
+ * and so appears at the bottom, where it covers no tab and is within the thumb's reach.
+ */
 export function showToast({ message, tone = 'success', action }) {
   Toast.show({
     type: 'notice',
+    position: action ? 'bottom' : 'top',
     visibilityTime: action ? DURATION_WITH_ACTION_MS : DURATION_MS,
     props: { message, tone, action },
   });
@@ -45,6 +50,7 @@ export function ToastHost() {
         config={TOAST_CONFIG}
         animationConfig={animationConfig}
         topOffset={insets.top + HEADER_HEIGHT + spacing.sm}
+        bottomOffset={insets.bottom + FOOTER_HEIGHT + spacing.sm}
       />
     </AppThemeProvider>
   );
