@@ -101,6 +101,31 @@ describe('editing', () => {
     expect(listWrittenValues(guest)).toEqual(['R', 'Ross']);
   });
 
+  async function typeTwoCharacters(phone) {
+    phone.enterValues({ tenant: 'R' });
+    await advanceTime(60);
+    phone.enterValues({ tenant: 'Ro' });
+    await advanceTime(0);
+  }
+
+  test('a participant who only watches does not delay the next write', async () => {
+    const { guest } = await startTwoPhones();
+
+    await typeTwoCharacters(guest);
+
+    expect(listWrittenValues(guest)).toEqual(['R', 'Ro']);
+  });
+
+  test('a participant who is also typing delays the next write', async () => {
+    const { host, guest } = await startTwoPhones();
+    host.enterValues({ remarks: 'W' });
+    await advanceTime(0);
+
+    await typeTwoCharacters(guest);
+
+    expect(listWrittenValues(guest)).toEqual(['R']);
+  });
+
   test('a received edit is not sent back', async () => {
     const { host, guest } = await startTwoPhones();
 

@@ -4,8 +4,9 @@ import { createConnectionMonitor } from './connectionMonitor';
 import { createPresenceReader, createPresenceReporter } from './presence';
 
 const MAX_BATCH_EDIT_COUNT = 100;
-// Every write is delivered to every participant, so larger sessions write less often.
-const WRITE_INTERVAL_PER_PARTICIPANT_MS = 50;
+// Every write is delivered to every participant, so those who are typing share one write budget.
+const SESSION_WRITES_PER_SECOND = 20;
+const TYPING_TIMEOUT_MS = 2000;
 const BACKLOG_AGE_MS = 2000;
 
 /**
@@ -24,6 +25,7 @@ export function openSessionConnection({
   const { appState, connectivity, logger } = adapters;
   const { userId } = editor.principal;
   const readPresence = createPresenceReader();
+  const lastWriteTimesMsByEditorId = new Map();
   // Every phone answers the host's ping by repeating its id.
   let pingId = 0;
   let confirmPresence = null;
@@ -56,6 +58,22 @@ export function openSessionConnection({
       .slice(0, MAX_BATCH_EDIT_COUNT)
       .filter(edit => !isEditOversized(edit));
     return edits.length > 0 ? writeEdits(edits) : null;
+  }
+
+  function getWriteIntervalMs() {
+    const minTimeMs = membership.getServerTimeMs() - TYPING_TIMEOUT_MS;
+    const otherTypists = [...lastWriteTimesMsByEditorId].filter(
+      ([editorId, timeMs]) => editorId !== userId && timeMs > minTimeMs,
+    );
+    return ((1 + otherTypists.length) * 1000) / SESSION_WRITES_PER_SECOND;
+  }
+
+  function receiveEdits(documents, { isSynced }) {
+    documents.forEach(({ editorId, storedAtMs }) =>
+      lastWriteTimesMsByEditorId.set(editorId, storedAtMs),
+    );
+    draftSync.receiveDocuments(documents, { isSynced });
+    monitor.setIsSynced(isSynced);
   }
 
   function hasBacklog() {
@@ -93,8 +111,7 @@ export function openSessionConnection({
 
   const editWriter = createCoalescingWriter({
     write: writeNextBatch,
-    getIntervalMs: () =>
-      WRITE_INTERVAL_PER_PARTICIPANT_MS * membership.getSession().participants.length,
+    getIntervalMs: getWriteIntervalMs,
     onError: listeners.onRefusal,
   });
   const presenceReporter = createPresenceReporter({
@@ -110,10 +127,7 @@ export function openSessionConnection({
     channel.subscribe({
       onSession: listeners.onSession,
       onPresenceDocuments: receivePresence,
-      onEditDocuments(documents, { isSynced }) {
-        draftSync.receiveDocuments(documents, { isSynced });
-        monitor.setIsSynced(isSynced);
-      },
+      onEditDocuments: receiveEdits,
       onError: listeners.onRefusal,
     }),
   ];
