@@ -83,8 +83,7 @@ textarea {
 }
 
 /* A phone keeps the layout of a covered screen; react-native-screens removes it in a browser. */
-div[style*='display: none']:has(> [aria-hidden='true']),
-div[style*='display: none'] > [aria-hidden='true'] {
+div[style='display: none;']:has(> [aria-hidden='true']) {
   display: flex !important;
-  visibility: hidden !important;
+  content-visibility: hidden;
 }
