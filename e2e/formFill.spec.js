@@ -7,6 +7,8 @@ import {
   getCard,
   getInput,
   getRow,
+  getTab,
+  selectSection,
   showCard,
   submitForm,
   waitUntilSaved,
@@ -163,6 +165,37 @@ test('Submit shows an error in the last column of a row far off screen', async (
   await expect(getCard(phone, 'site')).toBeInViewport({ ratio: 1 });
   await closeRow(phone);
   await expect(getRow(phone, 'visits', 150)).toBeInViewport({ ratio: 1 });
+});
+
+test.describe('a form with 40 sections', () => {
+  async function openLongForm({ createMember, openPhone, publishForm }) {
+    const fields = [...buildTextFields(39), SITE_FIELD];
+    const sections = fields.map(({ id }) => ({ id, title: { en: id }, firstFieldId: id }));
+    await publishForm({ fields, sections });
+    const phone = await openPhone({ member: await createMember() });
+    await openForm(phone, 'Test form');
+    return phone;
+  }
+
+  test('scrolling the tabs reaches the last', async ({ createMember, openPhone, publishForm }) => {
+    const phone = await openLongForm({ createMember, openPhone, publishForm });
+
+    await selectSection(phone, 'site');
+
+    await expect(getCard(phone, 'site')).toBeVisible();
+  });
+
+  test('Submit scrolls to the tab of the error', async ({
+    createMember,
+    openPhone,
+    publishForm,
+  }) => {
+    const phone = await openLongForm({ createMember, openPhone, publishForm });
+
+    await submitForm(phone);
+
+    await expect(getTab(phone, 'site')).toBeInViewport({ ratio: 0.9 });
+  });
 });
 
 test('a remote edit of the focused field does not move the cursor', async ({ startDraft }) => {

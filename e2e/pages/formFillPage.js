@@ -46,7 +46,7 @@ export function getRowButton(phone, tableId, rowNumber, action) {
   return getRow(phone, tableId, rowNumber).getByRole('button', { name });
 }
 
-function getTab(phone, title) {
+export function getTab(phone, title) {
   return phone.page.getByRole('tab', { name: `${title},` });
 }
 

@@ -1,8 +1,9 @@
 import { localizeText, searchListItems } from '@constata/core';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState, List, ListRow, SearchInput, Sheet } from '../../components';
+import { usePaintedValue } from '../../hooks/usePaintedValue';
 import { SeverityDot } from './SeverityDot';
 
 /** A searchable, virtualised sheet of the items of `list`. */
@@ -10,10 +11,10 @@ export function ListItemSheet({ list, selectedItemId, onSelect, onHidden, ...she
   const { t, i18n } = useTranslation('fields');
   const [query, setQuery] = useState('');
   // The typed character is painted before a long list is filtered.
-  const deferredQuery = useDeferredValue(query);
+  const paintedQuery = usePaintedValue(query);
   const items = useMemo(
-    () => searchListItems(list, deferredQuery, i18n.language),
-    [list, deferredQuery, i18n.language],
+    () => searchListItems(list, paintedQuery, i18n.language),
+    [list, paintedQuery, i18n.language],
   );
 
   function handleHidden() {
@@ -38,7 +39,7 @@ export function ListItemSheet({ list, selectedItemId, onSelect, onHidden, ...she
       {...sheetProps}
     >
       <List
-        key={deferredQuery}
+        key={paintedQuery}
         data={items}
         keyExtractor={item => item.id}
         renderItem={renderItem}

@@ -47,7 +47,7 @@ test('a new row that is left empty is removed', async () => {
 
 test('Add another continues with the next row', async () => {
   const { typeInCell, getCellsOfRows } = await renderTable([CELLAR]);
-  await pressButton(/^1 Cellar/);
+  await pressButton('Cellar');
 
   await pressButton('Add another');
   await screen.findByRole('heading', { name: 'Row 2' });
@@ -59,7 +59,7 @@ test('Add another continues with the next row', async () => {
 test('a column is hidden in a row that does not meet its condition', async () => {
   await renderTable([CELLAR, { door: 'Garage' }]);
 
-  await pressButton(/^2 Garage/);
+  await pressButton('Garage');
 
   expect(await screen.findByLabelText('quantity')).toBeOnTheScreen();
   expect(screen.queryByLabelText('holder')).toBeNull();
@@ -114,7 +114,7 @@ test('a table with 500 rows mounts only the rows near the viewport', async () =>
 
 test('the row editor says when another participant deletes its row', async () => {
   const { editor } = await renderTable([CELLAR]);
-  await pressButton(/^1 Cellar/);
+  await pressButton('Cellar');
   await screen.findByLabelText('door');
 
   applyRemoteEdit(editor, 'keys.row0', null);

@@ -51,7 +51,10 @@ function DeliveryBanner({ draft }) {
     );
   }
   const texts = draft.isDeliveryUncertain
-    ? { title: t('unconfirmed'), message: t('unconfirmedHint') }
+    ? {
+        title: t('unconfirmed'),
+        message: status === 'storageFull' ? message : t('unconfirmedHint'),
+      }
     : { title: t('notSent'), message };
   return <Banner tone="warning" icon="time-outline" action={action} {...texts} />;
 }

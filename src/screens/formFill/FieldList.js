@@ -1,11 +1,12 @@
 import { splitFieldPath } from '@constata/core';
-import { memo, useCallback, useDeferredValue, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { List } from '../../components';
 import { FieldCard } from '../../fields/FieldCard';
 import { FieldErrorBoundary } from '../../fields/FieldErrorBoundary';
 import { TableRowCard } from '../../fields/table/TableRowCard';
 import { useApplyEdits } from '../../hooks/useApplyEdits';
+import { usePaintedValue } from '../../hooks/usePaintedValue';
 import { makeStyles } from '../../theme/makeStyles';
 import { FieldScrollView } from './FieldScrollView';
 import { useScrollToIndex } from './useScrollToIndex';
@@ -26,8 +27,8 @@ const renderScrollView = props => <FieldScrollView {...props} />;
  * Cards added or removed above the focused input shift it until the list has corrected its offset.
  * A wider draw distance for that render keeps the input mounted, and therefore focused.
  */
-function useDrawDistance(fieldPaths, focusedPath) {
-  const previousIndex = useDeferredValue(fieldPaths).indexOf(focusedPath);
+function getDrawDistance({ previousPaths, fieldPaths, focusedPath }) {
+  const previousIndex = previousPaths.indexOf(focusedPath);
   const shiftedCardCount = Math.abs(fieldPaths.indexOf(focusedPath) - previousIndex);
   return DRAW_DISTANCE * Math.min(Math.max(shiftedCardCount, 1), MAX_SHIFTED_CARD_COUNT);
 }
@@ -55,10 +56,13 @@ const FieldListItem = memo(({ fieldPath, ...cardProps }) => {
 export function FieldList({ fieldPaths, scrollTarget }) {
   const styles = useStyles();
   const [focusedPath, setFocusedPath] = useState(null);
-  const drawDistance = useDrawDistance(fieldPaths, focusedPath);
+  const previousPaths = usePaintedValue(fieldPaths);
+  // New cards are slow to mount, so the tap that adds them is painted first.
+  const isAdditionDeferred = !focusedPath && fieldPaths.length > previousPaths.length;
+  const shownPaths = isAdditionDeferred ? previousPaths : fieldPaths;
   const applyEdits = useApplyEdits();
   const highlightedPath = scrollTarget?.fieldPath;
-  const scrollProps = useScrollToIndex(scrollTarget, fieldPaths.indexOf(highlightedPath));
+  const scrollProps = useScrollToIndex(scrollTarget, shownPaths.indexOf(highlightedPath));
 
   // The key stops a recycled cell from carrying one field's focus and state over to another.
   const renderItem = useCallback(
@@ -76,8 +80,8 @@ export function FieldList({ fieldPaths, scrollTarget }) {
 
   return (
     <List
-      data={fieldPaths}
-      drawDistance={drawDistance}
+      data={shownPaths}
+      drawDistance={getDrawDistance({ previousPaths, fieldPaths, focusedPath })}
       keyExtractor={getItemKey}
       getItemType={getItemType}
       renderItem={renderItem}

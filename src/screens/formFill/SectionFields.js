@@ -1,5 +1,4 @@
 import { joinFieldPath } from '@constata/core';
-import { useDeferredValue } from 'react';
 import { useEditorState } from '../../hooks/useEditorState';
 import { FieldList } from './FieldList';
 import { getSectionFields } from './useSectionNavigation';
@@ -14,8 +13,5 @@ function listCardPaths(editor, sectionId) {
 /** The visible fields of one section, each table followed by its rows. */
 export function SectionFields({ sectionId, scrollTarget }) {
   const fieldPaths = useEditorState(editor => listCardPaths(editor, sectionId));
-  // New cards are slow to mount, so the tap that adds them is painted first.
-  const previousPaths = useDeferredValue(fieldPaths);
-  const shownPaths = fieldPaths.length > previousPaths.length ? previousPaths : fieldPaths;
-  return <FieldList fieldPaths={shownPaths} scrollTarget={scrollTarget} />;
+  return <FieldList fieldPaths={fieldPaths} scrollTarget={scrollTarget} />;
 }

@@ -64,6 +64,17 @@ describe('section tabs', () => {
     expect(screen.getByRole('tab', { name: /needs attention/ })).toHaveTextContent(/Kitchen/);
   });
 
+  test('Submit selects the tab of an error that is many sections away', async () => {
+    const ids = Array.from({ length: 40 }, (_, index) => `room${index}`);
+    const fields = ids.map(id => ({ id, type: 'text', required: id === 'room39' }));
+    const sections = ids.map(id => ({ id, title: id, firstFieldId: id }));
+    await renderFormFill(fields, { formProperties: { sections } });
+
+    await pressButton('Submit');
+
+    expect(screen.getByRole('tab', { name: /^room39/ })).toBeSelected();
+  });
+
   test('a section whose fields are all hidden has no tab', async () => {
     await renderRooms();
 

@@ -29,7 +29,7 @@ test.each([
       { id: 'plots', type: 'table', columns: [{ id: 'cell', type }] },
     ]);
     loadValues(editor, { plots: buildRows([{}]) });
-    await pressButton(/^1 Empty row/);
+    await pressButton('Empty row');
     await pressButton(openButtonName);
     await findButton(editorButtonName);
 
