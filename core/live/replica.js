@@ -130,6 +130,11 @@ export function createReplica({ form, editorId, deviceId, clock, outbox = [] }) 
         : [];
     },
 
+    /** Returns this device's unconfirmed edits that have lost, for when none will be confirmed. */
+    listOverriddenEdits() {
+      return [...unconfirmedEditsByPath.values()].filter(isOverridden);
+    },
+
     /** Returns the newest unacknowledged edit of each path. */
     getOutbox() {
       return [...unconfirmedEditsByPath.values()].filter(edit => !acknowledgedEdits.has(edit));

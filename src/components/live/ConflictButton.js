@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useServices } from '../../hooks/useServices';
 import { selectLiveSession } from '../../store/liveSessionsSlice';
 import { makeStyles } from '../../theme/makeStyles';
 import { Badge } from '../Badge';
@@ -15,6 +16,7 @@ export function ConflictButton({ draftId }) {
   const styles = useStyles();
   const { t } = useTranslation('live', { keyPrefix: 'conflicts' });
   const navigation = useNavigation();
+  const { liveSessions } = useServices();
   const conflicts = useSelector(state => selectLiveSession(state, draftId)?.conflicts) ?? [];
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasConflicts = conflicts.length > 0;
@@ -49,6 +51,7 @@ export function ConflictButton({ draftId }) {
         conflicts={conflicts}
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
+        onDismiss={fieldPaths => liveSessions.dismissConflicts(draftId, fieldPaths)}
       />
     </>
   );

@@ -5,16 +5,14 @@ import { describeEdit } from '../../controllers/live/describeEdit';
 import { useApplyEdits } from '../../hooks/useApplyEdits';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useEditorState } from '../../hooks/useEditorState';
-import { useServices } from '../../hooks/useServices';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { EditSummary } from './EditSummary';
 
-export function ConflictSheet({ conflicts, isOpen, onClose }) {
+/** `onDismiss(fieldPaths)` is called with the conflicts that the user has decided. */
+export function ConflictSheet({ conflicts, isOpen, onClose, onDismiss }) {
   const { t } = useTranslation('live', { keyPrefix: 'conflicts' });
-  const { liveSessions } = useServices();
-  const { draftId } = useDraftEditor();
   const applyEdits = useApplyEdits();
   const restoredEditsRef = useRef([]);
 
@@ -24,21 +22,21 @@ export function ConflictSheet({ conflicts, isOpen, onClose }) {
     onClose();
   }
 
-  function applyRestoredEdits() {
-    applyEdits(restoredEditsRef.current);
-    restoredEditsRef.current = [];
-  }
+  const dismissConflicts = edits => onDismiss(edits.map(edit => edit.fieldPath));
 
-  function dismissConflicts() {
-    const fieldPaths = conflicts.map(conflict => conflict.fieldPath);
-    liveSessions.dismissConflicts(draftId, fieldPaths);
+  async function applyRestoredEdits() {
+    const edits = restoredEditsRef.current;
+    restoredEditsRef.current = [];
+    if (edits.length > 0 && (await applyEdits(edits))) {
+      dismissConflicts(edits);
+    }
   }
 
   return (
     <Sheet
       isOpen={isOpen}
       title={t('title')}
-      footer={<Button label={t('keep')} onPress={dismissConflicts} />}
+      footer={<Button label={t('keep')} onPress={() => dismissConflicts(conflicts)} />}
       onClose={onClose}
       onHidden={applyRestoredEdits}
     >

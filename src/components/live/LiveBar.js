@@ -11,7 +11,6 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { ConflictButton } from './ConflictButton';
-import { ExpiryNotice } from './ExpiryNotice';
 import { ParticipantAvatar } from './ParticipantAvatar';
 
 const MAX_AVATAR_COUNT = 3;
@@ -26,7 +25,7 @@ export function LiveBar({ draftId }) {
   const isReconnecting = status === 'reconnecting';
   useAnnouncement(isReconnecting ? t('bar.reconnecting') : null);
   if (!session) {
-    return <ExpiryNotice draftId={draftId} />;
+    return null;
   }
   const hiddenCount = session.participants.length - MAX_AVATAR_COUNT;
 

@@ -7,14 +7,15 @@ import {
   MAX_CLOCK_LEAD_MS,
   splitFieldPath,
 } from '@constata/core';
+import isEqual from 'fast-deep-equal';
 import { createAutosave } from '../drafts/autosave';
+import { addConflicts, removeConflicts } from './conflicts';
 
 const getFieldPaths = edits => edits.map(edit => edit.fieldPath);
 
 /**
  * Keeps the draft in `editor` and the replica of its session equal, and stores the outbox with
- * `writeOutbox`. `storedOutbox` is what was last written. A conflict is `{ fieldPath, value }`: an
- * edit of this phone that lost to a newer one.
+ * `writeOutbox`. `storedOutbox` is what was last written.
  */
 export function createDraftSync({
   editor,
@@ -58,19 +59,20 @@ export function createDraftSync({
     hasAllEdits = false;
   }
 
-  function replaceConflicts(fieldPaths, addedConflicts = []) {
-    const otherConflicts = conflicts.filter(conflict => !fieldPaths.includes(conflict.fieldPath));
-    if (otherConflicts.length < conflicts.length || addedConflicts.length > 0) {
-      conflicts = [...otherConflicts, ...addedConflicts];
+  function setConflicts(nextConflicts) {
+    if (!isEqual(nextConflicts, conflicts)) {
+      conflicts = nextConflicts;
       saveOutbox();
       listeners.onConflictsChange(conflicts);
     }
   }
 
+  const dismissConflicts = fieldPaths => setConflicts(removeConflicts(conflicts, fieldPaths));
+
   // An attachment has no edit before its upload, so the replica cannot report that its row is gone.
   function reportDroppedUploads(previousValues) {
     const droppedUploads = listDroppedUploads(form, previousValues, editor.getValues());
-    replaceConflicts(getFieldPaths(droppedUploads), droppedUploads);
+    setConflicts(addConflicts(conflicts, droppedUploads));
   }
 
   function updateDraft(fieldPaths) {
@@ -111,7 +113,7 @@ export function createDraftSync({
       publishEdits(replica.recordLocalChanges({ previousValues, values: lastValues, fieldPaths }));
     }
     if (origin === 'user') {
-      replaceConflicts(fieldPaths);
+      dismissConflicts(fieldPaths);
     }
     if (hasAllEdits && fieldPaths.some(canRevealField)) {
       shareUnsharedValues();
@@ -124,7 +126,10 @@ export function createDraftSync({
 
   return {
     getOutbox: () => replica.getOutbox(),
-    dismissConflicts: fieldPaths => replaceConflicts(fieldPaths),
+    dismissConflicts,
+
+    /** Returns the conflicts that remain if no further edit is sent or received. */
+    listFinalConflicts: () => addConflicts(conflicts, replica.listOverriddenEdits()),
 
     acknowledgeEdits(edits) {
       replica.acknowledgeEdits(edits);
@@ -140,10 +145,7 @@ export function createDraftSync({
       updateDraft(getFieldPaths(edits));
       // The replica answers a stale row deletion with an edit that restores the row.
       publishEdits(overriddenPaths);
-      replaceConflicts(
-        overriddenPaths,
-        overriddenEdits.map(({ fieldPath, value }) => ({ fieldPath, value })),
-      );
+      setConflicts(addConflicts(conflicts, overriddenEdits));
       if (isSynced && !hasAllEdits) {
         hasAllEdits = true;
         shareUnsharedValues();

@@ -40,6 +40,23 @@ describe('the host', () => {
     expect(restartedHost.getLiveSession()).toBeUndefined();
   });
 
+  test('an unsent edit that loses in the final merge is kept as a conflict', async () => {
+    const { host, guest } = await startTwoPhones();
+    host.setOnline(false);
+    host.enterValues({ tenant: 'Keller', remarks: 'Walk-through' });
+    await advanceTime();
+    guest.enterValues({ tenant: 'Rossi' });
+    await advanceTime();
+    host.instance.sessions.advanceClock(LIMITS.sessionDurationMs);
+
+    const restartedHost = await host.restart({ isOnline: true });
+    await advanceTime();
+
+    expect(restartedHost.getDraft().mergeConflicts).toEqual([
+      { fieldPath: 'tenant', value: 'Keller' },
+    ]);
+  });
+
   test('the session continues if the request to end it fails', async () => {
     const { host, guest } = await startTwoPhones();
     host.network.injectFault('unavailable');

@@ -7,7 +7,8 @@ import { createSessionSupervisor } from './sessionSupervisor';
 
 /**
  * Runs the session of the membership `record` and holds its draft open until `stop`.
- * `onClosed({ reason, editor, unsentEdits })` runs once the session is over for this phone.
+ * `onClosed({ reason, editor, unsentEdits, conflicts })` runs once the session is over for this
+ * phone.
  */
 export async function openLiveSession(dependencies, record, onClosed) {
   const { adapters, drafts, liveStorage, getSessionsApi, openSessionChannel } = dependencies;
@@ -83,7 +84,12 @@ export async function openLiveSession(dependencies, record, onClosed) {
     const pendingUploads = listPendingUploadPaths(editor.form, editor.getValues()).map(
       fieldPath => ({ fieldPath, value: editor.getValue(fieldPath) }),
     );
-    await onClosed({ reason, editor, unsentEdits: [...draftSync.getOutbox(), ...pendingUploads] });
+    await onClosed({
+      reason,
+      editor,
+      unsentEdits: [...draftSync.getOutbox(), ...pendingUploads],
+      conflicts: draftSync.listFinalConflicts(),
+    });
   }
 
   function setFocusedPath(fieldPath) {

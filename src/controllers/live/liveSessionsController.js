@@ -3,6 +3,7 @@ import { ApiError } from '../../api/ApiError';
 import { selectMemberPrincipal } from '../../store/accountSlice';
 import { addEndNotice } from '../../store/liveSessionsSlice';
 import { subscribeToSelector } from '../../store/subscribeToSelector';
+import { removeConflicts } from './conflicts';
 import { createSessionEntry } from './sessionEntry';
 import { createSessionExit } from './sessionExit';
 import { createSessionRegistry } from './sessionRegistry';
@@ -66,6 +67,13 @@ export function createLiveSessionsController(dependencies) {
     dismissEndNotice: draftId => exit.dismissEndNotice(draftId).catch(logError),
     dismissExpiryNotice: draftId =>
       drafts.updateDraft(draftId, { hasExpiryNotice: false }).catch(logError),
+
+    dismissMergeConflicts(draftId, fieldPaths) {
+      const getChanges = draft => ({
+        mergeConflicts: removeConflicts(draft.mergeConflicts, fieldPaths),
+      });
+      return drafts.updateDraft(draftId, getChanges).catch(logError);
+    },
 
     /** Resolves to the current states of the host's other participants. */
     async pingParticipants(draftId) {

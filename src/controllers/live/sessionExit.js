@@ -2,6 +2,7 @@ import { ApiError } from '../../api/ApiError';
 import { addEndNotice, removeEndNotice, selectCanActAs } from '../../store/liveSessionsSlice';
 import { selectLanguage } from '../../store/preferencesSlice';
 import { selectSubmission } from '../../store/submissionsSlice';
+import { addConflicts } from './conflicts';
 import { describeEdit } from './describeEdit';
 
 /** Removes what a session leaves behind, on this phone and on the server. */
@@ -58,7 +59,7 @@ export function createSessionExit(dependencies, registry) {
   return {
     removeLocalData,
 
-    async handleSessionClosed(record, { reason, editor, unsentEdits }) {
+    async handleSessionClosed(record, { reason, editor, unsentEdits, conflicts }) {
       const { draftId, principal, isHost, session } = record;
       if (!isHost) {
         const language = selectLanguage(store.getState());
@@ -73,10 +74,12 @@ export function createSessionExit(dependencies, registry) {
         };
         await liveStorage.endNotices.writeItem(notice).catch(adapters.logger.logError);
         store.dispatch(addEndNotice(notice));
-      } else if (reason === 'expired') {
-        await drafts
-          .updateDraft(draftId, { hasExpiryNotice: true })
-          .catch(adapters.logger.logError);
+      } else if (reason === 'expired' || conflicts.length > 0) {
+        const addNotices = ({ mergeConflicts = [] }) => ({
+          hasExpiryNotice: reason === 'expired',
+          mergeConflicts: addConflicts(mergeConflicts, conflicts),
+        });
+        await drafts.updateDraft(draftId, addNotices).catch(adapters.logger.logError);
       }
       await removeLocalData(record);
     },

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { FadeInView, Screen } from '../../components';
-import { LiveBar } from '../../components/live';
+import { ExpiryNotice, LiveBar, MergeConflictNotice } from '../../components/live';
 import { RecipientBanner } from '../../components/publicForm/RecipientBanner';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { selectSubmission } from '../../store/submissionsSlice';
@@ -62,6 +62,8 @@ export function FormFillScreen({ navigation, route }) {
       <FormFillHeader isSubmitting={isSubmitting} onSubmit={submitDraft} />
       {principal.type === 'anonymous' && <RecipientBanner instanceHost={principal.instanceHost} />}
       <LiveBar draftId={draftId} />
+      <ExpiryNotice draftId={draftId} />
+      <MergeConflictNotice draftId={draftId} />
       <SaveFailureNotice />
       <SubmissionNotice />
       <VersionChangeNotice />

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, EmptyState, Header, Screen } from '../../components';
-import { LiveBar } from '../../components/live';
+import { ExpiryNotice, LiveBar } from '../../components/live';
 import { getRowState } from '../../fields/table/getRowState';
 import { useRowActions } from '../../fields/table/useRowActions';
 import { useApplyEdits } from '../../hooks/useApplyEdits';
@@ -80,6 +80,7 @@ export function TableRowScreen({ navigation, route }) {
     <>
       <Header title={t('table.rowTitle', { rowNumber })} subtitle={tableLabel} />
       <LiveBar draftId={draftId} />
+      <ExpiryNotice draftId={draftId} />
       <SaveFailureNotice />
     </>
   );
