@@ -50,7 +50,8 @@ function askQuestions(titles) {
   return answers;
 }
 
-const waitUntilHidden = text => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+const waitUntilHidden = text =>
+  waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 
 test('a header action that is too wide shrinks to its icon and keeps its name', () => {
   renderComponent(

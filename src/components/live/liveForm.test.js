@@ -50,7 +50,7 @@ describe('after the expiry', () => {
 
     await pressButton('Close');
 
-    await waitFor(() => expect(screen.queryByText('Session expired')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Session expired')).not.toBeOnTheScreen());
   });
 
   test("the draft's card no longer says that it is live", async () => {
