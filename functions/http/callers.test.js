@@ -7,7 +7,7 @@ import { revokePublicLink } from '../publicLinks/publicLinkStore.js';
 let server;
 
 beforeEach(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ logError: jest.fn() });
 });
 afterEach(() => server.stop());
 
@@ -37,6 +37,7 @@ test.each([
   jest.spyOn(server.context.auth, 'verifyIdToken').mockRejectedValueOnce(error);
 
   expect(await getRefusalCode(member)).toBe('unavailable');
+  expect(server.context.logError).toHaveBeenCalledTimes(1);
 });
 
 describe('a member', () => {
