@@ -31,7 +31,8 @@ describe('after the expiry', () => {
     const host = await startHostPhone({ remarks: 'Walk-through' });
     const app = await showDraft(host);
     host.instance.sessions.advanceClock(LIMITS.sessionDurationMs);
-    await act(async () => host.instance.sessions.notifyChange());
+    // The refusal of this write reveals the expiry before the next heartbeat does.
+    await act(async () => host.enterValues({ tenant: 'Rossi' }));
     await screen.findByText('Session expired');
     return app;
   }
