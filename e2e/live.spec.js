@@ -22,6 +22,10 @@ const FIELDS = [
   ...Array.from({ length: 20 }, (_, index) => ({ id: `item${index}`, type: 'text' })),
 ];
 
+// A locator assertion checks only every 500 ms, which would count against a short `timeoutMs`.
+const pollWithin = (timeoutMs, readValue) =>
+  expect.poll(readValue, { timeout: timeoutMs, intervals: [50] });
+
 const test = baseTest.extend({
   /** A phone that shows Session Host, with the session's `code`. */
   host: async ({ createMember, publishForm, openPhone }, provide) => {
@@ -47,7 +51,7 @@ test('acceptance 7: a text typed by the guest appears on the host within 2 s', a
 }) => {
   await getInput(guest, 'tenant').pressSequentially('Rossi');
 
-  await expect(getInput(host, 'tenant')).toHaveValue('Rossi', { timeout: 2000 });
+  await pollWithin(2000, () => getInput(host, 'tenant').inputValue()).toBe('Rossi');
 });
 
 test('acceptance 8: joining with the code of an ended session shows "Session ended"', async ({
@@ -167,7 +171,7 @@ test('a silent outage shows "Reconnecting…" within 6 s, and the edit arrives a
 
   await fillField(guest, 'tenant', 'Rossi');
 
-  await expect(getLiveBar(guest)).toContainText('Reconnecting…', { timeout: 6000 });
+  await pollWithin(6000, () => getLiveBar(guest).textContent()).toContain('Reconnecting…');
   await guest.page.route(firestoreUrl, route => route.continue());
   await expect(getInput(host, 'tenant')).toHaveValue('Rossi');
 });
