@@ -204,6 +204,7 @@ test('a remote edit of the focused field does not move the cursor', async ({ sta
   await phone.page.keyboard.press('ArrowLeft');
 
   await applyRemoteEdits(phone, [{ fieldPath: 'site', value: 'deep crack!' }]);
+  await expect(getInput(phone, 'site')).toHaveValue('deep crack!');
   await phone.page.keyboard.type('s');
 
   await expect(getInput(phone, 'site')).toHaveValue('deep cracks!');
