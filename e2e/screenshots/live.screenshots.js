@@ -1,7 +1,14 @@
 import { API_BASE_URL } from '../../dev/scripts/environment.js';
 import { flatHandoverForm } from '../../dev/seed/forms/flatHandoverForm.js';
 import { getText, getTopmostButton } from '../pages/controls.js';
-import { addRow, closeRow, fillField, getRow, showCard } from '../pages/formFillPage.js';
+import {
+  addRow,
+  closeRow,
+  fillField,
+  getRow,
+  getRowButton,
+  showCard,
+} from '../pages/formFillPage.js';
 import { openForm, searchFormList } from '../pages/formListPage.js';
 import {
   fillJoinForm,
@@ -149,7 +156,7 @@ test('deleting a signed row', async ({ createMember, openPhone, publishForm }) =
   await joinAsGuest(guest, await startSession(host));
   await expect(getRow(guest, 'keys', 1)).toContainText(/Signature|Unterschrift/);
 
-  await getTopmostButton(guest, 'fields:table.deleteRow', { rowNumber: 1 }).click();
+  await getRowButton(guest, 'keys', 1, 'deleteRow').click();
   await captureWithText(guest, 'form-signed-row', 'fields:errors.rowSignedByOther');
 });
 
@@ -158,7 +165,11 @@ test('after the expiry', async ({ createMember, openPhone }) => {
   await fillField(host, 'flat', '3.5, 2. OG');
   await host.page.evaluate(() => {
     const { drafts, store } = window.services;
-    return drafts.updateDraft(store.getState().drafts.ids[0], { hasExpiryNotice: true });
+    const mergeConflicts = [{ fieldPath: 'flat', value: '3.5, 1. OG' }];
+    return drafts.updateDraft(store.getState().drafts.ids[0], {
+      hasExpiryNotice: true,
+      mergeConflicts,
+    });
   });
   await captureWithText(host, 'form-expired', 'live:ended.expired.hostHint');
 });
