@@ -6,6 +6,15 @@ import { isPathShared } from './sharedValues.js';
 export const MAX_ENCODED_VALUE_LENGTH = 100000;
 
 const ID_SEPARATOR = '~';
+const SESSION_WRITES_PER_SECOND = 20;
+
+/**
+ * Returns the minimum ms between a phone's writes. Every write is delivered to every participant,
+ * so the `typistCount` participants who are typing share one write rate.
+ */
+export function getWriteIntervalMs(typistCount) {
+  return (typistCount * 1000) / SESSION_WRITES_PER_SECOND;
+}
 
 /**
  * A live edit is `{ editorId, deviceId, fieldPath, value, logicalTimestamp, storedAtMs? }`.

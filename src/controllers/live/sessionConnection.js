@@ -1,11 +1,9 @@
-import { isEditOversized, listPendingUploadPaths } from '@constata/core';
+import { getWriteIntervalMs, isEditOversized, listPendingUploadPaths } from '@constata/core';
 import { createCoalescingWriter } from './coalescingWriter';
 import { createConnectionMonitor } from './connectionMonitor';
 import { createPresenceReader, createPresenceReporter } from './presence';
 
 const MAX_BATCH_EDIT_COUNT = 100;
-// Every write is delivered to every participant, so those who are typing share one write budget.
-const SESSION_WRITES_PER_SECOND = 20;
 const TYPING_TIMEOUT_MS = 2000;
 const BACKLOG_AGE_MS = 2000;
 
@@ -60,12 +58,12 @@ export function openSessionConnection({
     return edits.length > 0 ? writeEdits(edits) : null;
   }
 
-  function getWriteIntervalMs() {
+  function countTypists() {
     const minTimeMs = membership.getServerTimeMs() - TYPING_TIMEOUT_MS;
     const otherTypists = [...lastWriteTimesMsByEditorId].filter(
       ([editorId, timeMs]) => editorId !== userId && timeMs > minTimeMs,
     );
-    return ((1 + otherTypists.length) * 1000) / SESSION_WRITES_PER_SECOND;
+    return 1 + otherTypists.length;
   }
 
   function receiveEdits(documents, { isSynced }) {
@@ -111,7 +109,7 @@ export function openSessionConnection({
 
   const editWriter = createCoalescingWriter({
     write: writeNextBatch,
-    getIntervalMs: getWriteIntervalMs,
+    getIntervalMs: () => getWriteIntervalMs(countTypists()),
     onError: listeners.onRefusal,
   });
   const presenceReporter = createPresenceReporter({
