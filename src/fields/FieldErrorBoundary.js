@@ -13,7 +13,11 @@ export function FieldErrorBoundary({ fieldPath, children }) {
     <FailedFieldCard fieldPath={fieldPath} onRetry={() => resetErrorBoundary()} />
   );
   return (
-    <ErrorBoundary fallbackRender={renderFallback} onError={error => logger.logError(error)}>
+    <ErrorBoundary
+      resetKeys={[fieldPath]}
+      fallbackRender={renderFallback}
+      onError={error => logger.logError(error)}
+    >
       {children}
     </ErrorBoundary>
   );

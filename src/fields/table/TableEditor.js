@@ -1,5 +1,6 @@
 import { getMaxItemCount } from '@constata/core';
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, InlineMessage, Text } from '../../components';
@@ -15,7 +16,8 @@ export function TableEditor({ field, value, isReadOnly, onEdits }) {
   const { draftId } = useDraftEditor();
   const { addRow } = useRowActions(field, onEdits);
 
-  const rowCount = value?.length ?? 0;
+  // No frame waits for the count: a new row opens its editor, and a deleted one shows a toast.
+  const rowCount = useDeferredValue(value?.length ?? 0);
   const isFull = rowCount >= getMaxItemCount(field);
 
   async function openNewRow() {

@@ -1,5 +1,6 @@
 import { formatValue, isValueFilled, localizeText, resolveFieldPath } from '@constata/core';
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, InlineMessage, Text, Touchable } from '../../components';
@@ -22,9 +23,11 @@ function summarizeRow(row, columns, context) {
   };
 }
 
-// Deleting a row renumbers all rows after it, which renders only this part of their cards.
+// Deleting a row renumbers all rows after it. That renders only their badges, after the deletion.
 function RowNumberBadge({ rowPath }) {
-  const rowNumber = useEditorState(editor => getRowState(editor, rowPath).rowNumber);
+  const rowNumber = useDeferredValue(
+    useEditorState(editor => getRowState(editor, rowPath).rowNumber),
+  );
   return <Badge testID={`rowNumber-${rowNumber}`} label={String(rowNumber)} />;
 }
 
@@ -63,7 +66,7 @@ export function TableRowCard({ fieldPath, onEdits }) {
     >
       <Touchable style={styles.summary} onPress={openRow}>
         <View style={[styles.titleRow, !isReadOnly && styles.besideActions]}>
-          <RowNumberBadge rowPath={fieldPath} />
+          <RowNumberBadge key={fieldPath} rowPath={fieldPath} />
           <Text
             variant="label"
             color={title ? 'text' : 'secondaryText'}
