@@ -79,11 +79,14 @@ export function createFormsController({ store, storage, logger, getApiClient }) 
 
   /** Puts the cached catalog of `principal` into the store and resolves to its form summaries. */
   async function loadCatalog(principal) {
-    const catalog = await formStorage.readCatalog(principal);
-    if (!selectCatalog(store.getState(), principal).isLoaded) {
-      store.dispatch(updateCatalog({ principal, isLoaded: true, forms: catalog?.forms ?? null }));
+    const getCatalog = () => selectCatalog(store.getState(), principal);
+    const storedCatalog = !getCatalog().isLoaded && (await formStorage.readCatalog(principal));
+    // A sync can finish during the read.
+    if (!getCatalog().isLoaded) {
+      const forms = storedCatalog?.forms ?? null;
+      store.dispatch(updateCatalog({ principal, isLoaded: true, forms }));
     }
-    return selectCatalog(store.getState(), principal).forms ?? [];
+    return getCatalog().forms ?? [];
   }
 
   /**

@@ -9,29 +9,18 @@ import { useApplyEdits } from '../../hooks/useApplyEdits';
 import { usePaintedValue } from '../../hooks/usePaintedValue';
 import { makeStyles } from '../../theme/makeStyles';
 import { FieldScrollView } from './FieldScrollView';
+import { useDrawDistance } from './useDrawDistance';
 import { useScrollToIndex } from './useScrollToIndex';
 
 // Cards that grow, appear or vanish above the visible ones must not move what the user is reading.
 const SCROLL_ANCHOR = { disabled: false };
 // About one screen of cards. Each batch costs the list a synchronous layout.
 const FIRST_BATCH = { initialDrawBatchSize: 6 };
-const DRAW_DISTANCE = 250;
-const MAX_SHIFTED_CARD_COUNT = 20;
 
 const isRowPath = fieldPath => splitFieldPath(fieldPath).length > 1;
 const getItemKey = fieldPath => fieldPath;
 const getItemType = fieldPath => (isRowPath(fieldPath) ? 'row' : 'field');
 const renderScrollView = props => <FieldScrollView {...props} />;
-
-/**
- * Cards added or removed above the focused input shift it until the list has corrected its offset.
- * A wider draw distance for that render keeps the input mounted, and therefore focused.
- */
-function getDrawDistance({ previousPaths, fieldPaths, focusedPath }) {
-  const previousIndex = previousPaths.indexOf(focusedPath);
-  const shiftedCardCount = Math.abs(fieldPaths.indexOf(focusedPath) - previousIndex);
-  return DRAW_DISTANCE * Math.min(Math.max(shiftedCardCount, 1), MAX_SHIFTED_CARD_COUNT);
-}
 
 const FieldListItem = memo(({ fieldPath, ...cardProps }) => {
   const styles = useStyles();
@@ -60,15 +49,17 @@ export function FieldList({ fieldPaths, scrollTarget }) {
   // New cards are slow to mount, so the tap that adds them is painted first.
   const isAdditionDeferred = !focusedPath && fieldPaths.length > previousPaths.length;
   const shownPaths = isAdditionDeferred ? previousPaths : fieldPaths;
+  const drawDistance = useDrawDistance({ previousPaths, fieldPaths, focusedPath });
   const applyEdits = useApplyEdits();
   const highlightedPath = scrollTarget?.fieldPath;
   const scrollProps = useScrollToIndex(scrollTarget, shownPaths.indexOf(highlightedPath));
 
   // The key stops a recycled cell from carrying one field's focus and state over to another.
+  // A row card has neither, so it is recycled.
   const renderItem = useCallback(
     ({ item: fieldPath }) => (
       <FieldListItem
-        key={fieldPath}
+        key={isRowPath(fieldPath) ? undefined : fieldPath}
         fieldPath={fieldPath}
         isHighlighted={fieldPath === highlightedPath}
         onEdits={applyEdits}
@@ -81,7 +72,7 @@ export function FieldList({ fieldPaths, scrollTarget }) {
   return (
     <List
       data={shownPaths}
-      drawDistance={getDrawDistance({ previousPaths, fieldPaths, focusedPath })}
+      drawDistance={drawDistance}
       keyExtractor={getItemKey}
       getItemType={getItemType}
       renderItem={renderItem}
