@@ -27,15 +27,17 @@ const getControllingFieldIds = memoizeByObject(
 );
 
 /**
- * Returns the sections that have visible fields, as `{ id, title, fields, answeredCount }`, and
- * `progress`: the percentage of visible fields that are answered, rounded down.
+ * Returns the sections that have visible fields, as `{ id, title, fields, answeredCount,
+ * hasMissingAnswer }`, and `progress`: the percentage of visible fields answered, rounded down.
  */
 export function buildOutline(form, values) {
+  const isAnswered = field => isValueFilled(values[field.id]);
   const sections = getSections(form)
     .map(section => {
       const fields = section.fields.filter(field => isFieldVisible(form, values, field));
-      const answeredCount = fields.filter(field => isValueFilled(values[field.id])).length;
-      return { ...section, fields, answeredCount };
+      const answeredCount = fields.filter(isAnswered).length;
+      const hasMissingAnswer = fields.some(field => field.required && !isAnswered(field));
+      return { ...section, fields, answeredCount, hasMissingAnswer };
     })
     .filter(section => section.fields.length > 0);
   const fieldCount = sections.reduce((sum, section) => sum + section.fields.length, 0);

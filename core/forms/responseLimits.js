@@ -1,6 +1,8 @@
 import { LIMITS } from '../limits.js';
 import { listAttachments } from './answers.js';
 
+const textEncoder = new TextEncoder();
+
 /** Returns how many rows or attachments `field` may hold. */
 export function getMaxItemCount(field) {
   const typeLimit = field.type === 'table' ? LIMITS.tableRowCount : LIMITS.attachmentCount;
@@ -30,5 +32,5 @@ export function findResponseSizeError(byteCount) {
 
 /** Returns the size of `value` as UTF-8 encoded JSON. */
 export function measureJsonBytes(value) {
-  return new TextEncoder().encode(JSON.stringify(value)).length;
+  return textEncoder.encode(JSON.stringify(value)).length;
 }

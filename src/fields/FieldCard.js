@@ -17,22 +17,14 @@ function FieldError({ error, fieldType }) {
   return <InlineMessage message={getErrorText(error, { errorNamespace, fieldType })} />;
 }
 
-/**
- * The card of the field or table cell at `fieldPath`. It subscribes to that value only. `onEdits`
- * is the result of useApplyEdits.
- */
-export const FieldCard = memo(({ fieldPath, isHighlighted, onEdits, onFocusChange }) => {
-  const styles = useStyles();
+// A keystroke renders only this part of the card.
+function FieldEditor({ field, fieldPath, hasError, onEdits, onFocusChange }) {
   const editor = useDraftEditor();
   const localizeText = useLocalizeText();
   const isReadOnly = useIsDraftReadOnly();
   const liveFocus = useLiveFocus(editor.draftId, fieldPath);
   const value = useEditorState(() => editor.getValue(fieldPath));
-  const error = useEditorState(() => editor.getError(fieldPath));
-
-  const { field } = resolveFieldPath(editor.form, fieldPath);
-  const { icon, Editor } = FIELD_TYPES[field.type];
-  const hasError = Boolean(error);
+  const { Editor } = FIELD_TYPES[field.type];
 
   function handleFocus() {
     liveFocus.onFocus();
@@ -46,6 +38,34 @@ export const FieldCard = memo(({ fieldPath, isHighlighted, onEdits, onFocusChang
   }
 
   return (
+    <Editor
+      field={field}
+      fieldPath={fieldPath}
+      label={localizeText(field.label)}
+      value={value}
+      isReadOnly={isReadOnly}
+      hasError={hasError}
+      onChange={nextValue => onEdits([{ fieldPath, value: nextValue }])}
+      onEdits={onEdits}
+      onFocus={handleFocus}
+      onBlur={handleBlur}
+    />
+  );
+}
+
+/**
+ * The card of the field or table cell at `fieldPath`. It subscribes to that value only. `onEdits`
+ * is the result of useApplyEdits.
+ */
+export const FieldCard = memo(({ fieldPath, isHighlighted, ...editorProps }) => {
+  const styles = useStyles();
+  const editor = useDraftEditor();
+  const isAnswered = useEditorState(() => isValueFilled(editor.getValue(fieldPath)));
+  const error = useEditorState(() => editor.getError(fieldPath));
+  const { field } = resolveFieldPath(editor.form, fieldPath);
+  const hasError = Boolean(error);
+
+  return (
     <Card
       testID={`field-${fieldPath}`}
       hasError={hasError}
@@ -54,21 +74,10 @@ export const FieldCard = memo(({ fieldPath, isHighlighted, onEdits, onFocusChang
       <FieldHeading
         field={field}
         fieldPath={fieldPath}
-        icon={icon}
-        isAnswered={isValueFilled(value)}
+        icon={FIELD_TYPES[field.type].icon}
+        isAnswered={isAnswered}
       />
-      <Editor
-        field={field}
-        fieldPath={fieldPath}
-        label={localizeText(field.label)}
-        value={value}
-        isReadOnly={isReadOnly}
-        hasError={hasError}
-        onChange={nextValue => onEdits([{ fieldPath, value: nextValue }])}
-        onEdits={onEdits}
-        onFocus={handleFocus}
-        onBlur={handleBlur}
-      />
+      <FieldEditor field={field} fieldPath={fieldPath} hasError={hasError} {...editorProps} />
       {hasError && <FieldError error={error} fieldType={field.type} />}
     </Card>
   );

@@ -4,6 +4,14 @@ import { AnswerInput } from './AnswerInput';
 
 const COUNTER_THRESHOLD = 0.9 * LIMITS.textLength;
 
+function LengthCounter({ length }) {
+  const { t } = useTranslation('fields');
+  return t('text.counter', {
+    length: formatNumber(length),
+    limit: formatNumber(LIMITS.textLength),
+  });
+}
+
 export function TextEditor({
   field,
   label,
@@ -14,14 +22,8 @@ export function TextEditor({
   onFocus,
   onBlur,
 }) {
-  const { t } = useTranslation('fields');
   const text = value ?? '';
-  const counter =
-    text.length >= COUNTER_THRESHOLD &&
-    t('text.counter', {
-      length: formatNumber(text.length),
-      limit: formatNumber(LIMITS.textLength),
-    });
+  const counter = text.length >= COUNTER_THRESHOLD && <LengthCounter length={text.length} />;
 
   return (
     <AnswerInput

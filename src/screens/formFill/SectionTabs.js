@@ -34,8 +34,9 @@ const SectionTab = memo(
 export function SectionTabs({ sectionId, errorPaths, onSelect }) {
   const styles = useStyles();
   const { t } = useTranslation('formList');
-  const sections = useEditorState(editor => summarizeSections(editor, errorPaths));
-  const progress = useEditorState(editor => editor.getOutline().progress);
+  const outline = useEditorState(editor => editor.getOutline());
+  const sections = summarizeSections(outline, errorPaths);
+  const { progress } = outline;
 
   const renderTab = (section, ref) => (
     <SectionTab

@@ -12,9 +12,12 @@ export function getSectionFields(editor, sectionId) {
 
 /** Returns `sectionId`, or the nearest visible section before it if all its fields are hidden. */
 function findVisibleSectionId(editor, sectionId) {
+  const visibleIds = editor.getOutline().sections.map(({ id }) => id);
+  if (!sectionId || visibleIds.includes(sectionId)) {
+    return sectionId ?? visibleIds[0];
+  }
   const sectionIds = getSections(editor.form).map(({ id }) => id);
   const candidateIds = new Set(sectionIds.slice(0, sectionIds.indexOf(sectionId) + 1));
-  const visibleIds = editor.getOutline().sections.map(({ id }) => id);
   return visibleIds.findLast(id => candidateIds.has(id)) ?? visibleIds[0];
 }
 
