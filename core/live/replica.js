@@ -1,4 +1,4 @@
-import { getNextSortIndex, resolveFieldPath } from '../forms/index.js';
+import { applyEdits, getNextSortIndex, resolveFieldPath } from '../forms/index.js';
 import { areValuesEqual, getDraftEdits, getEnclosingRowPath } from './draftEdits.js';
 import { compareEdits } from './editDocuments.js';
 import { createEditLog, listEnclosingPaths } from './editLog.js';
@@ -8,7 +8,7 @@ import {
   listSharedEdits,
   listVisiblePaths,
 } from './sharedValues.js';
-import { isSignedRowDeletion } from './signatureRules.js';
+import { isSignaturePath, isSignedRowDeletion } from './signatureRules.js';
 
 /**
  * Returns one device's copy of a session's edits. It does no I/O: the caller passes in the draft's
@@ -121,8 +121,13 @@ export function createReplica({ form, editorId, deviceId, clock, outbox = [] }) 
     recordSignedRows(values, edits) {
       const isNewest = ({ fieldPath, logicalTimestamp }) =>
         editLog.getWinningEdit(fieldPath).logicalTimestamp === logicalTimestamp;
+      const signatureRemovals = edits
+        .map(edit => editLog.getWinningEdit(edit.fieldPath))
+        .filter(({ fieldPath, value }) => value === null && isSignaturePath(form, fieldPath));
+      const isRowSigned = edit =>
+        isSignedRowDeletion(form, applyEdits(form, values, signatureRemovals), edit);
       const fieldPaths = edits
-        .filter(edit => isSignedRowDeletion(form, values, edit) && isNewest(edit))
+        .filter(edit => edit.value === null && isRowSigned(edit) && isNewest(edit))
         .filter(edit => !isOwnEdit(edit))
         .map(edit => edit.fieldPath);
       return fieldPaths.length > 0

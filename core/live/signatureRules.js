@@ -37,18 +37,24 @@ function isDeletionBlocked(deletion, signatureEdit) {
 }
 
 /**
- * Returns the `rowEdits` of one row, in which a guest's deletion keeps the row if `signatureEdits`,
+ * Returns the `rowEdits` of one row, in which a guest's deletion has no effect if `signatureEdits`,
  * the winning edits of its signatures, hold another person's. A deletion overwrites its author's
  * earlier edit; without any other `sortIndex`, its timestamp puts the row last.
  */
 export function replaceSignedRowDeletions(rowEdits, signatureEdits) {
-  const lastKeepingEdit = rowEdits
-    .filter(edit => edit.value)
+  const isBlocked = edit =>
+    isGuestDeletion(edit) && signatureEdits.some(other => isDeletionBlocked(edit, other));
+  const isAfterSigning = edit => signatureEdits.every(other => compareEdits(edit, other) > 0);
+  const lastValidEdit = rowEdits
+    .filter(edit => edit.value || (!isBlocked(edit) && isAfterSigning(edit)))
     .sort(compareEdits)
     .at(-1);
   return rowEdits.map(edit =>
-    isGuestDeletion(edit) && signatureEdits.some(other => isDeletionBlocked(edit, other))
-      ? { ...edit, value: lastKeepingEdit?.value ?? { sortIndex: edit.logicalTimestamp } }
+    isBlocked(edit)
+      ? {
+          ...edit,
+          value: lastValidEdit ? lastValidEdit.value : { sortIndex: edit.logicalTimestamp },
+        }
       : edit,
   );
 }

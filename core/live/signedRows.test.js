@@ -85,6 +85,35 @@ test('removing the signature does not put an ignored deletion into effect', () =
   expect(getRows(host)).toMatchObject([{ cells: { name: 'Cellar', signature: [] } }]);
 });
 
+test('a row stays deleted when its deletion arrives together with the removal of its signature', () => {
+  const { host, guest, addDevice, syncDevices } = startSession();
+  const signer = addDevice('guest-2');
+  signer.receiveDocuments();
+  signer.edit(SIGNATURE_PATH, buildUploadedSignature('guest-2'));
+  signer.sendOutbox();
+  host.receiveDocuments();
+  signer.edit(SIGNATURE_PATH, null);
+  signer.sendOutbox();
+  guest.receiveDocuments();
+
+  guest.edit('keys.A', null);
+  syncDevices();
+
+  expect([host, guest].map(getRows)).toEqual([[], []]);
+});
+
+test("a guest's ignored deletion does not restore a row that the host deleted", () => {
+  const { host, guest, syncDevices } = startSession();
+  host.edit(SIGNATURE_PATH, HOST_SIGNATURE);
+  host.edit('keys.A', null);
+  host.sendOutbox();
+
+  guest.edit('keys.A', null);
+  syncDevices();
+
+  expect([host, guest].map(getRows)).toEqual([[], []]);
+});
+
 test.each(['guest', 'host'])("the %s can delete a row with the guest's signature", deviceName => {
   const session = startSession();
   session.guest.edit(SIGNATURE_PATH, buildUploadedSignature('guest-1'));
