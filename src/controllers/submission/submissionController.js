@@ -110,7 +110,8 @@ export function createSubmissionController({ store, drafts, getApiClient, appSta
 
   /** Resolves once the validated draft is stored in the queue; sending continues in the background. */
   async function submitDraft(draftId) {
-    if (drafts.getDraft(draftId).mode === 'shared') {
+    const { mode, formVersion } = drafts.getDraft(draftId);
+    if (mode === 'shared') {
       throw new Error(`Draft ${draftId} has mode "shared": only the session host submits`);
     }
     const editor = await drafts.openDraft(draftId);
@@ -119,6 +120,11 @@ export function createSubmissionController({ store, drafts, getApiClient, appSta
       hasRemoteEdit ||= origin === 'remote';
     });
     try {
+      // Opening has migrated the draft to a form version that the user has not seen.
+      if (editor.form.version !== formVersion) {
+        await drafts.updateDraft(draftId, { status: 'editing', failureCode: null });
+        return;
+      }
       await editor.save();
       await drafts.updateDraft(draftId, ({ status, submitCount = 0 }) =>
         status === 'queued'

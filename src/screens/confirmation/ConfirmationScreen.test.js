@@ -70,7 +70,7 @@ test('a refusal gives the reason and leads back to the answers', async () => {
   expect(await screen.findByDisplayValue('All in order')).toBeOnTheScreen();
 });
 
-test('a changed draft whose earlier version has arrived is sent as a new response', async () => {
+async function submitConflictingDraft() {
   const app = await renderApp({ forms: [form] });
   const { drafts, getApiClient } = app.services;
   await act(async () => {
@@ -85,6 +85,23 @@ test('a changed draft whose earlier version has arrived is sent as a new respons
   });
   await pressButton('Second');
   await pressButton('Submit');
+  await screen.findByText('Send as a new response');
+  return app;
+}
+
+test('a conflicting draft is not sent unseen after its form was updated', async () => {
+  const app = await submitConflictingDraft();
+  app.instance.publishForm({ ...form, version: 2 });
+  await act(() => app.services.forms.syncCatalog(app.principal));
+
+  await pressButton('Send as a new response');
+
+  expect(await screen.findByText(/The form is a draft again/)).toBeOnTheScreen();
+  expect(app.instance.getResponses()).toHaveLength(1);
+});
+
+test('a changed draft whose earlier version has arrived is sent as a new response', async () => {
+  const app = await submitConflictingDraft();
 
   await pressButton('Send as a new response');
 
