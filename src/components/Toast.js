@@ -1,6 +1,6 @@
 import { useTheme } from '@rneui/themed';
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -31,7 +31,8 @@ const TOAST_CONFIG = {
 export function showToast({ message, tone = 'success', action }) {
   Toast.show({
     type: 'notice',
-    position: action ? 'bottom' : 'top',
+    // On Android the library does not lift a toast above the keyboard.
+    position: action && !Keyboard.isVisible() ? 'bottom' : 'top',
     visibilityTime: action ? DURATION_WITH_ACTION_MS : DURATION_MS,
     props: { message, tone, action },
   });

@@ -12,6 +12,9 @@ export function MergeConflictNotice({ draftId }) {
   const conflicts = useDraftProperty('mergeConflicts') ?? [];
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasConflicts = conflicts.length > 0;
+  if (isSheetOpen && !hasConflicts) {
+    setIsSheetOpen(false);
+  }
 
   return (
     <>
@@ -24,7 +27,7 @@ export function MergeConflictNotice({ draftId }) {
       )}
       <ConflictSheet
         conflicts={conflicts}
-        isOpen={isSheetOpen && hasConflicts}
+        isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         onDismiss={fieldPaths => liveSessions.dismissMergeConflicts(draftId, fieldPaths)}
       />

@@ -17,7 +17,8 @@ export function CellList({ cellPaths, highlightedPath, onEdits }) {
   const scrollViewRef = useRef(null);
   const hasScrolledRef = useRef(false);
   // The screen starts to slide in with its first card, and the others are mounted meanwhile.
-  const cardCount = useDeferredValue(Infinity, 1);
+  // Android would clamp a scroll to the height of that one card.
+  const cardCount = useDeferredValue(Infinity, highlightedPath ? Infinity : 1);
 
   function scrollToCard({ nativeEvent }) {
     if (!hasScrolledRef.current) {

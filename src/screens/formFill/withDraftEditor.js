@@ -52,8 +52,9 @@ function useOpenedEditor(draftId) {
 /** Provides `editor` with a `subscribe` that is silent while another screen covers this one. */
 function FocusedEditorProvider({ editor, children }) {
   const [listeners] = useState(createListenerSet);
+  // A spread would evaluate the editor's getters only once.
   const value = useMemo(
-    () => ({ ...editor, subscribe: listeners.addListener }),
+    () => Object.create(editor, { subscribe: { value: listeners.addListener } }),
     [editor, listeners],
   );
 
