@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { AppThemeProvider } from '../theme/AppThemeProvider';
 import { makeStyles } from '../theme/makeStyles';
 import { Icon } from './Icon';
@@ -17,6 +18,7 @@ const DURATION_WITH_ACTION_MS = 8000;
 // Toasts stay clear of the header and the footer, so that their actions stay reachable.
 const HEADER_HEIGHT = 60;
 const FOOTER_HEIGHT = 76;
+const LARGE_TEXT_FOOTER_HEIGHT = 102;
 // At the largest text size, a toast would cover the field that it refers to.
 const TEXT_PROPS = { variant: 'secondary', maxFontSizeMultiplier: 1.3 };
 
@@ -41,6 +43,7 @@ export function showToast({ message, tone = 'success', action }) {
 export function ToastHost() {
   const { durationsMs, spacing } = useTheme().theme;
   const insets = useSafeAreaInsets();
+  const footerHeight = useIsLargeText() ? LARGE_TEXT_FOOTER_HEIGHT : FOOTER_HEIGHT;
   const duration = useReducedMotion() ? 0 : durationsMs.long;
   const animationConfig = useMemo(() => ({ type: 'timing', duration }), [duration]);
 
@@ -51,7 +54,7 @@ export function ToastHost() {
         config={TOAST_CONFIG}
         animationConfig={animationConfig}
         topOffset={insets.top + HEADER_HEIGHT + spacing.sm}
-        bottomOffset={insets.bottom + FOOTER_HEIGHT + spacing.sm}
+        bottomOffset={insets.bottom + footerHeight + spacing.sm}
       />
     </AppThemeProvider>
   );
