@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useTranslation } from '../hooks/useTranslation';
 import { Button } from './Button';
 import { Sheet, SheetRegistryContext } from './Sheet';
 import { Text } from './Text';

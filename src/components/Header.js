@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../hooks/useTranslation';
 import { makeStyles } from '../theme/makeStyles';
 import { HeaderAction, SINGLE_LINE_PROPS } from './HeaderAction';
 import { Text } from './Text';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useTranslation } from '../hooks/useTranslation';
 import { selectIsOnline } from '../store/connectivitySlice';
 import { Banner } from './Banner';
 

@@ -1,7 +1,7 @@
 import { useTheme } from '@rneui/themed';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useTranslation } from '../hooks/useTranslation';
 import { makeStyles } from '../theme/makeStyles';
 
 /** `percent` is 0 to 100. `label` is the accessible name. */

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, Platform, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useTranslation } from '../hooks/useTranslation';
 import { makeStyles } from '../theme/makeStyles';
 import { IconButton } from './IconButton';
 import { Text } from './Text';

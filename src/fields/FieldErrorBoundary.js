@@ -1,10 +1,10 @@
 import { resolveFieldPath } from '@constata/core';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import { Button, Card, InlineMessage, Text } from '../components';
 import { useDraftEditor } from '../hooks/useDraftEditor';
 import { useLocalizeText } from '../hooks/useLocalizeText';
 import { useServices } from '../hooks/useServices';
+import { useTranslation } from '../hooks/useTranslation';
 
 /** Confines a rendering error to the card of `fieldPath`. */
 export function FieldErrorBoundary({ fieldPath, children }) {

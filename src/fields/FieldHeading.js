@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Icon, Text } from '../components';
 import { LiveFieldBadge } from '../components/live';
 import { useDraftEditor } from '../hooks/useDraftEditor';
 import { useLocalizeText } from '../hooks/useLocalizeText';
+import { useTranslation } from '../hooks/useTranslation';
 import { makeStyles } from '../theme/makeStyles';
 
 const REQUIRED_MARK = '\u00a0*';

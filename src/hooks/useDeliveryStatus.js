@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectIsOnline } from '../store/connectivitySlice';
 import { selectSubmission } from '../store/submissionsSlice';
 import { selectUploadProgress } from '../store/uploadsSlice';
+import { useTranslation } from './useTranslation';
 
 /**
  * Returns `{ status, message?, uploadPercent? }` for `draft`. `status` is `editing`, `sending`,

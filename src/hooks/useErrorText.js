@@ -1,6 +1,6 @@
 import { formatNumber } from '@constata/core';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from './useTranslation';
 
 /**
  * Returns `getErrorText({ code, params }, { errorNamespace, fieldType })`. `fields` is the fallback

@@ -1,9 +1,8 @@
 import { localizeText } from '@constata/core';
-import { useSelector } from 'react-redux';
-import { selectLanguage } from '../store/preferencesSlice';
+import { useTranslation } from './useTranslation';
 
 /** Returns a function that resolves a form's title, label or hint in the app's language. */
 export function useLocalizeText() {
-  const language = useSelector(selectLanguage);
+  const { language } = useTranslation().i18n;
   return text => localizeText(text, language);
 }

@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../components';
 import { listAffectedSignatures } from '../controllers/formFill/listAffectedSignatures';
 import { joinNames } from '../i18n/joinNames';
 import { useDraftEditor } from './useDraftEditor';
+import { useTranslation } from './useTranslation';
 
 /**
  * Returns `confirmSignedEdits(edits)`. It returns null if `edits` affect no signature, so that the

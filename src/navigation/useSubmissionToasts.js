@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { showToast } from '../components';
 import { getDraftTitle } from '../components/drafts/getDraftTitle';
 import { useServices } from '../hooks/useServices';
+import { useTranslation } from '../hooks/useTranslation';
 
 /** Reports the outcome of a submission whose confirmation screen the user has left. */
 export function useSubmissionToasts(navigationRef) {

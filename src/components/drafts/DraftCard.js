@@ -1,9 +1,9 @@
 import { localizeText } from '@constata/core';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useDeliveryStatus } from '../../hooks/useDeliveryStatus';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDay, formatTime, isToday } from '../../i18n/timeFormats';
 import { selectIsSessionOpen } from '../../store/liveSessionsSlice';
 import { makeStyles } from '../../theme/makeStyles';

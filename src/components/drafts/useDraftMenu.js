@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useDeliveryStatus } from '../../hooks/useDeliveryStatus';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectDraft } from '../../store/draftsSlice';
 import { selectIsSessionOpen } from '../../store/liveSessionsSlice';
 import { ActionMenu, showToast, useConfirm } from '..';

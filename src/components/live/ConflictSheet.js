@@ -1,10 +1,10 @@
 import { getEnclosingRowPath } from '@constata/core';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { describeEdit } from '../../controllers/live/describeEdit';
 import { useApplyEdits } from '../../hooks/useApplyEdits';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useEditorState } from '../../hooks/useEditorState';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useDraftProperty } from '../../hooks/useDraftProperty';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Banner } from '../Banner';
 
 /** Tells the host that the session has expired, until they dismiss it or start another. */

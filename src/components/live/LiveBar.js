@@ -1,9 +1,9 @@
 import { formatSessionCode } from '@constata/core';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectLiveSession } from '../../store/liveSessionsSlice';
 import { makeStyles } from '../../theme/makeStyles';
 import { SINGLE_LINE_PROPS } from '../HeaderAction';

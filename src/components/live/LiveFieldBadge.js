@@ -1,8 +1,8 @@
 import { isPathWithin } from '@constata/core';
 import { useTheme } from '@rneui/themed';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectIsSessionOpen, selectLiveSession } from '../../store/liveSessionsSlice';
 import { makeStyles } from '../../theme/makeStyles';
 import { Icon } from '../Icon';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDraftProperty } from '../../hooks/useDraftProperty';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Banner } from '../Banner';
 import { ConflictSheet } from './ConflictSheet';
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { joinNames } from '../../i18n/joinNames';
 
 /** Returns a function that says whose entries could be lost if the session ended now, or null. */

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectDraft } from '../../store/draftsSlice';
 import { selectIsSessionOpen } from '../../store/liveSessionsSlice';
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useConfirm } from '../ConfirmProvider';
 import { showToast } from '../Toast';
 import { useEndWarning } from './useEndWarning';

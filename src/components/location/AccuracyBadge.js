@@ -1,6 +1,6 @@
 import { formatAccuracy } from '@constata/core';
-import { useTranslation } from 'react-i18next';
 import { GOOD_ACCURACY_M } from '../../controllers/location/locationController';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Badge } from '../Badge';
 
 export function AccuracyBadge({ accuracyM }) {

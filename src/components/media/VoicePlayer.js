@@ -1,8 +1,8 @@
 import { buildWaveform, formatDuration } from '@constata/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useVoicePlayback } from '../../hooks/useVoicePlayback';
 import { makeStyles } from '../../theme/makeStyles';
 import { IconButton } from '../IconButton';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useInstanceName } from '../../hooks/useInstanceName';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Banner } from '../Banner';
 
 /** Names the organisation and the host that will receive a public form. */

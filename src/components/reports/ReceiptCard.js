@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useInstanceName } from '../../hooks/useInstanceName';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDay } from '../../i18n/timeFormats';
 import { Card } from '../Card';
 import { getDraftTitle } from '../drafts/getDraftTitle';

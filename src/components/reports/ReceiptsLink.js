@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectReceipts } from '../../store/receiptsSlice';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';

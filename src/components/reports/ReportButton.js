@@ -1,7 +1,7 @@
 import { LANGUAGES, localizeText } from '@constata/core';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ActionMenu } from '../ActionMenu';
 import { Button } from '../Button';
 import { LANGUAGE_NAMES } from '../LanguagePicker';

@@ -1,6 +1,6 @@
 import { findListItem, formatValue, isAttachmentField, localizeText } from '@constata/core';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
 import { InlineMessage } from '../InlineMessage';
 import { AreaOutline } from '../location/AreaOutline';
 import { AttachmentList } from '../media/AttachmentList';

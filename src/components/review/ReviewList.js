@@ -1,6 +1,6 @@
 import { isPathWithin } from '@constata/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { makeStyles } from '../../theme/makeStyles';
 import { Badge } from '../Badge';
 import { Button } from '../Button';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDateTime } from '../../i18n/timeFormats';
 import { makeStyles } from '../../theme/makeStyles';
 import { PhotoThumbnail } from '../media/PhotoThumbnail';

@@ -1,8 +1,8 @@
 import { convertToDateString } from '@constata/core';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { IconButton, Text, Touchable } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 import { makeStyles } from '../../theme/makeStyles';
 import { useDateNames } from './useDateNames';
 

@@ -1,9 +1,9 @@
 import { convertToDateString, formatDate, parseDate } from '@constata/core';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, Sheet } from '../../components';
 import { NUMERIC_KEYBOARD_TYPE } from '../../components/keyboardTypes';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ParsedInput } from '../text/ParsedInput';
 import { usePickerSheet } from '../usePickerSheet';
 import { DateCalendar } from './DateCalendar';

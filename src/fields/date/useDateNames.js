@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Returns the month and weekday names of the app's language. Weekdays start on Monday. */
 export function useDateNames() {

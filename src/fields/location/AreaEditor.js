@@ -1,10 +1,10 @@
 import { formatArea } from '@constata/core';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, Text } from '../../components';
 import { AreaOutline } from '../../components/location/AreaOutline';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
+import { useTranslation } from '../../hooks/useTranslation';
 import { RemoveButton } from './RemoveButton';
 import { ValueBox } from './ValueBox';
 

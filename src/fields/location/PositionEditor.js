@@ -1,5 +1,4 @@
 import { formatCoordinate } from '@constata/core';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, Spinner, Text } from '../../components';
 import { AccuracyBadge } from '../../components/location/AccuracyBadge';
@@ -7,6 +6,7 @@ import { PositionSearchError } from '../../components/location/PositionSearchErr
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { usePositionSearch } from '../../hooks/usePositionSearch';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { RemoveButton } from './RemoveButton';
 import { ValueBox } from './ValueBox';
 

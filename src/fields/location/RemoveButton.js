@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { IconButton, showToast } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Clears the answer and offers Undo. `type` is 'position' or 'area'. */
 export function RemoveButton({ type, value, onChange }) {

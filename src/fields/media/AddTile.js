@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Icon, Spinner, Text, Touchable } from '../../components';
 import { MediaGridCell } from '../../components/media/MediaGrid';
+import { useTranslation } from '../../hooks/useTranslation';
 import { makeStyles } from '../../theme/makeStyles';
 
 /** With `isFullWidth` the tile has room to show `label`, its accessible name. */

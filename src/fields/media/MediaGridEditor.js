@@ -1,7 +1,6 @@
 import { getMaxItemCount } from '@constata/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { ActionMenu, Text } from '../../components';
 import { MediaGrid } from '../../components/media/MediaGrid';
@@ -10,6 +9,7 @@ import { PermissionNotice } from '../../components/media/PermissionNotice';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { usePermission } from '../../hooks/usePermission';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AddTile } from './AddTile';
 import { getLimitParams } from './getLimitParams';
 import { UploadNotice } from './UploadNotice';

@@ -1,8 +1,8 @@
 import { formatDuration, WAVEFORM_BAR_COUNT } from '@constata/core';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Sheet, Text } from '../../components';
 import { Waveform } from '../../components/media/Waveform';
+import { useTranslation } from '../../hooks/useTranslation';
 import { makeStyles } from '../../theme/makeStyles';
 import { getLimitParams } from './getLimitParams';
 

@@ -1,8 +1,8 @@
 import { resolveFieldPath } from '@constata/core';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { InlineMessage } from '../../components';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectIsSessionOpen } from '../../store/liveSessionsSlice';
 
 /** Says that `attachments` have not reached the live session yet, or which of them failed. */

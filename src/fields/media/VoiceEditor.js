@@ -1,10 +1,10 @@
 import { getMaxItemCount } from '@constata/core';
-import { useTranslation } from 'react-i18next';
 import { Button, Text } from '../../components';
 import { PermissionNotice } from '../../components/media/PermissionNotice';
 import { VoicePlayer } from '../../components/media/VoicePlayer';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { usePermission } from '../../hooks/usePermission';
+import { useTranslation } from '../../hooks/useTranslation';
 import { RecorderSheet } from './RecorderSheet';
 import { UploadNotice } from './UploadNotice';
 import { useAttachmentActions } from './useAttachmentActions';

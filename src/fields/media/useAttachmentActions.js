@@ -5,12 +5,12 @@ import {
   joinFieldPath,
 } from '@constata/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 import uuid from 'react-native-uuid';
 import { showToast } from '../../components';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getLimitParams } from './getLimitParams';
 
 /** Adds attachments to, and removes them from, the field that the Editor props describe. */

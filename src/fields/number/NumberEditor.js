@@ -1,8 +1,8 @@
 import { formatNumber, parseNumber } from '@constata/core';
-import { useTranslation } from 'react-i18next';
 import { Text } from '../../components';
 import { NUMERIC_KEYBOARD_TYPE } from '../../components/keyboardTypes';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
+import { useTranslation } from '../../hooks/useTranslation';
 import { makeStyles } from '../../theme/makeStyles';
 import { ParsedInput } from '../text/ParsedInput';
 

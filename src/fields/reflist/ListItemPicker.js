@@ -1,6 +1,6 @@
 import { findListItem } from '@constata/core';
-import { useTranslation } from 'react-i18next';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
+import { useTranslation } from '../../hooks/useTranslation';
 import { PickedValue } from '../PickedValue';
 import { usePickerSheet } from '../usePickerSheet';
 import { ListItemSheet } from './ListItemSheet';

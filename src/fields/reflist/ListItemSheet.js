@@ -1,9 +1,9 @@
 import { localizeText, searchListItems } from '@constata/core';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState, List, ListRow, SearchInput, Sheet } from '../../components';
 import { usePaintedValue } from '../../hooks/usePaintedValue';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SeverityDot } from './SeverityDot';
 
 /** A searchable, virtualised sheet of the items of `list`. */

@@ -1,11 +1,11 @@
 import { calculateContentHash, joinFieldPath } from '@constata/core';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, IconButton, InlineMessage, Text, useConfirm } from '../../components';
 import { SignatureView } from '../../components/review/SignatureView';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useEditorState } from '../../hooks/useEditorState';
+import { useTranslation } from '../../hooks/useTranslation';
 import { UploadNotice } from '../media/UploadNotice';
 
 export function SignatureEditor({ field, fieldPath, value, isReadOnly, onEdits }) {

@@ -1,5 +1,5 @@
 import { formatCityLine, formatStreetLine } from '@constata/core';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { LookupEditor } from './LookupEditor';
 
 export function AddressEditor(props) {

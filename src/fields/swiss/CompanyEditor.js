@@ -1,5 +1,5 @@
 import { findCompanyQueryError } from '@constata/core';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { LookupEditor } from './LookupEditor';
 
 function describeCompany({ uid, name, legalForm, city }) {

@@ -1,11 +1,11 @@
 import { createIbanValue, formatIban, normalizeIban, validateIban } from '@constata/core';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { InlineMessage, Text } from '../../components';
 import { CODE_KEYBOARD_TYPE } from '../../components/keyboardTypes';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AnswerInput } from '../text/AnswerInput';
 
 const NARROW_WINDOW_WIDTH = 360;

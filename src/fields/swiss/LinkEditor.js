@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { InlineMessage, Sheet } from '../../components';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
+import { useTranslation } from '../../hooks/useTranslation';
 import { PickedValue } from '../PickedValue';
 import { usePickerSheet } from '../usePickerSheet';
 import { ResponseSearch } from './ResponseSearch';

@@ -1,12 +1,12 @@
 import { LOOKUP_QUERY_LENGTH } from '@constata/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, InlineMessage, Spinner } from '../../components';
 import { useDebouncedSearch } from '../../hooks/useDebouncedSearch';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectIsOnline } from '../../store/connectivitySlice';
 import { ClearButton } from '../ClearButton';
 import { PickedValue } from '../PickedValue';

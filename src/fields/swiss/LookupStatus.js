@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Button, InlineMessage } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Says why `search` in `directory` has no suggestions, if there is a reason to give. */
 export function LookupStatus({ directory, search, isOnline, hasText }) {

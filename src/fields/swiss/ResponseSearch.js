@@ -1,11 +1,11 @@
 import { LOOKUP_QUERY_LENGTH } from '@constata/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, Button, EmptyState, List, ListRow, SearchInput, Skeleton } from '../../components';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { usePagedSearch } from '../../hooks/usePagedSearch';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDateTime } from '../../i18n/timeFormats';
 import { makeStyles } from '../../theme/makeStyles';
 

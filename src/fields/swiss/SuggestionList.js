@@ -1,8 +1,8 @@
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Divider, Text, Touchable } from '../../components';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTranslation } from '../../hooks/useTranslation';
 import { makeStyles } from '../../theme/makeStyles';
 import { HighlightedText } from './HighlightedText';
 

@@ -1,9 +1,9 @@
 import { LANGUAGES } from '@constata/core';
 import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Text } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 import { makeStyles } from '../../theme/makeStyles';
 import { AnswerInput } from './AnswerInput';
 

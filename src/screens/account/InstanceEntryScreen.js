@@ -1,8 +1,8 @@
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button, Header, Introduction, Screen, Text, TextField } from '../../components';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectAccount } from '../../store/accountSlice';
 
 export function InstanceEntryScreen({ navigation }) {

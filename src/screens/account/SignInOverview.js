@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Card, Divider, ListRow } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Says what the browser session will ask for. */
 export function SignInOverview({ requires2fa }) {

@@ -1,7 +1,7 @@
 import { offersDemoSignIn } from '@constata/core';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Banner, Button, Header, Introduction, Screen, SectionHeading } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectAccount } from '../../store/accountSlice';
 import { DemoAccountList } from './DemoAccountList';
 import { SignInOverview } from './SignInOverview';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, Header, ProgressBar, Screen, Text } from '../../components';
@@ -6,6 +5,7 @@ import { SubmissionReportButton } from '../../components/reports/SubmissionRepor
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDeliveryStatus } from '../../hooks/useDeliveryStatus';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDay, formatTime } from '../../i18n/timeFormats';
 import { selectDraft } from '../../store/draftsSlice';
 import { selectSubmission } from '../../store/submissionsSlice';

@@ -1,8 +1,8 @@
 import { localizeText } from '@constata/core';
-import { useTranslation } from 'react-i18next';
 import { Card, Divider, ListRow } from '../../components';
 import { getDraftTitle } from '../../components/drafts/getDraftTitle';
 import { useInstanceName } from '../../hooks/useInstanceName';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Says what was submitted and to whom. */
 export function SubmissionSummary({ draft }) {

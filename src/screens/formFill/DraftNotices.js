@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Banner } from '../../components';
 import { useDeliveryStatus } from '../../hooks/useDeliveryStatus';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useEditorState } from '../../hooks/useEditorState';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectDraft } from '../../store/draftsSlice';
 import { useStorageErrorHandler } from './useStorageErrorHandler';
 

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, Header, Screen, SkeletonCards } from '../../components';
 import { getDraftTitle } from '../../components/drafts/getDraftTitle';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 
 // A cached draft opens sooner than this, and a skeleton would only flash.
 const SKELETON_DELAY_MS = 200;

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../components';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useEditorState } from '../../hooks/useEditorState';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ActionBar } from './ActionBar';
 import { useInOrderAction } from './useInOrderAction';
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button, Card, IconButton, ListRow, Sheet, Text } from '../../components';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useDraftProperty } from '../../hooks/useDraftProperty';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useStorageErrorHandler } from './useStorageErrorHandler';
 
 /** Warns that the draft moved to a newer form version, and shows the answers that no longer fit. */

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Returns a handler that logs a failed write of the draft and tells the user. */
 export function useStorageErrorHandler() {

@@ -1,10 +1,10 @@
 import { isFieldVisible, joinFieldPath, resolveFieldPath } from '@constata/core';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, Header, Screen } from '../../components';
 import { getRowState } from '../../fields/table/getRowState';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useEditorState } from '../../hooks/useEditorState';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
+import { useTranslation } from '../../hooks/useTranslation';
 
 function hasFieldCard(editor, fieldPath) {
   const { rootField, field, rowId } = resolveFieldPath(editor.form, fieldPath);

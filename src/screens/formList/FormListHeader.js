@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Banner, Header, OfflineBanner } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectAccount } from '../../store/accountSlice';
 
 export function FormListHeader({ hasRefreshFailed, onRetry }) {

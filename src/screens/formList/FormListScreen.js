@@ -1,6 +1,5 @@
 import { useTheme } from '@rneui/themed';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, List, Screen, SearchInput, SectionHeading } from '../../components';
@@ -8,6 +7,7 @@ import { DraftCard } from '../../components/drafts/DraftCard';
 import { useDraftMenu } from '../../components/drafts/useDraftMenu';
 import { useListedDrafts } from '../../hooks/useListedDrafts';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectMemberPrincipal } from '../../store/accountSlice';
 import { selectIsOnline } from '../../store/connectivitySlice';
 import { selectCatalog } from '../../store/formsSlice';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { EmptyState, ListRow, SkeletonCards } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 import { makeStyles } from '../../theme/makeStyles';
 
 export function NoDrafts() {

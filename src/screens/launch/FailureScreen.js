@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { EmptyState, Screen } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 import { makeStyles } from '../../theme/makeStyles';
 
 /** Shown when the app fails to start or a screen fails to render. */

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Logo } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 import { makeStyles } from '../../theme/makeStyles';
 
 /** Continues the native launch screen while stored data is read. */

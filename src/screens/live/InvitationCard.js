@@ -1,8 +1,8 @@
 import { useTheme } from '@rneui/themed';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { Button, Card, Skeleton, Text } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDateTime, formatTime, isToday } from '../../i18n/timeFormats';
 import { makeStyles } from '../../theme/makeStyles';
 import { CodeBoxes } from './CodeBoxes';

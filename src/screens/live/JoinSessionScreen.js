@@ -1,5 +1,4 @@
 import { MAX_GUEST_NAME_LENGTH } from '@constata/core';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
@@ -14,6 +13,7 @@ import {
   Text,
   TextField,
 } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectAccount } from '../../store/accountSlice';
 import { CodeInput } from './CodeInput';
 import { useJoinForm } from './useJoinForm';

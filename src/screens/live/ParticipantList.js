@@ -1,12 +1,12 @@
 import { getSections, LIMITS, splitFieldPath } from '@constata/core';
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Divider, Icon, IconButton, ListRow, SectionHeading, Text } from '../../components';
 import { ParticipantAvatar } from '../../components/live/ParticipantAvatar';
 import { listParticipantStates } from '../../controllers/live/participantStates';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
+import { useTranslation } from '../../hooks/useTranslation';
 import { makeStyles } from '../../theme/makeStyles';
 
 const STATUS_COLORS = {

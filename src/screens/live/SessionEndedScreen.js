@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner, Button, EmptyState, Header, Screen } from '../../components';
 import { EditSummary } from '../../components/live/EditSummary';
 import { SessionReceiptCard } from '../../components/reports/SessionReceiptCard';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 
 const REASON_ICONS = {
   ended: 'flag-outline',

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Banner, Button, EmptyState, Header, Screen } from '../../components';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useDraftProperty } from '../../hooks/useDraftProperty';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectLiveSession } from '../../store/liveSessionsSlice';
 import { makeStyles } from '../../theme/makeStyles';
 import { InvitationCard } from './InvitationCard';

@@ -1,7 +1,7 @@
 import { buildSessionLink, formatSessionCode } from '@constata/core';
-import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function useInvitation(instanceHost, code) {
   const { t } = useTranslation('live', { keyPrefix: 'invitation' });

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { showToast, useConfirm } from '../../components';
 import { useEndWarning } from '../../components/live/useEndWarning';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** The actions of the session screen. Each asks first and reports a failure. */
 export function useSessionActions(draftId) {

@@ -1,12 +1,12 @@
 import { formatAccuracy, resolveFieldPath } from '@constata/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Header, Screen, showToast } from '../../components';
 import { GOOD_ACCURACY_M } from '../../controllers/location/locationController';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
 import { usePositionSearch } from '../../hooks/usePositionSearch';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AreaCanvas } from './AreaCanvas';
 import { AreaToolbar } from './AreaToolbar';
 import { usePolygonEditing } from './usePolygonEditing';

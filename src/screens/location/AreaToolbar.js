@@ -1,8 +1,8 @@
 import { formatArea, validatePolygon } from '@constata/core';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton, InlineMessage, Text } from '../../components';
 import { PositionSearchError } from '../../components/location/PositionSearchError';
+import { useTranslation } from '../../hooks/useTranslation';
 import { makeStyles } from '../../theme/makeStyles';
 
 // Larger text would leave no room for the map.

@@ -6,11 +6,11 @@ import {
 } from '@constata/core';
 import { useTheme } from '@rneui/themed';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import { Badge } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 import { makeStyles } from '../../theme/makeStyles';
 
 const MIN_CELL_PIXELS = 32;

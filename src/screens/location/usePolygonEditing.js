@@ -1,10 +1,10 @@
 import { LIMITS, removeRepeatedVertices, validatePolygon } from '@constata/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components';
 import { useApplyEdits } from '../../hooks/useApplyEdits';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useEditorState } from '../../hooks/useEditorState';
+import { useTranslation } from '../../hooks/useTranslation';
 
 // About a millimetre.
 const COORDINATE_DECIMAL_COUNT = 8;

@@ -1,10 +1,10 @@
 import { createAnnotation } from '@constata/core';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
 import { AnnotatedPhoto } from '../../components/media/AnnotatedPhoto';
+import { useTranslation } from '../../hooks/useTranslation';
 import { fitSize } from './fitSize';
 
 const MIN_DRAG_DISTANCE = 4;

@@ -1,7 +1,7 @@
 import { ANNOTATION_COLORS } from '@constata/core';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Icon, Text, Touchable } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 import { makeStyles } from '../../theme/makeStyles';
 
 const SHAPE_ICONS = { arrow: 'arrow-forward', circle: 'ellipse-outline', freehand: 'pencil' };

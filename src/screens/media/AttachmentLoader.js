@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState, ProgressBar, Text } from '../../components';
 import { useAttachmentUri } from '../../hooks/useAttachmentUri';
+import { useTranslation } from '../../hooks/useTranslation';
 import { makeStyles } from '../../theme/makeStyles';
 
 /** Renders `children(uri)` once the file of `attachment` is on this phone. */

@@ -1,9 +1,9 @@
 import { MAX_ANNOTATION_COUNT } from '@constata/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, Text } from '../../components';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useEditorState } from '../../hooks/useEditorState';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AnnotationCanvas } from './AnnotationCanvas';
 import { AnnotationToolbar } from './AnnotationToolbar';
 import { AttachmentLoader } from './AttachmentLoader';

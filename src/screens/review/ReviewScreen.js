@@ -6,12 +6,12 @@ import {
   validateResponse,
 } from '@constata/core';
 import { useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button, Header, Screen } from '../../components';
 import { ReviewList } from '../../components/review/ReviewList';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useCanSubmitDraft, useDraftProperty } from '../../hooks/useDraftProperty';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Reviews the draft, or with the route param `signaturePath` only the answers that it covers. */
 export function ReviewScreen({ navigation, route }) {

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, Header, Screen } from '../../components';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { usePermission } from '../../hooks/usePermission';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Viewfinder } from './Viewfinder';
 
 export function ScannerScreen() {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner, EmptyState, IconButton, Screen, Text } from '../../components';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { findLinkRoute } from '../../navigation/findLinkRoute';
 import { makeStyles } from '../../theme/makeStyles';
 import { ScanFrame } from './ScanFrame';

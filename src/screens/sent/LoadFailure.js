@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { EmptyState } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectIsOnline } from '../../store/connectivitySlice';
 
 /** Says that the phone is offline, or else that the instance did not answer. */

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { EmptyState, SkeletonCards } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 import { NoMatches } from '../formList/emptyStates';
 import { LoadFailure } from './LoadFailure';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import {
   EmptyState,
@@ -11,6 +10,7 @@ import {
 } from '../../components';
 import { ReceiptCard } from '../../components/reports/ReceiptCard';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectReceipts } from '../../store/receiptsSlice';
 import { CenteredContent } from './CenteredContent';
 

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { EmptyState, Header, OfflineBanner, Screen, SkeletonCards } from '../../components';
 import { getDraftTitle } from '../../components/drafts/getDraftTitle';
 import { ReportButton } from '../../components/reports/ReportButton';
 import { ReviewList } from '../../components/review/ReviewList';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDateTime } from '../../i18n/timeFormats';
 import { selectMemberPrincipal } from '../../store/accountSlice';
 import { selectIsOnline } from '../../store/connectivitySlice';

@@ -1,6 +1,5 @@
 import { LOOKUP_QUERY_LENGTH } from '@constata/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
@@ -16,6 +15,7 @@ import {
 import { ReceiptsLink } from '../../components/reports/ReceiptsLink';
 import { usePagedSearch } from '../../hooks/usePagedSearch';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectMemberPrincipal } from '../../store/accountSlice';
 import { selectIsOnline } from '../../store/connectivitySlice';
 import { makeStyles } from '../../theme/makeStyles';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { ListRow, showToast, useConfirm } from '../../components';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectMemberPrincipal } from '../../store/accountSlice';
 import { selectDrafts } from '../../store/draftsSlice';
 import { appendQueuedWarning } from './appendQueuedWarning';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
@@ -14,6 +13,7 @@ import {
   SectionHeading,
   Text,
 } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectAccount } from '../../store/accountSlice';
 import { makeStyles } from '../../theme/makeStyles';
 import { DeleteDraftsRow } from './DeleteDraftsRow';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button, showToast, useConfirm } from '../../components';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectMemberPrincipal } from '../../store/accountSlice';
 import { selectDrafts } from '../../store/draftsSlice';
 import { appendQueuedWarning } from './appendQueuedWarning';

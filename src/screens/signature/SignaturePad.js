@@ -1,10 +1,10 @@
 import { fitStrokes } from '@constata/core';
 import { useImperativeHandle, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PixelRatio, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { captureRef } from 'react-native-view-shot';
 import { Text } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 import { makeStyles } from '../../theme/makeStyles';
 import { lightColors } from '../../theme/palettes';
 import { Ink } from './Ink';

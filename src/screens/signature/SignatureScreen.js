@@ -1,7 +1,6 @@
 import { getStrokeBounds, resolveFieldPath } from '@constata/core';
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button, Header, Screen, showToast, useConfirm } from '../../components';
@@ -9,6 +8,7 @@ import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useDraftProperty } from '../../hooks/useDraftProperty';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { makeStyles } from '../../theme/makeStyles';
 import { SignaturePad } from './SignaturePad';
 import { SignerDetails } from './SignerDetails';

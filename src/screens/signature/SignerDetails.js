@@ -1,10 +1,10 @@
 import { getCoveredValues, listAnswers, listAttachments } from '@constata/core';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button, Card, ListRow, TextField } from '../../components';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useEditorState } from '../../hooks/useEditorState';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectAccount } from '../../store/accountSlice';
 import { makeStyles } from '../../theme/makeStyles';
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Text } from '../../components';
 import { DraftCard } from '../../components/drafts/DraftCard';
 import { useDraftMenu } from '../../components/drafts/useDraftMenu';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** The public forms and live sessions that were begun without an account. */
 export function SavedDrafts({ drafts }) {

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { Button, Icon, Text } from '../../components';
 import { ReceiptsLink } from '../../components/reports/ReceiptsLink';
 import { useListedDrafts } from '../../hooks/useListedDrafts';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectReceipts } from '../../store/receiptsSlice';
 import { makeStyles } from '../../theme/makeStyles';
 import { SavedDrafts } from './SavedDrafts';
