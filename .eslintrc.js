@@ -43,6 +43,14 @@ module.exports = {
       files: ['src/**/*.js'],
       excludedFiles: TEST_FILES,
       rules: {
+        'no-restricted-imports': [
+          'error',
+          {
+            name: 'react-i18next',
+            importNames: ['useTranslation'],
+            message: 'Use src/hooks/useTranslation.',
+          },
+        ],
         'i18next/no-literal-string': [
           'error',
           {

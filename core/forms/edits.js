@@ -63,7 +63,7 @@ function replaceValue(currentValue, { field, itemId }, value) {
 }
 
 // The id breaks ties, so items added concurrently have the same order on every phone.
-function compareItems(first, second) {
+export function compareItems(first, second) {
   return (first.sortIndex ?? 0) - (second.sortIndex ?? 0) || (first.id < second.id ? -1 : 1);
 }
 

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { makeStyles, mapToStyles } from '../theme/makeStyles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** A small pill that shows a count or a status. */
-export function Badge({ label, tone = 'primary', icon, style, ...props }) {
+export const Badge = memo(({ label, tone = 'primary', icon, style, ...props }) => {
   const styles = useStyles();
   const backgroundStyles = useBackgroundStyles();
   return (
@@ -15,7 +16,7 @@ export function Badge({ label, tone = 'primary', icon, style, ...props }) {
       </Text>
     </View>
   );
-}
+});
 
 const useBackgroundStyles = makeStyles(({ colors }) => mapToStyles(colors, 'backgroundColor'));
 

@@ -48,7 +48,7 @@ export function Screen({
             {children}
           </KeyboardAwareScrollView>
         ) : (
-          <View style={[styles.fill, contentStyle]}>{children}</View>
+          children
         )}
         {Boolean(footer) && (
           <KeyboardStickyView

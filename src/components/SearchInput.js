@@ -1,17 +1,17 @@
-import { useTranslation } from 'react-i18next';
 import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useTranslation } from '../hooks/useTranslation';
 import { makeStyles } from '../theme/makeStyles';
 import { IconButton } from './IconButton';
-import { TextField } from './TextField';
+import { InputBox } from './InputBox';
 
 /** `placeholder` is also the accessible name. With large text it shortens to "Search". */
-export function SearchInput({ value, onChangeText, placeholder, ...props }) {
+export function SearchInput({ value, onChangeText, placeholder, style, ...props }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const name = placeholder ?? t('search');
   return (
-    <TextField
+    <InputBox
       role="searchbox"
       icon="search-outline"
       aria-label={name}
@@ -21,7 +21,7 @@ export function SearchInput({ value, onChangeText, placeholder, ...props }) {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
-      boxStyle={styles.box}
+      style={[styles.box, style]}
       trailing={
         Boolean(value) && (
           <IconButton

@@ -1,112 +1,20 @@
-import { useTheme } from '@rneui/themed';
-import { useState } from 'react';
-import { TextInput, View } from 'react-native';
-import { makeStyles } from '../theme/makeStyles';
-import { Icon } from './Icon';
+import { StyleSheet, View } from 'react-native';
 import { InlineMessage } from './InlineMessage';
+import { InputBox } from './InputBox';
 import { Text } from './Text';
 
-/**
- * A filled input; other props, `ref` included, go to the TextInput. `label` is shown above it:
- * where a card shows the label already, pass `aria-label` and `hasError` instead.
- */
-export function TextField({
-  label,
-  hint,
-  error,
-  hasError = Boolean(error),
-  isReadOnly = false,
-  icon,
-  trailing,
-  style,
-  boxStyle,
-  inputStyle,
-  onFocus,
-  onBlur,
-  ...inputProps
-}) {
-  const styles = useStyles();
-  const { theme } = useTheme();
-  const [isFocused, setIsFocused] = useState(false);
-
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
-
-  function handleBlur(event) {
-    setIsFocused(false);
-    onBlur?.(event);
-  }
-
+/** An InputBox with its `label` above it, and its `error` or `hint` below. */
+export function TextField({ label, hint, error, style, boxStyle, ...inputProps }) {
   return (
     <View style={[styles.field, style]}>
-      {Boolean(label) && (
-        <Text variant="secondary" weight="semiBold" color="text">
-          {label}
-        </Text>
-      )}
-      <View
-        style={[
-          styles.box,
-          boxStyle,
-          isFocused && styles.focused,
-          isReadOnly && styles.readOnly,
-          hasError && styles.invalid,
-        ]}
-      >
-        {icon && <Icon name={icon} color="secondaryText" style={styles.icon} />}
-        <TextInput
-          aria-label={label}
-          aria-invalid={hasError}
-          readOnly={isReadOnly}
-          keyboardAppearance={theme.mode}
-          placeholderTextColor={theme.colors.secondaryText}
-          cursorColor={theme.colors.primary}
-          onFocus={handleFocus}
-          onBlur={handleBlur}
-          style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
-          {...inputProps}
-        />
-        {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
-      </View>
+      <Text variant="secondary" weight="semiBold" color="text">
+        {label}
+      </Text>
+      <InputBox aria-label={label} hasError={Boolean(error)} style={boxStyle} {...inputProps} />
       {Boolean(error) && <InlineMessage message={error} />}
       {Boolean(hint) && !error && <Text variant="caption">{hint}</Text>}
     </View>
   );
 }
 
-const BORDER_WIDTH = 2;
-
-const useStyles = makeStyles(({ colors, fonts, radii, sizes, spacing, typography }) => ({
-  field: { gap: 6 },
-  box: {
-    minHeight: sizes.input,
-    flexDirection: 'row',
-    alignItems: 'center',
-    backgroundColor: colors.inputBackground,
-    borderRadius: radii.input,
-    borderWidth: BORDER_WIDTH,
-    borderColor: colors.inputBackground,
-  },
-  focused: { backgroundColor: colors.card, borderColor: colors.primary },
-  // Grey text would look like a placeholder, so the box loses its fill instead.
-  readOnly: { backgroundColor: colors.card, borderColor: colors.inputBackground },
-  invalid: { borderColor: colors.error },
-  icon: { marginLeft: spacing.md, marginRight: -spacing.xs },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.input - 2 * BORDER_WIDTH,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    fontFamily: fonts.regular,
-    fontSize: typography.body.fontSize,
-    color: colors.text,
-    // The box's border is the focus indicator.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-  multiline: { minHeight: 92, paddingTop: spacing.md, textAlignVertical: 'top' },
-  trailing: { minWidth: sizes.touchTarget, alignItems: 'center' },
-}));
+const styles = StyleSheet.create({ field: { gap: 6 } });

@@ -2,7 +2,6 @@ import { InstanceEntryScreen } from '../screens/account/InstanceEntryScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { ConfirmationScreen } from '../screens/confirmation/ConfirmationScreen';
 import { FormFillScreen } from '../screens/formFill/FormFillScreen';
-import { TableRowScreen } from '../screens/formFill/TableRowScreen';
 import { withDraftEditor } from '../screens/formFill/withDraftEditor';
 import { withVisibleField } from '../screens/formFill/withVisibleField';
 import { FormListScreen } from '../screens/formList/FormListScreen';
@@ -37,7 +36,6 @@ const ROUTES = [
   { name: 'PublicForm', component: PublicFormScreen },
 
   { name: 'FormFill', component: withDraftEditor(FormFillScreen) },
-  { name: 'TableRow', component: withDraftEditor(TableRowScreen) },
   { name: 'Review', component: withDraftEditor(ReviewScreen) },
   {
     name: 'AreaMap',

@@ -39,6 +39,7 @@ export function createMediaServices(services) {
     media: {
       ...createCaptureTracker({ drafts }),
       importCapture: createCaptureImporter({ fileSystem, mediaFiles, fileCleaner, logger }),
+      retainFiles: fileCleaner.retainFiles,
       loadUri: downloader.loadUri,
       findThumbnailUri: downloader.findThumbnailUri,
     },

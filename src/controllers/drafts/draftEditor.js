@@ -75,9 +75,9 @@ export function createDraftEditor({
       if (refusal || edits.length === 0) {
         return refusal;
       }
-      formState.writeEdits(edits);
+      const previousValues = formState.writeEdits(edits);
       autosave.recordChange();
-      editListeners.notifyListeners({ edits, origin });
+      editListeners.notifyListeners({ edits, origin, previousValues });
       stateListeners.notifyListeners();
       return null;
     },

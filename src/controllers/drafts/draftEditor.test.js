@@ -32,6 +32,17 @@ test('after validation a row reports the error of its cell', async () => {
   expect(editor.getError('keys.a')).toMatchObject({ fieldPath: 'keys.a.count' });
 });
 
+test('an edit of one row does not copy the others', async () => {
+  const table = { ...SINGLE_ROW_TABLE, maxCount: 2 };
+  const rows = { 'keys.a': { sortIndex: 0 }, 'keys.b': { sortIndex: 1 } };
+  const { editor } = await startAppWithDraft([table], rows);
+  const otherRow = editor.getValue('keys.b');
+
+  enterValues(editor, { 'keys.a.count': 3 });
+
+  expect(editor.getValue('keys.b')).toBe(otherRow);
+});
+
 test('an error disappears as soon as the field is answered', async () => {
   const { editor } = await startAppWithDraft([REQUIRED_TEXT]);
   await editor.validate();

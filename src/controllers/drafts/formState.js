@@ -2,6 +2,7 @@ import {
   applyEdits,
   buildOutline,
   canChangeOutline,
+  findField,
   findValueError,
   getValueAtPath,
   resolveFieldPath,
@@ -13,11 +14,31 @@ import { createFormControl } from 'react-hook-form';
 
 const getRootFieldId = fieldPath => splitFieldPath(fieldPath)[0];
 
+/**
+ * react-hook-form deep-copies and deep-compares a plain value on every change, but keeps a class
+ * instance by reference. In this one, an edit costs only its own row.
+ */
+class TableValue {
+  constructor(rows) {
+    this.rows = rows;
+  }
+}
+
+const unwrapValue = value => (value instanceof TableValue ? value.rows : value);
+
 /** Holds the values of an open form in react-hook-form, and derives its outline and errors. */
 export function createFormState({ form, listsById, initialValues }) {
+  const tableIds = form.fields.filter(({ type }) => type === 'table').map(({ id }) => id);
+
+  function unwrapValues(values) {
+    const wrappedIds = tableIds.filter(tableId => values[tableId] instanceof TableValue);
+    const entries = wrappedIds.map(tableId => [tableId, values[tableId].rows]);
+    return entries.length > 0 ? { ...values, ...Object.fromEntries(entries) } : values;
+  }
+
   // Most fields of a virtualised list are not mounted, so a resolver validates them all.
   function resolveValues(values) {
-    const details = validateResponse(form, values, { listsById });
+    const details = validateResponse(form, unwrapValues(values), { listsById });
     return {
       values,
       errors: details.length > 0 ? { response: { type: 'validate', details } } : {},
@@ -40,7 +61,7 @@ export function createFormState({ form, listsById, initialValues }) {
   const cachedErrorsByPath = new Map();
 
   function getValues() {
-    cachedValues ??= formControl.getValues();
+    cachedValues ??= unwrapValues(formControl.getValues());
     return cachedValues;
   }
 
@@ -49,25 +70,32 @@ export function createFormState({ form, listsById, initialValues }) {
     return cachedOutline;
   }
 
+  const getFieldValue = fieldId => unwrapValue(formControl.getValues(fieldId));
+
   function pickValues(fieldPaths) {
     const fieldIds = fieldPaths.map(getRootFieldId);
-    return Object.fromEntries(fieldIds.map(fieldId => [fieldId, formControl.getValues(fieldId)]));
+    return Object.fromEntries(fieldIds.map(fieldId => [fieldId, getFieldValue(fieldId)]));
   }
 
+  // Every mounted card calls this after each keystroke, so a top-level field skips the path parsing.
   function getValue(fieldPath) {
-    return getValueAtPath(form, pickValues([fieldPath]), fieldPath);
+    return findField(form.fields, fieldPath)
+      ? (getFieldValue(fieldPath) ?? null)
+      : getValueAtPath(form, pickValues([fieldPath]), fieldPath);
   }
 
+  /** Returns the previous values of the edited top-level fields. */
   function writeEdits(edits) {
     const previousValues = pickValues(edits.map(edit => edit.fieldPath));
     for (const [fieldId, value] of Object.entries(applyEdits(form, previousValues, edits))) {
-      formControl.setValue(fieldId, value);
+      formControl.setValue(fieldId, tableIds.includes(fieldId) ? new TableValue(value) : value);
       if (canChangeOutline(form, fieldId, previousValues[fieldId], value)) {
         cachedOutline = null;
       }
     }
     cachedValues = null;
     cachedErrorsByPath.clear();
+    return previousValues;
   }
 
   function findError(fieldPath) {

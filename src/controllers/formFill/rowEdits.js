@@ -1,5 +1,14 @@
-import { convertItemToEdits, getNextSortIndex, isAttachmentField } from '@constata/core';
+import {
+  convertItemToEdits,
+  getNextSortIndex,
+  isAttachmentField,
+  isValueFilled,
+} from '@constata/core';
 import uuid from 'react-native-uuid';
+
+export function isRowEmpty(row) {
+  return !Object.values(row.cells).some(isValueFilled);
+}
 
 function buildRowEdits(tableField, sortIndex, cells) {
   return convertItemToEdits(tableField, tableField.id, { id: uuid.v4(), sortIndex, cells });

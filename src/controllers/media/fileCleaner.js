@@ -6,6 +6,7 @@ export const FILE_DELETION_DELAY_MS = 30000;
 /** Deletes media files with their attachment, table row, draft or account. */
 export function createFileCleaner({ drafts, forms, mediaFiles, logger }) {
   const unattachedHashes = new Set();
+  const retainedHashLists = new Set();
   const timersByDraftId = new Map();
 
   async function deleteUnusedFiles(draftId) {
@@ -18,6 +19,7 @@ export function createFileCleaner({ drafts, forms, mediaFiles, logger }) {
       await editor.save();
       await mediaFiles.deleteUnusedFiles({ draftId }, () => [
         ...unattachedHashes,
+        ...[...retainedHashLists].flat(),
         ...listAttachments(editor.form, editor.getValues()).map(entry => entry.attachment.sha256),
       ]);
     } finally {
@@ -49,6 +51,15 @@ export function createFileCleaner({ drafts, forms, mediaFiles, logger }) {
   return {
     /** Protects a new file while the user is still asked to confirm the edit that attaches it. */
     keepUntilAttached: sha256 => unattachedHashes.add(sha256),
+
+    /** Protects the files with `hashes` until the returned function is called. */
+    retainFiles(draftId, hashes) {
+      retainedHashLists.add(hashes);
+      return () => {
+        retainedHashLists.delete(hashes);
+        scheduleDeletion(draftId);
+      };
+    },
 
     start: () =>
       drafts.listStoredDraftIds().then(mediaFiles.deleteStaleFiles).catch(logger.logError),

@@ -1,32 +1,25 @@
 import { getMaxItemCount } from '@constata/core';
-import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Button, InlineMessage, Text } from '../../components';
-import { useDraftEditor } from '../../hooks/useDraftEditor';
+import { useTranslation } from '../../hooks/useTranslation';
 import { makeStyles } from '../../theme/makeStyles';
-import { useRowActions } from './useRowActions';
+import { useAddRow } from './useAddRow';
 
 /** The head of a table. Its rows follow as separate items of the virtualised field list. */
 export function TableEditor({ field, value, isReadOnly, onEdits }) {
+  // No frame waits for the count: a new row opens its editor, and a deleted one is struck out.
+  const rowCount = useDeferredValue(value?.length ?? 0);
+  return (
+    <TableSummary field={field} rowCount={rowCount} isReadOnly={isReadOnly} onEdits={onEdits} />
+  );
+}
+
+const TableSummary = memo(({ field, rowCount, isReadOnly, onEdits }) => {
   const styles = useStyles();
   const { t } = useTranslation('fields');
-  const navigation = useNavigation();
-  const { draftId } = useDraftEditor();
-  const { addRow } = useRowActions(field, onEdits);
-
-  // No frame waits for the count: a new row opens its editor, and a deleted one shows a toast.
-  const rowCount = useDeferredValue(value?.length ?? 0);
+  const addRow = useAddRow(field, onEdits);
   const isFull = rowCount >= getMaxItemCount(field);
-
-  async function openNewRow() {
-    // After a double tap, the first new row is open already.
-    const fieldPath = navigation.isFocused() && (await addRow());
-    if (fieldPath) {
-      navigation.navigate('TableRow', { draftId, fieldPath, isNewRow: true });
-    }
-  }
 
   return (
     <>
@@ -41,14 +34,14 @@ export function TableEditor({ field, value, isReadOnly, onEdits }) {
             variant="tinted"
             isCompact
             isDisabled={isFull}
-            onPress={openNewRow}
+            onPress={addRow}
           />
         )}
       </View>
       {isFull && !isReadOnly && <InlineMessage tone="neutral" message={t('table.full')} />}
     </>
   );
-}
+});
 
 const useStyles = makeStyles(({ spacing }) => ({
   summary: {

@@ -1,6 +1,6 @@
 import { LIMITS } from '@constata/core';
 import { screen } from '@testing-library/react-native';
-import { getButton, pressButton } from '../../../dev/testing/buttons';
+import { getButton, pressButton, queryButton } from '../../../dev/testing/buttons';
 import { buildRows } from '../../../dev/testing/formBuilders';
 import { applyRemoteEdit, loadValues, renderFormFill } from '../../../dev/testing/formFillHarness';
 
@@ -45,6 +45,23 @@ test('a new row that is left empty is removed', async () => {
   expect(getCellsOfRows()).toEqual([CELLAR]);
 });
 
+test('Back closes the row editor and stays in the form', async () => {
+  await renderTable([CELLAR]);
+  await pressButton('Cellar');
+
+  await pressButton('Back');
+
+  expect(getButton('Add row')).toBeOnTheScreen();
+});
+
+test('the form is hidden from screen readers while a row is open', async () => {
+  await renderTable([CELLAR]);
+
+  await pressButton('Cellar');
+
+  expect(queryButton('Submit')).toBeNull();
+});
+
 test('Add another continues with the next row', async () => {
   const { typeInCell, getCellsOfRows } = await renderTable([CELLAR]);
   await pressButton('Cellar');
@@ -80,6 +97,28 @@ test('Undo restores a deleted row at its index', async () => {
   await pressButton('Undo');
 
   expect(getCellsOfRows()).toEqual([CELLAR, ATTIC]);
+});
+
+test('the first of two deleted rows can still be restored', async () => {
+  const { user, getCellsOfRows } = await renderTable([CELLAR, ATTIC]);
+  await pressButton('Delete row: Cellar');
+  await pressButton('Delete row: Attic');
+
+  await user.press(screen.getAllByRole('button', { name: 'Undo' })[0]);
+
+  expect(getCellsOfRows()).toEqual([CELLAR]);
+});
+
+test('the card of a deleted row is gone after the user has left the section', async () => {
+  await renderTable([CELLAR, ATTIC]);
+  await pressButton('Delete row: Cellar');
+  expect(getButton('Deleted: Cellar')).toBeDisabled();
+
+  await pressButton('Review answers');
+  await pressButton('Back');
+
+  expect(await screen.findByTestId('row-keys.row1')).toBeOnTheScreen();
+  expect(screen.queryByTestId('row-keys.row0')).toBeNull();
 });
 
 test('a duplicate follows its original', async () => {

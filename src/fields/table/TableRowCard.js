@@ -1,12 +1,13 @@
 import { formatValue, isValueFilled, localizeText, resolveFieldPath } from '@constata/core';
-import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useContext, useDeferredValue } from 'react';
 import { View } from 'react-native';
-import { Badge, Card, InlineMessage, Text, Touchable } from '../../components';
+import { Badge, Card, Icon, InlineMessage, Text, Touchable } from '../../components';
+import { DeletedRowsContext } from '../../contexts/DeletedRowsContext';
+import { RowEditorContext } from '../../contexts/RowEditorContext';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useIsDraftReadOnly } from '../../hooks/useDraftProperty';
 import { useEditorState } from '../../hooks/useEditorState';
+import { useTranslation } from '../../hooks/useTranslation';
 import { makeStyles } from '../../theme/makeStyles';
 import { getRowState } from './getRowState';
 import { RowButtons } from './RowButtons';
@@ -31,20 +32,22 @@ function RowNumberBadge({ rowPath }) {
   return <Badge testID={`rowNumber-${rowNumber}`} label={String(rowNumber)} />;
 }
 
-function getRowContent(editor, rowPath) {
-  const { tableField, row, columns } = getRowState(editor, rowPath);
-  return { tableField, row, columns };
+function useRowContent(rowPath) {
+  const { findRow } = useContext(DeletedRowsContext);
+  return useEditorState(editor => {
+    const { rowNumber, ...content } = getRowState(editor, rowPath, findRow(rowPath));
+    return { ...content, errorPath: editor.getError(rowPath)?.fieldPath };
+  });
 }
 
 /** The summary of the table row at `fieldPath`. It opens the row editor. */
 export function TableRowCard({ fieldPath, onEdits }) {
   const styles = useStyles();
   const { t, i18n } = useTranslation('fields');
-  const navigation = useNavigation();
-  const { draftId, form, listsById } = useDraftEditor();
+  const { openRow } = useContext(RowEditorContext);
+  const { form, listsById } = useDraftEditor();
   const isReadOnly = useIsDraftReadOnly();
-  const { tableField, row, columns } = useEditorState(editor => getRowContent(editor, fieldPath));
-  const errorPath = useEditorState(editor => editor.getError(fieldPath)?.fieldPath);
+  const { tableField, row, columns, isDeleted, errorPath } = useRowContent(fieldPath);
   if (!row) {
     return null;
   }
@@ -54,30 +57,37 @@ export function TableRowCard({ fieldPath, onEdits }) {
   const shownTitle = title || t('table.emptyRow');
   const errorLabel =
     errorPath && localizeText(resolveFieldPath(form, errorPath).field.label, language);
-  const openRow = () =>
-    navigation.navigate('TableRow', { draftId, fieldPath, focusFieldPath: errorPath });
 
   return (
     <Card
       testID={`row-${fieldPath}`}
       isPadded={false}
       hasError={Boolean(errorPath)}
-      style={styles.card}
+      style={[styles.card, isDeleted && styles.deletedCard]}
     >
-      <Touchable style={styles.summary} onPress={openRow}>
+      <Touchable
+        aria-label={isDeleted ? t('table.deletedRow', { title: shownTitle }) : undefined}
+        isDisabled={isDeleted}
+        style={styles.summary}
+        onPress={() => openRow({ rowPath: fieldPath, highlightedPath: errorPath })}
+      >
         <View style={[styles.titleRow, !isReadOnly && styles.besideActions]}>
-          <RowNumberBadge key={fieldPath} rowPath={fieldPath} />
+          {isDeleted ? (
+            <Icon name="trash" size={18} color="secondaryText" style={styles.deletedIcon} />
+          ) : (
+            <RowNumberBadge key={fieldPath} rowPath={fieldPath} />
+          )}
           <Text
             variant="label"
-            color={title ? 'text' : 'secondaryText'}
+            color={title && !isDeleted ? 'text' : 'secondaryText'}
             numberOfLines={2}
-            style={styles.title}
+            style={[styles.title, isDeleted && styles.deletedText]}
           >
             {shownTitle}
           </Text>
         </View>
         {Boolean(details) && (
-          <Text variant="secondary" numberOfLines={3}>
+          <Text variant="secondary" numberOfLines={3} style={isDeleted && styles.deletedText}>
             {details}
           </Text>
         )}
@@ -86,16 +96,30 @@ export function TableRowCard({ fieldPath, onEdits }) {
         )}
       </Touchable>
       {!isReadOnly && (
-        <RowButtons tableField={tableField} rowId={row.id} title={shownTitle} onEdits={onEdits} />
+        <RowButtons
+          tableField={tableField}
+          row={row}
+          title={shownTitle}
+          isDeleted={isDeleted}
+          onEdits={onEdits}
+        />
       )}
     </Card>
   );
 }
 
-const useStyles = makeStyles(({ radii, sizes, spacing }) => ({
+const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
   card: { marginLeft: spacing.md, borderRadius: radii.button },
-  summary: { gap: 6, padding: spacing.md },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // A deleted row is disabled, but stays readable.
+  summary: { gap: 6, padding: spacing.md, opacity: 1 },
+  titleRow: { minHeight: 24, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   besideActions: { marginRight: 2 * sizes.touchTarget - spacing.md },
   title: { flex: 1 },
+  deletedCard: {
+    backgroundColor: colors.background,
+    borderStyle: 'dashed',
+    borderColor: colors.strongBorder,
+  },
+  deletedIcon: { paddingHorizontal: 3 },
+  deletedText: { textDecorationLine: 'line-through' },
 }));

@@ -1,9 +1,9 @@
 import { useLayoutEffect, useRef, useState } from 'react';
-import { TextField } from '../../components';
+import { InputBox } from '../../components';
 import { mapCursorIndex } from './mapCursorIndex';
 
 /**
- * A TextField whose cursor stays at its character when another participant changes `value`.
+ * An InputBox whose cursor stays at its character when another participant changes `value`.
  * `formatText` reformats typed text, again without moving the cursor.
  */
 export function AnswerInput({ value, formatText, onChangeText, onBlur, ...props }) {
@@ -66,7 +66,7 @@ export function AnswerInput({ value, formatText, onChangeText, onBlur, ...props 
   }
 
   return (
-    <TextField
+    <InputBox
       value={value}
       selection={restoredSelection}
       onChange={recordTypedCursor}

@@ -1,15 +1,17 @@
 import { formatNumber, LIMITS } from '@constata/core';
-import { useTranslation } from 'react-i18next';
+import { Text } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AnswerInput } from './AnswerInput';
 
 const COUNTER_THRESHOLD = 0.9 * LIMITS.textLength;
 
 function LengthCounter({ length }) {
   const { t } = useTranslation('fields');
-  return t('text.counter', {
-    length: formatNumber(length),
-    limit: formatNumber(LIMITS.textLength),
-  });
+  return (
+    <Text variant="caption">
+      {t('text.counter', { length: formatNumber(length), limit: formatNumber(LIMITS.textLength) })}
+    </Text>
+  );
 }
 
 export function TextEditor({
@@ -23,20 +25,21 @@ export function TextEditor({
   onBlur,
 }) {
   const text = value ?? '';
-  const counter = text.length >= COUNTER_THRESHOLD && <LengthCounter length={text.length} />;
 
   return (
-    <AnswerInput
-      aria-label={label}
-      value={text}
-      hint={counter}
-      multiline={Boolean(field.isMultiline)}
-      enterKeyHint={field.isMultiline ? 'enter' : 'done'}
-      isReadOnly={isReadOnly}
-      hasError={hasError}
-      onChangeText={nextText => onChange(nextText === '' ? null : nextText)}
-      onFocus={onFocus}
-      onBlur={onBlur}
-    />
+    <>
+      <AnswerInput
+        aria-label={label}
+        value={text}
+        multiline={Boolean(field.isMultiline)}
+        enterKeyHint={field.isMultiline ? 'enter' : 'done'}
+        isReadOnly={isReadOnly}
+        hasError={hasError}
+        onChangeText={nextText => onChange(nextText === '' ? null : nextText)}
+        onFocus={onFocus}
+        onBlur={onBlur}
+      />
+      {text.length >= COUNTER_THRESHOLD && <LengthCounter length={text.length} />}
+    </>
   );
 }

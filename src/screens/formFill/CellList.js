@@ -1,5 +1,6 @@
-import { useDeferredValue, useRef } from 'react';
+import { useRef } from 'react';
 import { Keyboard, View } from 'react-native';
+import { DeferredMount } from '../../components';
 import { FieldCard } from '../../fields/FieldCard';
 import { FieldErrorBoundary } from '../../fields/FieldErrorBoundary';
 import { makeStyles } from '../../theme/makeStyles';
@@ -16,9 +17,6 @@ export function CellList({ cellPaths, highlightedPath, onEdits }) {
   const styles = useStyles();
   const scrollViewRef = useRef(null);
   const hasScrolledRef = useRef(false);
-  // The screen starts to slide in with its first card, and the others are mounted meanwhile.
-  // Android would clamp a scroll to the height of that one card.
-  const cardCount = useDeferredValue(Infinity, highlightedPath ? Infinity : 1);
 
   function scrollToCard({ nativeEvent }) {
     if (!hasScrolledRef.current) {
@@ -27,6 +25,8 @@ export function CellList({ cellPaths, highlightedPath, onEdits }) {
     }
   }
 
+  // The editor starts to slide in with its first card, and the others are mounted meanwhile.
+  // Android would clamp a scroll to the height of that one card.
   return (
     <FieldScrollView
       ref={scrollViewRef}
@@ -35,14 +35,16 @@ export function CellList({ cellPaths, highlightedPath, onEdits }) {
       contentContainerStyle={styles.content}
       onScrollBeginDrag={Keyboard.dismiss}
     >
-      {cellPaths.slice(0, cardCount).map(cellPath => {
+      {cellPaths.map((cellPath, index) => {
         const isHighlighted = cellPath === highlightedPath;
         return (
-          <View key={cellPath} style={styles.item} onLayout={isHighlighted ? scrollToCard : null}>
-            <FieldErrorBoundary fieldPath={cellPath}>
-              <FieldCard fieldPath={cellPath} isHighlighted={isHighlighted} onEdits={onEdits} />
-            </FieldErrorBoundary>
-          </View>
+          <DeferredMount key={cellPath} isImmediate={index === 0 || Boolean(highlightedPath)}>
+            <View style={styles.item} onLayout={isHighlighted ? scrollToCard : null}>
+              <FieldErrorBoundary fieldPath={cellPath}>
+                <FieldCard fieldPath={cellPath} isHighlighted={isHighlighted} onEdits={onEdits} />
+              </FieldErrorBoundary>
+            </View>
+          </DeferredMount>
         );
       })}
     </FieldScrollView>

@@ -1,41 +1,23 @@
-import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Header } from '../../components';
 import { useLiveHeaderAction } from '../../components/live';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useCanSubmitDraft, useDraftProperty } from '../../hooks/useDraftProperty';
-import { useEditorState } from '../../hooks/useEditorState';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
+import { useTranslation } from '../../hooks/useTranslation';
+import { useSavedState } from './useSavedState';
 
-// Autosave also runs between keystrokes. Without this delay the status would flicker while typing.
-const SAVED_STATUS_DELAY_MS = 300;
-
-// Both texts change with every autosave. As components, they do so without the header's buttons.
+// As components, both texts change without rendering the header's buttons.
 function DraftTitle() {
   const localizeText = useLocalizeText();
   const { form } = useDraftEditor();
-  return useDraftProperty('title') || localizeText(form.title);
-}
-
-function useShownSaveStatus() {
-  const saveStatus = useEditorState(editor => editor.getSaveStatus());
-  const [delayedStatus, setDelayedStatus] = useState(saveStatus);
-  if (saveStatus !== 'saved' && saveStatus !== delayedStatus) {
-    setDelayedStatus(saveStatus);
-  }
-  useEffect(() => {
-    const timer = setTimeout(() => setDelayedStatus(saveStatus), SAVED_STATUS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [saveStatus]);
-  return delayedStatus;
+  return useSavedState().title || localizeText(form.title);
 }
 
 function SaveStatus() {
   const { t } = useTranslation('formFill');
-  const isStored = useDraftProperty('isStored');
-  const saveStatus = useShownSaveStatus();
-  const isUntouched = isStored === false && saveStatus === 'saved';
-  return isUntouched ? t('newDraft') : t(`saveStatus.${saveStatus}`);
+  const { status } = useSavedState();
+  const isUntouched = useDraftProperty('isStored') === false && status === 'saved';
+  return isUntouched ? t('newDraft') : t(`saveStatus.${status}`);
 }
 
 export function FormFillHeader({ isSubmitting, onSubmit }) {

@@ -9,6 +9,7 @@ import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { selectSubmission } from '../../store/submissionsSlice';
 import { ErrorCountNotice, SaveFailureNotice, SubmissionNotice } from './DraftNotices';
 import { FormFillHeader } from './FormFillHeader';
+import { RowEditorHost } from './RowEditorHost';
 import { SectionActions } from './SectionActions';
 import { SectionFields } from './SectionFields';
 import { SectionTabs } from './SectionTabs';
@@ -20,7 +21,15 @@ import { VersionChangeNotice } from './VersionChangeNotice';
  * Route params: `draftId`, and optionally the `focusFieldPath` of a field or cell to show, or
  * `isSubmitRequested`.
  */
-export function FormFillScreen({ navigation, route }) {
+export function FormFillScreen(props) {
+  return (
+    <RowEditorHost>
+      <FormContent {...props} />
+    </RowEditorHost>
+  );
+}
+
+function FormContent({ navigation, route }) {
   const { draftId, focusFieldPath, isSubmitRequested } = route.params;
   const { principal } = useDraftEditor();
   const { sectionId, scrollTarget, showSection, showField } = useSectionNavigation();

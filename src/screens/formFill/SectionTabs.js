@@ -1,10 +1,10 @@
-import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Chip, ProgressBar, Text } from '../../components';
 import { summarizeSections } from '../../controllers/formFill/summarizeSections';
 import { useEditorState } from '../../hooks/useEditorState';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
+import { useTranslation } from '../../hooks/useTranslation';
 import { makeStyles } from '../../theme/makeStyles';
 import { TabStrip } from './TabStrip';
 
@@ -31,10 +31,15 @@ const SectionTab = memo(
 );
 
 /** One tab per visible section, above the form's progress. */
-export function SectionTabs({ sectionId, errorPaths, onSelect }) {
+export function SectionTabs(props) {
+  // An answer is painted before the counts that it changes.
+  const outline = useDeferredValue(useEditorState(editor => editor.getOutline()));
+  return <OutlineTabs outline={outline} {...props} />;
+}
+
+const OutlineTabs = memo(({ outline, sectionId, errorPaths, onSelect }) => {
   const styles = useStyles();
   const { t } = useTranslation('formList');
-  const outline = useEditorState(editor => editor.getOutline());
   const sections = summarizeSections(outline, errorPaths);
   const { progress } = outline;
 
@@ -74,7 +79,7 @@ export function SectionTabs({ sectionId, errorPaths, onSelect }) {
       <ProgressBar percent={progress} style={styles.progress} />
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, spacing }) => ({
   bar: { backgroundColor: colors.card },

@@ -1,7 +1,7 @@
 import { getSections, joinFieldPath, resolveFieldPath } from '@constata/core';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { RowEditorContext } from '../../contexts/RowEditorContext';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useEditorState } from '../../hooks/useEditorState';
 
@@ -24,7 +24,7 @@ function findVisibleSectionId(editor, sectionId) {
 /** Holds which section Form Fill shows, and the card in it to scroll to. */
 export function useSectionNavigation() {
   const editor = useDraftEditor();
-  const navigation = useNavigation();
+  const { openRow, closeRow } = useContext(RowEditorContext);
   const [position, setPosition] = useState({});
   const sectionId = useEditorState(() => findVisibleSectionId(editor, position.sectionId));
 
@@ -41,12 +41,9 @@ export function useSectionNavigation() {
     const cardPath = shownRowId ? joinFieldPath(rootField.id, shownRowId) : rootField.id;
     setPosition({ sectionId: section.id, scrollTarget: { fieldPath: cardPath } });
     if (rowId) {
-      const focusFieldPath = joinFieldPath(cardPath, field.id);
-      navigation.navigate('TableRow', {
-        draftId: editor.draftId,
-        fieldPath: cardPath,
-        focusFieldPath,
-      });
+      openRow({ rowPath: cardPath, highlightedPath: joinFieldPath(cardPath, field.id) });
+    } else {
+      closeRow();
     }
   }
 

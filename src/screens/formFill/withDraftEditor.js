@@ -1,9 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useState } from 'react';
-import { DraftEditorContext } from '../../contexts/DraftEditorContext';
+import { useEffect, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
-import { createListenerSet } from '../../utils/createListenerSet';
 import { OpeningScreen } from './OpeningScreen';
+import { PausableEditorProvider } from './PausableEditorProvider';
 
 /** Wraps a screen whose route has a `draftId`, so that it renders with that draft's editor open. */
 export function withDraftEditor(DraftScreen) {
@@ -49,29 +47,10 @@ function useOpenedEditor(draftId) {
   return { ...result, retryOpening };
 }
 
-/** Provides `editor` with a `subscribe` that is silent while another screen covers this one. */
-function FocusedEditorProvider({ editor, children }) {
-  const [listeners] = useState(createListenerSet);
-  // A spread would evaluate the editor's getters only once.
-  const value = useMemo(
-    () => Object.create(editor, { subscribe: { value: listeners.addListener } }),
-    [editor, listeners],
-  );
-
-  useFocusEffect(
-    useCallback(() => {
-      listeners.notifyListeners();
-      return editor.subscribe(listeners.notifyListeners);
-    }, [editor, listeners]),
-  );
-
-  return <DraftEditorContext value={value}>{children}</DraftEditorContext>;
-}
-
 function DraftEditorProvider({ draftId, children }) {
   const { editor, error, retryOpening } = useOpenedEditor(draftId);
   return editor ? (
-    <FocusedEditorProvider editor={editor}>{children}</FocusedEditorProvider>
+    <PausableEditorProvider editor={editor}>{children}</PausableEditorProvider>
   ) : (
     <OpeningScreen draftId={draftId} error={error} onRetry={retryOpening} />
   );

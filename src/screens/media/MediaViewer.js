@@ -1,10 +1,10 @@
 import { MAX_CAPTION_LENGTH } from '@constata/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, IconButton, Text, TextField } from '../../components';
+import { EmptyState, IconButton, InputBox, Text } from '../../components';
 import { AnnotatedPhoto } from '../../components/media/AnnotatedPhoto';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AttachmentLoader } from './AttachmentLoader';
 import { DarkScreen } from './DarkScreen';
 import { ZoomableView } from './ZoomableView';
@@ -128,7 +128,7 @@ function Caption({ attachment, onChange }) {
     );
   }
   return (
-    <TextField
+    <InputBox
       aria-label={t('viewer.caption')}
       placeholder={t('viewer.caption')}
       icon="create-outline"
