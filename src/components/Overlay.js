@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { SlideInRight, SlideOutRight } from 'react-native-reanimated';
 import { tokens } from '../theme/tokens';
@@ -33,19 +33,22 @@ export function Overlay({ label, onClose, children }) {
       aria-modal
       aria-label={label}
       collapsable={false}
+      onAccessibilityEscape={onClose}
       style={StyleSheet.absoluteFill}
     >
       <Animated.View entering={ENTERING_ANIMATION} exiting={EXITING_ANIMATION} style={styles.panel}>
         {children}
-        <DeferredMount>
-          <BackSwipeEdge onSwipe={onClose} />
-        </DeferredMount>
+        {Platform.OS !== 'android' && (
+          <DeferredMount>
+            <BackSwipeEdge onSwipe={onClose} />
+          </DeferredMount>
+        )}
       </Animated.View>
     </View>
   );
 }
 
-/** Replaces the stack's gesture, which would drag the covered screen away too. */
+/** Replaces the stack's gesture, which would drag the covered screen away. Android has its own. */
 function BackSwipeEdge({ onSwipe }) {
   const navigation = useNavigation();
   useEffect(() => {

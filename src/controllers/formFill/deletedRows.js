@@ -1,4 +1,11 @@
-import { compareItems, getValueAtPath, listAttachments, resolveFieldPath } from '@constata/core';
+import {
+  applyEdits,
+  compareItems,
+  getEnclosingRowPath,
+  getValueAtPath,
+  listAttachments,
+  resolveFieldPath,
+} from '@constata/core';
 import { isRowEmpty } from './rowEdits';
 
 /** Retains the table rows that the user deletes in `editor`, with their files, for Undo. */
@@ -6,7 +13,8 @@ export function createDeletedRows({ editor, retainFiles }) {
   const { draftId, form } = editor;
   const entriesByRowPath = new Map();
 
-  function retainRow(rowPath, tableId, row) {
+  function retainRow(rowPath, row) {
+    const tableId = resolveFieldPath(form, rowPath).field.id;
     const attachments = listAttachments(form, { [tableId]: [row] });
     const hashes = attachments.map(({ attachment }) => attachment.sha256);
     entriesByRowPath.set(rowPath, { tableId, row, releaseFiles: retainFiles(draftId, hashes) });
@@ -17,16 +25,32 @@ export function createDeletedRows({ editor, retainFiles }) {
     entriesByRowPath.delete(rowPath);
   }
 
-  function recordEdits({ edits, origin, previousValues }) {
-    for (const { fieldPath, value } of edits) {
-      if (value !== null) {
-        releaseRow(fieldPath);
-      } else if (origin === 'user') {
-        const { field } = resolveFieldPath(form, fieldPath);
-        const row = field.type === 'table' && getValueAtPath(form, previousValues, fieldPath);
-        if (row && !isRowEmpty(row)) {
-          retainRow(fieldPath, field.id, row);
-        }
+  // A photo or position can arrive after its row was deleted.
+  function recordCellEdit(edit) {
+    const rowPath = getEnclosingRowPath(form, edit.fieldPath);
+    if (entriesByRowPath.has(rowPath)) {
+      const { tableId, row } = entriesByRowPath.get(rowPath);
+      const [nextRow] = applyEdits(form, { [tableId]: [row] }, [edit])[tableId];
+      releaseRow(rowPath);
+      retainRow(rowPath, nextRow);
+    }
+  }
+
+  function recordRowEdit({ fieldPath, value }, { origin, previousValues }) {
+    const previousRow = getValueAtPath(form, previousValues, fieldPath);
+    if (value !== null) {
+      releaseRow(fieldPath);
+    } else if (origin === 'user' && previousRow && !isRowEmpty(previousRow)) {
+      retainRow(fieldPath, previousRow);
+    }
+  }
+
+  function recordEdits(event) {
+    for (const edit of event.edits) {
+      if (resolveFieldPath(form, edit.fieldPath).field.type === 'table') {
+        recordRowEdit(edit, event);
+      } else {
+        recordCellEdit(edit);
       }
     }
   }

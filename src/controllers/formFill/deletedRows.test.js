@@ -54,6 +54,14 @@ test('a deleted row that another participant restores is listed once', () => {
   expect(listRowIds()).toEqual(['empty', 'hall']);
 });
 
+test('a photo that arrives after the deletion joins the retained row', async () => {
+  enterValues(editor, { 'defects.hall': null });
+
+  await attachCapture(app, editor, 'defects.hall.photos.a');
+
+  expect(deletedRows.findRow('defects.hall').cells.photos).toHaveLength(1);
+});
+
 test('the file of a retained row outlasts the deletion delay', async () => {
   const photo = await attachCapture(app, editor, 'defects.hall.photos.a');
 

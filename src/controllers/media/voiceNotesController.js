@@ -69,5 +69,5 @@ export function createVoiceNotesController({ audioRecorder, audioPlayer, appStat
     await currentPlayback?.seek(positionMs);
   }
 
-  return { recordNote, playNote, seekPlayback };
+  return { recordNote, playNote, seekPlayback, stopAudio: () => stopCurrentTask?.() };
 }

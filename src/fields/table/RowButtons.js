@@ -1,8 +1,9 @@
 import { convertItemToEdits, joinFieldPath } from '@constata/core';
+import { useContext } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Button, IconButton, showToast } from '../../components';
+import { TableRowsContext } from '../../contexts/TableRowsContext';
 import { buildDuplicateRowEdits } from '../../controllers/formFill/rowEdits';
-import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslation } from '../../hooks/useTranslation';
 
@@ -24,10 +25,11 @@ function UndoButton(props) {
 /** Duplicate and Delete for `row`, whose card shows `title`; Undo once it `isDeleted`. */
 export function RowButtons({ tableField, row, title, isDeleted, onEdits }) {
   const { t } = useTranslation('fields');
-  const editor = useDraftEditor();
+  const { deletedRows } = useContext(TableRowsContext);
 
   async function duplicateRow() {
-    if (await onEdits(buildDuplicateRowEdits(tableField, editor.getValue(tableField.id), row.id))) {
+    const rows = deletedRows.listAllRows(tableField.id);
+    if (await onEdits(buildDuplicateRowEdits(tableField, rows, row.id))) {
       showToast({ message: t('table.rowDuplicated') });
     }
   }

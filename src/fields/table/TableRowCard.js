@@ -2,8 +2,7 @@ import { formatValue, isValueFilled, localizeText, resolveFieldPath } from '@con
 import { useContext, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Badge, Card, Icon, InlineMessage, Text, Touchable } from '../../components';
-import { DeletedRowsContext } from '../../contexts/DeletedRowsContext';
-import { RowEditorContext } from '../../contexts/RowEditorContext';
+import { TableRowsContext } from '../../contexts/TableRowsContext';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useIsDraftReadOnly } from '../../hooks/useDraftProperty';
 import { useEditorState } from '../../hooks/useEditorState';
@@ -33,7 +32,7 @@ function RowNumberBadge({ rowPath }) {
 }
 
 function useRowContent(rowPath) {
-  const { findRow } = useContext(DeletedRowsContext);
+  const { findRow } = useContext(TableRowsContext).deletedRows;
   return useEditorState(editor => {
     const { rowNumber, ...content } = getRowState(editor, rowPath, findRow(rowPath));
     return { ...content, errorPath: editor.getError(rowPath)?.fieldPath };
@@ -44,7 +43,7 @@ function useRowContent(rowPath) {
 export function TableRowCard({ fieldPath, onEdits }) {
   const styles = useStyles();
   const { t, i18n } = useTranslation('fields');
-  const { openRow } = useContext(RowEditorContext);
+  const { openRow } = useContext(TableRowsContext);
   const { form, listsById } = useDraftEditor();
   const isReadOnly = useIsDraftReadOnly();
   const { tableField, row, columns, isDeleted, errorPath } = useRowContent(fieldPath);

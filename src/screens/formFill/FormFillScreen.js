@@ -9,10 +9,10 @@ import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { selectSubmission } from '../../store/submissionsSlice';
 import { ErrorCountNotice, SaveFailureNotice, SubmissionNotice } from './DraftNotices';
 import { FormFillHeader } from './FormFillHeader';
-import { RowEditorHost } from './RowEditorHost';
 import { SectionActions } from './SectionActions';
 import { SectionFields } from './SectionFields';
 import { SectionTabs } from './SectionTabs';
+import { TableRowsProvider } from './TableRowsProvider';
 import { useSectionNavigation } from './useSectionNavigation';
 import { useSubmit } from './useSubmit';
 import { VersionChangeNotice } from './VersionChangeNotice';
@@ -23,9 +23,9 @@ import { VersionChangeNotice } from './VersionChangeNotice';
  */
 export function FormFillScreen(props) {
   return (
-    <RowEditorHost>
+    <TableRowsProvider>
       <FormContent {...props} />
-    </RowEditorHost>
+    </TableRowsProvider>
   );
 }
 

@@ -3,7 +3,7 @@ import { useContext, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, DeferredMount, EmptyState, Header, Screen } from '../../components';
 import { ExpiryNotice, LiveBar } from '../../components/live';
-import { RowEditorContext } from '../../contexts/RowEditorContext';
+import { TableRowsContext } from '../../contexts/TableRowsContext';
 import { isRowEmpty } from '../../controllers/formFill/rowEdits';
 import { getRowState } from '../../fields/table/getRowState';
 import { useAddRow } from '../../fields/table/useAddRow';
@@ -33,7 +33,7 @@ export function RowEditor({ rowPath, highlightedPath, isNewRow }) {
   const localizeText = useLocalizeText();
   const { media } = useServices();
   const editor = useDraftEditor();
-  const { closeRow } = useContext(RowEditorContext);
+  const { closeRow } = useContext(TableRowsContext);
   const isReadOnly = useIsDraftReadOnly();
   const { tableField, rowNumber, columns, isDeleted, isEmpty } = useEditorState(() =>
     getRowLayout(editor, rowPath),

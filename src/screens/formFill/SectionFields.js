@@ -1,11 +1,8 @@
 import { joinFieldPath } from '@constata/core';
 import { useFocusEffect } from '@react-navigation/native';
-import { useState } from 'react';
-import { DeletedRowsContext } from '../../contexts/DeletedRowsContext';
-import { createDeletedRows } from '../../controllers/formFill/deletedRows';
-import { useDraftEditor } from '../../hooks/useDraftEditor';
+import { useContext } from 'react';
+import { TableRowsContext } from '../../contexts/TableRowsContext';
 import { useEditorState } from '../../hooks/useEditorState';
-import { useServices } from '../../hooks/useServices';
 import { FieldList } from './FieldList';
 import { getSectionFields } from './useSectionNavigation';
 
@@ -21,17 +18,10 @@ function listCardPaths(fields, deletedRows) {
  * until the user leaves the section, so that no other row moves under a second tap.
  */
 export function SectionFields({ sectionId, scrollTarget }) {
-  const editor = useDraftEditor();
-  const { retainFiles } = useServices().media;
-  const [deletedRows] = useState(() => createDeletedRows({ editor, retainFiles }));
+  const { deletedRows } = useContext(TableRowsContext);
   useFocusEffect(deletedRows.startRecording);
-  const fieldPaths = useEditorState(() =>
+  const fieldPaths = useEditorState(editor =>
     listCardPaths(getSectionFields(editor, sectionId), deletedRows),
   );
-
-  return (
-    <DeletedRowsContext value={deletedRows}>
-      <FieldList fieldPaths={fieldPaths} scrollTarget={scrollTarget} />
-    </DeletedRowsContext>
-  );
+  return <FieldList fieldPaths={fieldPaths} scrollTarget={scrollTarget} />;
 }

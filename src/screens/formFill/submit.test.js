@@ -23,6 +23,16 @@ async function renderQueuedDraft() {
   return restartedApp;
 }
 
+/** Returns the function that ends the capture. */
+function startPendingCapture({ media }, { draftId }) {
+  let finishCapture;
+  const capture = new Promise(resolve => {
+    finishCapture = resolve;
+  });
+  media.trackCapture(draftId, () => capture);
+  return finishCapture;
+}
+
 describe('Submit', () => {
   test('sends the answers and shows the confirmation', async () => {
     const { instance } = await renderFilledForm();
@@ -97,6 +107,21 @@ describe('Submit', () => {
     await act(async () => finishCaptures());
 
     expect(await screen.findByRole('heading', { name: 'Drafts' })).toBeOnTheScreen();
+    expect(services.drafts.getDraft(editor.draftId).status).toBe('editing');
+  });
+
+  test('is abandoned if the user opens a row while captures are pending', async () => {
+    const { services, editor } = await renderFormFill([
+      { id: 'rows', type: 'table', columns: [SITE_FIELD] },
+    ]);
+    loadValues(editor, { rows: buildRows([{ site: 'Letzigraben' }]) });
+    const finishCaptures = startPendingCapture(services, editor);
+    await pressButton('Submit');
+    await pressButton('Letzigraben');
+
+    await act(async () => finishCaptures());
+    await pressButton('Done');
+
     expect(services.drafts.getDraft(editor.draftId).status).toBe('editing');
   });
 

@@ -1,7 +1,7 @@
 import { getSections, joinFieldPath, resolveFieldPath } from '@constata/core';
 import { useContext, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { RowEditorContext } from '../../contexts/RowEditorContext';
+import { TableRowsContext } from '../../contexts/TableRowsContext';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useEditorState } from '../../hooks/useEditorState';
 
@@ -24,7 +24,7 @@ function findVisibleSectionId(editor, sectionId) {
 /** Holds which section Form Fill shows, and the card in it to scroll to. */
 export function useSectionNavigation() {
   const editor = useDraftEditor();
-  const { openRow, closeRow } = useContext(RowEditorContext);
+  const { openRow, closeRow } = useContext(TableRowsContext);
   const [position, setPosition] = useState({});
   const sectionId = useEditorState(() => findVisibleSectionId(editor, position.sectionId));
 

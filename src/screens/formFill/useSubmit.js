@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useContext, useState } from 'react';
 import { useLiveSubmitConfirmation } from '../../components/live';
+import { TableRowsContext } from '../../contexts/TableRowsContext';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useServices } from '../../hooks/useServices';
 import { useStorageErrorHandler } from './useStorageErrorHandler';
@@ -13,6 +13,7 @@ export function useSubmit(showField) {
   const { media, submissions } = useServices();
   const handleStorageError = useStorageErrorHandler();
   const { draftId } = useDraftEditor();
+  const { closeRow, isRowOpen } = useContext(TableRowsContext);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const { errorPaths, validateDraft } = useValidation();
   const confirmLiveSubmit = useLiveSubmitConfirmation(draftId);
@@ -20,8 +21,8 @@ export function useSubmit(showField) {
   async function validateAndQueue() {
     await media.waitForCaptures(draftId);
     const [firstErrorPath] = await validateDraft();
-    // The user may have left the form while a photo was still being processed.
-    if (!navigation.isFocused()) {
+    // The user may have left the form or opened a row while a photo was still being processed.
+    if (!navigation.isFocused() || isRowOpen()) {
       return;
     }
     if (firstErrorPath) {
@@ -33,7 +34,8 @@ export function useSubmit(showField) {
   }
 
   async function submitDraft() {
-    Keyboard.dismiss();
+    // Also dismisses the keyboard.
+    closeRow();
     setIsSubmitting(true);
     await validateAndQueue().catch(handleStorageError);
     setIsSubmitting(false);
