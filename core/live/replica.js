@@ -1,4 +1,4 @@
-import { applyEdits, getNextSortIndex, resolveFieldPath } from '../forms/index.js';
+import { applyEdits, getNextSortIndex, getValueAtPath, resolveFieldPath } from '../forms/index.js';
 import { areValuesEqual, getDraftEdits, getEnclosingRowPath } from './draftEdits.js';
 import { compareEdits } from './editDocuments.js';
 import { createEditLog, listEnclosingPaths } from './editLog.js';
@@ -83,8 +83,17 @@ export function createReplica({ form, editorId, deviceId, clock, outbox = [] }) 
         !areValuesEqual(value, getSharedValue(form, previousValues, fieldPath));
       const isWithheld = ({ fieldPath }) =>
         !editLog.getWinningEdit(fieldPath) && !isPathVisible(form, values, fieldPath);
+      // Undo restores a row's cells as they were, but the session may have newer ones.
+      const isRestoredCell = ({ fieldPath }) => {
+        const rowPath = getEnclosingRowPath(form, fieldPath);
+        return (
+          rowPath &&
+          !getValueAtPath(form, previousValues, rowPath) &&
+          editLog.getWinningEdit(fieldPath)
+        );
+      };
       const edits = listSharedEdits(form, values, fieldPaths).filter(
-        edit => hasChanged(edit) && !isWithheld(edit),
+        edit => hasChanged(edit) && !isWithheld(edit) && !isRestoredCell(edit),
       );
       return queueEdits(edits, clock.createTimestamp());
     },

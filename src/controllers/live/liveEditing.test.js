@@ -11,6 +11,39 @@ installFakeTimers();
 const listWrittenValues = phone =>
   phone.adapters.sessionChannels.writtenBatches.flat().map(edit => edit.value);
 
+describe('undoing the deletion of a row', () => {
+  const ROW = { 'keys.A': { sortIndex: 0 }, 'keys.A.name': 'Cellar' };
+
+  test('restores its cells on the other phone', async () => {
+    const { host, guest } = await startTwoPhones(ROW);
+    host.enterValues({ 'keys.A': null });
+    await advanceTime();
+
+    host.enterValues(ROW);
+    await advanceTime();
+
+    expect(guest.editor.getValue('keys.A.name')).toBe('Cellar');
+  });
+
+  test('keeps an answer that arrived after the deletion', async () => {
+    const { host, guest } = await startTwoPhones(ROW);
+    guest.setOnline(false);
+    guest.enterValues({ 'keys.A.name': 'Attic' });
+    host.enterValues({ 'keys.A': null });
+    await advanceTime();
+    guest.setOnline(true);
+    await advanceTime();
+
+    host.enterValues(ROW);
+    await advanceTime();
+
+    expect([host, guest].map(({ editor }) => editor.getValue('keys.A.name'))).toEqual([
+      'Attic',
+      'Attic',
+    ]);
+  });
+});
+
 describe('joining', () => {
   async function prepareGuest() {
     const host = await startHostPhone();
