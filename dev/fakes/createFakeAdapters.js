@@ -12,6 +12,7 @@ import {
 } from './deviceFakes.js';
 import { createFakeSessionChannels } from './live/createFakeSessionChannels.js';
 import { createFakeLocationAdapters } from './location/index.js';
+import { addStorageFaults } from './media/addStorageFaults.js';
 import { createFakeMediaAdapters } from './media/index.js';
 import { createFakeScannerAdapters } from './scanner/index.js';
 
@@ -37,10 +38,15 @@ function createProcessAdapters({ instance, isOnline, initialUrl }) {
   };
 }
 
+function createDiskAdapters(entries, fileSystem) {
+  const keyValueStorage = createFakeKeyValueStorage(entries);
+  return { keyValueStorage, fileSystem: addStorageFaults(fileSystem, keyValueStorage) };
+}
+
 /** Returns a fake of every adapter, and `network`, which injects faults into `fetch`. */
 export function createFakeAdapters({ language = 'en', ...processOptions }) {
+  const mediaAdapters = createFakeMediaAdapters();
   return {
-    keyValueStorage: createFakeKeyValueStorage(),
     secureStorage: createFakeKeyValueStorage(),
     authBrowser: createFakeAuthBrowser(),
     locale: { getPreferredLanguages: () => [language] },
@@ -50,7 +56,8 @@ export function createFakeAdapters({ language = 'en', ...processOptions }) {
     logger: createFakeLogger(),
     connection: FAKE_CONNECTION,
     ...createProcessAdapters(processOptions),
-    ...createFakeMediaAdapters(),
+    ...mediaAdapters,
+    ...createDiskAdapters(new Map(), mediaAdapters.fileSystem),
     ...createFakeLocationAdapters(),
     ...createFakeScannerAdapters(),
   };
@@ -60,7 +67,10 @@ export function createFakeAdapters({ language = 'en', ...processOptions }) {
 export function createRelaunchedAdapters(adapters, processOptions) {
   return {
     ...adapters,
-    keyValueStorage: createFakeKeyValueStorage(adapters.keyValueStorage.entries),
+    ...createDiskAdapters(
+      adapters.keyValueStorage.entries,
+      adapters.fileSystem.faultFreeFileSystem,
+    ),
     secureStorage: createFakeKeyValueStorage(adapters.secureStorage.entries),
     ...createProcessAdapters({ isOnline: adapters.connectivity.isOnline(), ...processOptions }),
   };

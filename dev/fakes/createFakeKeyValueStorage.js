@@ -7,22 +7,22 @@ export function createFakeKeyValueStorage(entries = new Map()) {
   let lastWriteNumber = Infinity;
   let isFull = false;
 
-  async function commitWrite(applyChange) {
+  async function commitWrite(applyChange, { needsSpace = false } = {}) {
     if (writeCount >= lastWriteNumber) {
       // A killed process never observes the result of a call.
       return new Promise(() => {});
     }
     writeCount += 1;
-    applyChange();
+    if (needsSpace && isFull) {
+      throw new Error('database or disk is full (code 13 SQLITE_FULL)');
+    }
+    return applyChange();
   }
 
   function setMany(valuesByKey) {
-    return commitWrite(() => {
-      if (isFull) {
-        throw new Error('database or disk is full (code 13 SQLITE_FULL)');
-      }
+    const setEntries = () =>
       Object.entries(valuesByKey).forEach(([key, value]) => entries.set(key, value));
-    });
+    return commitWrite(setEntries, { needsSpace: true });
   }
 
   function removeMany(keys) {
@@ -40,6 +40,7 @@ export function createFakeKeyValueStorage(entries = new Map()) {
     clear: () => removeMany([...entries.keys()]),
 
     entries,
+    commitWrite,
     getWriteCount: () => writeCount,
     /** While `nextIsFull` is true, setting a value rejects; removing one still succeeds. */
     setFull(nextIsFull) {

@@ -14,16 +14,38 @@ export const MEMBER_IDS = ['member-1', 'member-2'];
 
 // Longer than the autosave delay, so that faults also meet unsaved edits.
 const EDITOR_OPEN_DURATION_MS = 1000;
-const FORM = buildForm([
+const CORRUPT_TEXT = '{';
+const FIELDS = [
   { id: 'hostCount', type: 'number' },
   { id: 'guestCount', type: 'number' },
   { id: 'photos', type: 'photo' },
-]);
+];
+const REMOVABLE_FIELD = { id: 'removableCount', type: 'number' };
+
+/** Every second version lacks REMOVABLE_FIELD. */
+function buildFormVersion(version) {
+  return buildForm(version % 2 === 1 ? [...FIELDS, REMOVABLE_FIELD] : FIELDS, { version });
+}
+
+const FORM = buildFormVersion(1);
 
 /** Returns the answers in `values`, without what uploading changes. */
-export function summarizeValues({ hostCount, guestCount, photos }) {
+export function summarizeValues({ hostCount, guestCount, removableCount, photos }) {
   const hashes = (photos ?? []).map(photo => photo.sha256).sort();
-  return { hostCount: hostCount ?? 0, guestCount: guestCount ?? 0, hashes };
+  return {
+    hostCount: hostCount ?? 0,
+    guestCount: guestCount ?? 0,
+    removableCount: removableCount ?? 0,
+    hashes,
+  };
+}
+
+/** A draft survives the corruption of one of the two copies of its summary. */
+function isDraftRecoverable(entries, draftId) {
+  const corruptKeys = [...entries.keys()].filter(
+    key => key.includes(draftId) && entries.get(key) === CORRUPT_TEXT,
+  );
+  return corruptKeys.length <= 1 && corruptKeys.every(key => /^(drafts|draftCopies)\//.test(key));
 }
 
 const isInjectedFailure = error =>
@@ -92,6 +114,9 @@ export async function startFaultSimulation({ hasGuest }) {
   const actions = {
     enterAnswer: ({ draftIndex }) =>
       runInDraft(draftIndex, editor => enterValues(editor, { hostCount: ++editCount })),
+    // The editor refuses this edit in a form version without the field.
+    enterRemovableAnswer: ({ draftIndex }) =>
+      runInDraft(draftIndex, editor => enterValues(editor, { removableCount: ++editCount })),
     attachPhoto: ({ draftIndex }) =>
       runInDraft(draftIndex, editor => attachCapture(app, editor, `photos.photo${++editCount}`)),
     submitDraft: ({ draftIndex }) =>
@@ -121,15 +146,14 @@ export async function startFaultSimulation({ hasGuest }) {
     },
     async corruptEntry({ entryIndex }) {
       const { entries } = app.adapters.keyValueStorage;
-      const key = [...entries.keys()][entryIndex % entries.size];
-      entries.set(key, '{');
+      entries.set([...entries.keys()][entryIndex % entries.size], CORRUPT_TEXT);
       recordsByDraftId.forEach((record, draftId) => {
-        record.isCorrupted ||= key.includes(draftId);
+        record.isCorrupted ||= !isDraftRecoverable(entries, draftId);
       });
       await actions.restart();
     },
     async updateForm() {
-      instance.publishForm({ ...FORM, version: ++formVersion });
+      instance.publishForm(buildFormVersion(++formVersion));
       await app.services.forms.syncCatalog(getPrincipal() ?? app.principal);
     },
     async switchAccount({ memberId }) {

@@ -52,6 +52,12 @@ describe('joining', () => {
     );
   });
 
+  test('a code is valid until the last minute of its 12 hours', async () => {
+    server.advanceClock(LIMITS.sessionDurationMs - 60000);
+
+    await session.requestJoin().expect(200);
+  });
+
   test('a code is invalid after 12 hours', async () => {
     server.advanceClock(LIMITS.sessionDurationMs);
 

@@ -34,6 +34,7 @@ function defineStep(name, weight, parameters) {
 
 const stepArbitrary = fc.oneof(
   defineStep('enterAnswer', 4, { draftIndex }),
+  defineStep('enterRemovableAnswer', 2, { draftIndex }),
   defineStep('attachPhoto', 3, { draftIndex }),
   defineStep('submitDraft', 3, { draftIndex }),
   defineStep('cancelSubmission', 1, { draftIndex }),
@@ -70,6 +71,11 @@ function expectDeliveredAsConfirmed({ instance, uploads, getDrafts }, { id, valu
   }
 }
 
+// The instance stores one response per id, so a duplicate would have an id of no draft.
+function expectNoDuplicateResponse({ instance, recordsByDraftId }) {
+  expect(instance.getResponses().filter(({ id }) => !recordsByDraftId.has(id))).toEqual([]);
+}
+
 async function expectSavedValuesKept({ getDrafts }, draftId, { isQueued, savedValues }) {
   if (isQueued) {
     expect(getDrafts().getDraft(draftId)).toMatchObject({ failureCode: 'changedInSession' });
@@ -78,6 +84,11 @@ async function expectSavedValuesKept({ getDrafts }, draftId, { isQueued, savedVa
     const values = summarizeValues((await getDrafts().openDraft(draftId)).getValues());
     expect(values.hostCount).toBeGreaterThanOrEqual(savedValues.hostCount);
     expect(values.guestCount).toBeGreaterThanOrEqual(savedValues.guestCount);
+    const discardedAnswers = getDrafts().getDraft(draftId).versionChange?.discardedAnswers ?? [];
+    const discardedCounts = discardedAnswers.map(({ text }) => Number(text));
+    expect(Math.max(values.removableCount, ...discardedCounts)).toBeGreaterThanOrEqual(
+      savedValues.removableCount,
+    );
     expect(values.hashes).toEqual(expect.arrayContaining(savedValues.hashes));
   }
 }
@@ -116,6 +127,7 @@ async function verifySteps(simulation, steps) {
     await expectWorkKept(simulation, memberId);
   }
   await expectConvergence(simulation);
+  expectNoDuplicateResponse(simulation);
   expect(simulation.listUnexpectedErrors()).toEqual([]);
 }
 
