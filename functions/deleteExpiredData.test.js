@@ -11,8 +11,8 @@ afterEach(() => server.stop());
 
 test('deleteExpiredData deletes only the rate counters whose window has passed', async () => {
   const { firestore, rateLimiter } = server.context;
-  await rateLimiter.consume('publicResponsesPerClient', 'client');
-  await rateLimiter.consume('publicBytesPerToken', 'token', 500);
+  await rateLimiter.consumeQuota('publicResponsesPerClient', 'client');
+  await rateLimiter.consumeQuota('publicBytesPerToken', 'token', 500);
   server.advanceClock(RATE_LIMITS.publicResponsesPerClient.windowMs);
 
   await deleteExpiredData(server.context);

@@ -16,7 +16,7 @@ export async function startApp(rootElement) {
 
   const services = createServices(createBrowserAdapters({ initialUrl: parameters.get('link') }));
 
-  async function start() {
+  async function startServices() {
     await services.start();
     // For the browser console, end-to-end fixtures and benchmarks.
     window.services = services;
@@ -25,6 +25,6 @@ export async function startApp(rootElement) {
   AppRegistry.registerComponent(appName, () => App);
   AppRegistry.runApplication(appName, {
     rootTag: rootElement,
-    initialProps: { services: { ...services, start } },
+    initialProps: { services: { ...services, start: startServices } },
   });
 }

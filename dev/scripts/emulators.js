@@ -76,7 +76,7 @@ async function launchEmulators(names) {
     }
   }
 
-  async function stop() {
+  async function stopEmulators() {
     interruptCli();
     await subprocess;
     await rm(CONFIG_PATH, { force: true });
@@ -84,14 +84,16 @@ async function launchEmulators(names) {
 
   process.on('exit', interruptCli);
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signal, () => stop().then(() => process.exit(128 + os.constants.signals[signal])));
+    process.on(signal, () =>
+      stopEmulators().then(() => process.exit(128 + os.constants.signals[signal])),
+    );
   }
 
   await new Promise((resolve, reject) => {
     subprocess.stdout.on('data', chunk => String(chunk).includes(READY_MESSAGE) && resolve());
     subprocess.then(async result => reject(new Error(await describeExit(result))));
   });
-  return { stop };
+  return { stop: stopEmulators };
 }
 
 /**

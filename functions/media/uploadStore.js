@@ -29,13 +29,13 @@ export async function findUpload(context, remoteKey) {
 async function consumeQuota({ rateLimiter }, caller, { clientKey, bytes }) {
   const chargedBytes = Math.max(bytes, MIN_CHARGED_BYTES);
   if (caller.type === 'member') {
-    await rateLimiter.consume('uploadBytesPerMember', caller.id, chargedBytes);
+    await rateLimiter.consumeQuota('uploadBytesPerMember', caller.id, chargedBytes);
   } else if (caller.type === 'guest') {
-    await rateLimiter.consume('guestBytesPerSession', caller.sessionId, chargedBytes);
+    await rateLimiter.consumeQuota('guestBytesPerSession', caller.sessionId, chargedBytes);
   } else {
     // Checked first, so that one client cannot use up the quota that all respondents share.
-    await rateLimiter.consume('publicBytesPerClient', clientKey, chargedBytes);
-    await rateLimiter.consume('publicBytesPerToken', caller.id, chargedBytes);
+    await rateLimiter.consumeQuota('publicBytesPerClient', clientKey, chargedBytes);
+    await rateLimiter.consumeQuota('publicBytesPerToken', caller.id, chargedBytes);
   }
 }
 

@@ -66,7 +66,7 @@ describe('starting an upload', () => {
     const sessionId = await server.createSession({ form, host: member });
     const guest = createMediaClient(server, await server.createGuest(sessionId));
     const { maxAmount } = RATE_LIMITS.guestBytesPerSession;
-    await server.context.rateLimiter.consume('guestBytesPerSession', sessionId, maxAmount);
+    await server.context.rateLimiter.consumeQuota('guestBytesPerSession', sessionId, maxAmount);
 
     await guest.startUpload(describeContent(createPhoto())).expect(429);
   });
@@ -107,7 +107,7 @@ describe('the daily quota of a public token', () => {
 
   test('charges a tiny file more than its size', async () => {
     const usedBytes = publicBytesPerClient.maxAmount - 1000;
-    await server.context.rateLimiter.consume('publicBytesPerClient', '203.0.113.1', usedBytes);
+    await server.context.rateLimiter.consumeQuota('publicBytesPerClient', '203.0.113.1', usedBytes);
 
     await startVideo('203.0.113.1', 100).expect(429);
   });

@@ -79,7 +79,7 @@ describe('public intake', () => {
 
   function consumeAllBut(limitName, key, remainingAmount) {
     const amount = RATE_LIMITS[limitName].maxAmount - remainingAmount;
-    return server.context.rateLimiter.consume(limitName, key, amount);
+    return server.context.rateLimiter.consumeQuota(limitName, key, amount);
   }
 
   beforeEach(async () => {

@@ -73,7 +73,7 @@ async function storeNewResponse(context, resources, { caller, clientKey, input, 
   const isAnonymous = caller.type === 'anonymous';
   await assertCallerAllowed(context, caller, ['member', 'anonymous']);
   if (isAnonymous) {
-    await rateLimiter.consume('publicResponsesPerClient', clientKey);
+    await rateLimiter.consumeQuota('publicResponsesPerClient', clientKey);
   }
 
   const form = await getFillableForm(context, caller, input);
@@ -86,7 +86,11 @@ async function storeNewResponse(context, resources, { caller, clientKey, input, 
   }
 
   if (isAnonymous) {
-    await rateLimiter.consume('publicBytesPerToken', caller.id, measureJsonBytes(input.values));
+    await rateLimiter.consumeQuota(
+      'publicBytesPerToken',
+      caller.id,
+      measureJsonBytes(input.values),
+    );
   }
   const response = await buildResponse(context, submission, { listsById, requestHash });
   const isCreated = await createResponse(context, response);

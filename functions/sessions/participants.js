@@ -16,7 +16,7 @@ function createInvalidCodeError() {
 async function findSessionIdByCode(context, { code, clientKey }) {
   const [document] = (await querySessionsByCode(context, code).get()).docs;
   if (!document || document.get('expiresAt').toDate() <= context.getNow()) {
-    await context.rateLimiter.consume(RATE_LIMIT_NAME, clientKey);
+    await context.rateLimiter.consumeQuota(RATE_LIMIT_NAME, clientKey);
     throw createInvalidCodeError();
   }
   await context.rateLimiter.assertBelowLimit(RATE_LIMIT_NAME, clientKey);

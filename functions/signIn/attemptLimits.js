@@ -12,7 +12,7 @@ export async function runLimitedAttempt({ rateLimiter }, { clientKey, email }, v
   ];
   try {
     for (const [limitName, key] of counters) {
-      await rateLimiter.consume(limitName, key);
+      await rateLimiter.consumeQuota(limitName, key);
     }
   } catch (error) {
     if (error.code === 'rateLimited') {
@@ -23,6 +23,6 @@ export async function runLimitedAttempt({ rateLimiter }, { clientKey, email }, v
   if (!(await verify())) {
     return 'refused';
   }
-  await Promise.all(counters.map(([limitName, key]) => rateLimiter.refund(limitName, key)));
+  await Promise.all(counters.map(([limitName, key]) => rateLimiter.refundQuota(limitName, key)));
   return 'accepted';
 }

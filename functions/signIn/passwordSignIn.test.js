@@ -190,7 +190,11 @@ describe('attempt limits', () => {
     const submitFrom = (address, login) =>
       driver.submitPassword(login).set('X-Forwarded-For', address);
     const { rateLimiter } = server.context;
-    await rateLimiter.consume('failedSignInsPerClient', '192.0.2.1', clientLimit.maxAmount - 1);
+    await rateLimiter.consumeQuota(
+      'failedSignInsPerClient',
+      '192.0.2.1',
+      clientLimit.maxAmount - 1,
+    );
     await submitFrom('192.0.2.1', { email: 'x@example.test', password: 'wrong' });
 
     expect((await submitFrom('192.0.2.1', member)).status).toBe(429);

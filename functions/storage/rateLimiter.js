@@ -9,7 +9,7 @@ const COLLECTION_NAME = 'rateCounters';
  * Counts amounts per `limitName` (a key of `RATE_LIMITS`) and `key` in Firestore transactions, so
  * a limit holds across function instances. A window opens with its first amount.
  *
- * To limit failures, `consume` before the attempt and `refund` after a success: counting after
+ * To limit failures, `consumeQuota` before the attempt and `refundQuota` after a success: counting after
  * the failure would let concurrent attempts exceed the limit.
  */
 export function createRateLimiter({ firestore, getNow }) {
@@ -49,7 +49,7 @@ export function createRateLimiter({ firestore, getNow }) {
   }
 
   return {
-    /** Throws the 429 that `consume` would throw for an amount of 1, and adds nothing. */
+    /** Throws the 429 that `consumeQuota` would throw for an amount of 1, and adds nothing. */
     assertBelowLimit(limitName, key) {
       return updateCounter(limitName, key, counter => {
         assertAmountFits(limitName, counter, 1);
@@ -58,14 +58,14 @@ export function createRateLimiter({ firestore, getNow }) {
     },
 
     /** Adds `amount`, or throws a 429 and adds nothing if the total would exceed the limit. */
-    consume(limitName, key, amount = 1) {
+    consumeQuota(limitName, key, amount = 1) {
       return updateCounter(limitName, key, counter => {
         assertAmountFits(limitName, counter, amount);
         return { ...counter, amount: counter.amount + amount };
       });
     },
 
-    refund(limitName, key, amount = 1) {
+    refundQuota(limitName, key, amount = 1) {
       return updateCounter(limitName, key, counter => ({
         ...counter,
         amount: Math.max(0, counter.amount - amount),

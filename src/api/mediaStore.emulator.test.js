@@ -57,7 +57,7 @@ describe.each([
   test('downloads what it uploaded', async () => {
     const remoteKey = await uploadPhoto(mediaStore);
 
-    await mediaStore.download({ ...file, remoteKey }, 'media/copy.jpg');
+    await mediaStore.downloadAttachment({ ...file, remoteKey }, 'media/copy.jpg');
 
     expect(await fileSystem.calculateSha256('media/copy.jpg')).toBe(file.sha256);
   });
@@ -95,7 +95,10 @@ describe.each([
   });
 
   test('rejects the download of an unknown remoteKey', async () => {
-    const download = mediaStore.download({ ...file, remoteKey: 'b'.repeat(64) }, 'media/copy.jpg');
+    const download = mediaStore.downloadAttachment(
+      { ...file, remoteKey: 'b'.repeat(64) },
+      'media/copy.jpg',
+    );
 
     await expect(download).rejects.toMatchObject({ code: 'notFound' });
   });

@@ -32,7 +32,7 @@ export function createMediaStore({ httpClient, fileSystem }) {
   }
 
   /** Writes the file of an attachment to `localUri`, which must not exist. */
-  function download({ remoteKey, bytes, sha256 }, localUri, { signal, onProgress } = {}) {
+  function downloadAttachment({ remoteKey, bytes, sha256 }, localUri, { signal, onProgress } = {}) {
     const file = { path: `/media/${remoteKey}`, bytes, sha256, localUri };
     return downloadFile(httpClient, fileSystem, { ...file, signal, onProgress });
   }
@@ -55,5 +55,5 @@ export function createMediaStore({ httpClient, fileSystem }) {
     return missingIndexes.map(index => attachments[index]);
   }
 
-  return { upload, download, findMissingUploads };
+  return { upload, downloadAttachment, findMissingUploads };
 }

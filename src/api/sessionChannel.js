@@ -30,7 +30,7 @@ function convertStoredDocuments(snapshots) {
  *   and reject only if the server refuses them.
  * - `fetchEditDocuments()` reads from the server. Unsubscribe first: Firestore would answer from
  *   the listener's last snapshot.
- * - `reconnect()` replaces the connection.
+ * - `replaceConnection()` replaces the connection.
  */
 export async function openFirestoreSessionChannel(firestore, sessionId) {
   const sdk = await import('firebase/firestore');
@@ -38,7 +38,7 @@ export async function openFirestoreSessionChannel(firestore, sessionId) {
   const edits = sdk.collection(session, 'edits');
   const presence = sdk.collection(session, 'presence');
 
-  async function reconnect() {
+  async function replaceConnection() {
     await sdk.disableNetwork(firestore);
     await sdk.enableNetwork(firestore);
   }
@@ -84,13 +84,13 @@ export async function openFirestoreSessionChannel(firestore, sessionId) {
     async fetchEditDocuments() {
       try {
         // A request on a silently dropped connection would never settle.
-        await reconnect();
+        await replaceConnection();
         return convertStoredDocuments((await sdk.getDocsFromServer(edits)).docs);
       } catch (error) {
         throw new ApiError('networkFailure', { cause: error });
       }
     },
 
-    reconnect,
+    replaceConnection,
   };
 }

@@ -19,10 +19,10 @@ export function createFakeSessionChannels({ server, connectivity }) {
 
   function waitUntilReachable() {
     return new Promise(resolve => {
-      const unsubscribe = server.onChange(resolveIfReachable);
+      const endSubscription = server.onChange(resolveIfReachable);
       function resolveIfReachable() {
         if (isReachable()) {
-          unsubscribe();
+          endSubscription();
           resolve();
         }
       }
@@ -47,7 +47,7 @@ export function createFakeSessionChannels({ server, connectivity }) {
       server.notifyChange();
     }
 
-    function subscribe({ onSession, onEditDocuments, onPresenceDocuments, onError }) {
+    function subscribeToSession({ onSession, onEditDocuments, onPresenceDocuments, onError }) {
       const deliveredDocuments = new WeakSet();
       let isSubscribed = true;
 
@@ -56,7 +56,7 @@ export function createFakeSessionChannels({ server, connectivity }) {
           return;
         }
         if (!canRead()) {
-          unsubscribe();
+          endSubscription();
           onError(createRefusal());
           return;
         }
@@ -71,16 +71,16 @@ export function createFakeSessionChannels({ server, connectivity }) {
 
       const scheduleDelivery = () => Promise.resolve().then(deliverChanges);
       const removeListener = server.onChange(scheduleDelivery);
-      function unsubscribe() {
+      function endSubscription() {
         isSubscribed = false;
         removeListener();
       }
       scheduleDelivery();
-      return unsubscribe;
+      return endSubscription;
     }
 
     return {
-      subscribe,
+      subscribe: subscribeToSession,
       writePresence: (id, presence) => writeDocuments('presence', [{ id, ...presence }]),
 
       writeEdits(edits) {
@@ -89,7 +89,7 @@ export function createFakeSessionChannels({ server, connectivity }) {
         return writeDocuments('edits', edits.map(convertEdit));
       },
 
-      async reconnect() {
+      async replaceConnection() {
         areListenersStalled = false;
         server.notifyChange();
       },
@@ -105,7 +105,7 @@ export function createFakeSessionChannels({ server, connectivity }) {
     openChannel,
     writtenBatches,
 
-    /** Listeners receive nothing until the next `reconnect`; writes still succeed. */
+    /** Listeners receive nothing until the next `replaceConnection`; writes still succeed. */
     stallListeners() {
       areListenersStalled = true;
     },

@@ -21,7 +21,7 @@ export function createFakeMediaStore({ fileSystem }) {
       return remoteKey;
     },
 
-    async download({ remoteKey }, localUri, { onProgress } = {}) {
+    async downloadAttachment({ remoteKey }, localUri, { onProgress } = {}) {
       if (!contentsByRemoteKey.has(remoteKey)) {
         throw new ApiError('notFound', { status: 404 });
       }

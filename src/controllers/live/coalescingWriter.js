@@ -32,10 +32,10 @@ export function createCoalescingWriter({ write, getIntervalMs, onError }) {
     }
   }
 
-  function stop() {
+  function stopWriting() {
     isStopped = true;
     clearTimeout(intervalTimer);
   }
 
-  return { requestWrite, stop };
+  return { requestWrite, stop: stopWriting };
 }

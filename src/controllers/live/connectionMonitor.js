@@ -5,9 +5,9 @@ const STABLE_CONNECTION_MS = 90000;
 
 /**
  * Derives the status 'connecting', 'connected' or 'reconnecting'. Firestore notices a dead
- * connection late or never, so an unanswered request counts too and calls `reconnect`.
+ * connection late or never, so an unanswered request counts too and calls `replaceConnection`.
  */
-export function createConnectionMonitor({ connectivity, reconnect, onStatusChange }) {
+export function createConnectionMonitor({ connectivity, replaceConnection, onStatusChange }) {
   const requestTimers = new Set();
   const overdueRequests = new Set();
   let status = 'connecting';
@@ -40,7 +40,7 @@ export function createConnectionMonitor({ connectivity, reconnect, onStatusChang
       reconnectTimer = setTimeout(() => {
         backoffMs = Math.min(getBackoffMs() * 2 || BASE_RECONNECT_DELAY_MS, MAX_RECONNECT_DELAY_MS);
         lastReconnectTimeMs = Date.now();
-        reconnect();
+        replaceConnection();
         scheduleReconnect(backoffMs);
       }, delayMs);
     }

@@ -31,7 +31,7 @@ export function openSessionConnection({
 
   const monitor = createConnectionMonitor({
     connectivity,
-    reconnect: () => channel.reconnect().catch(logger.logError),
+    replaceConnection: () => channel.replaceConnection().catch(logger.logError),
     onStatusChange(status) {
       membership.setConnectionStatus(status);
       editWriter.requestWrite();

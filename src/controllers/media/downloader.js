@@ -17,7 +17,7 @@ export function createDownloader({ fileSystem, mediaFiles, getMediaStore, isOnli
     const onProgress = fraction => requests.forEach(request => request.onProgress?.(fraction));
     const downloadFile = () =>
       mediaFiles.storeFile(scope, async temporaryPath => {
-        await getMediaStore(scope.principal).download(attachment, temporaryPath, {
+        await getMediaStore(scope.principal).downloadAttachment(attachment, temporaryPath, {
           signal,
           onProgress,
         });

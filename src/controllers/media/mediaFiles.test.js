@@ -175,7 +175,7 @@ describe('the photo of a sent response', () => {
 
   test('is downloaded once for two concurrent views', async () => {
     await fileSystem.deletePath('media');
-    const download = jest.spyOn(app.adapters.mediaStore, 'download');
+    const download = jest.spyOn(app.adapters.mediaStore, 'downloadAttachment');
 
     await Promise.all([loadUri(), loadUri()]);
 
@@ -185,7 +185,7 @@ describe('the photo of a sent response', () => {
   test('stops downloading when its last view closes', async () => {
     await fileSystem.deletePath('media');
     const download = jest
-      .spyOn(app.adapters.mediaStore, 'download')
+      .spyOn(app.adapters.mediaStore, 'downloadAttachment')
       .mockReturnValue(new Promise(() => {}));
     const views = [new AbortController(), new AbortController()];
     views.forEach(view => loadUri({ signal: view.signal }));
