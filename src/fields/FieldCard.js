@@ -17,14 +17,14 @@ function FieldError({ error, fieldType }) {
   return <InlineMessage message={getErrorText(error, { errorNamespace, fieldType })} />;
 }
 
-// A keystroke renders only this part of the card.
+// A keystroke renders at most this part of the card.
 function FieldEditor({ field, fieldPath, hasError, onEdits, onFocusChange }) {
   const editor = useDraftEditor();
   const localizeText = useLocalizeText();
   const isReadOnly = useIsDraftReadOnly();
   const liveFocus = useLiveFocus(editor.draftId, fieldPath);
-  const value = useEditorState(() => editor.getValue(fieldPath));
-  const { Editor } = FIELD_TYPES[field.type];
+  const { Editor, readsOwnValue } = FIELD_TYPES[field.type];
+  const value = useEditorState(() => (readsOwnValue ? undefined : editor.getValue(fieldPath)));
 
   function handleFocus() {
     liveFocus.onFocus();

@@ -17,9 +17,10 @@ import { TextEditor } from './text/TextEditor';
  * `{ icon, Editor, errorNamespace? }` by field type. Fields and table cells use the same Editor,
  * with the props `field`, `fieldPath`, `label`, `value`, `isReadOnly`, `hasError`, `onFocus`,
  * `onBlur`, and `onChange(value)` and `onEdits(edits)`, which resolve to whether they took effect.
+ * With `readsOwnValue`, the Editor gets no `value` and is not rendered when it changes.
  */
 export const FIELD_TYPES = {
-  text: { icon: 'text-outline', Editor: TextEditor },
+  text: { icon: 'text-outline', Editor: TextEditor, readsOwnValue: true },
   number: { icon: 'calculator-outline', Editor: NumberEditor },
   date: { icon: 'calendar-outline', Editor: DateEditor },
   reflist: { icon: 'list-outline', Editor: ReferenceListEditor },

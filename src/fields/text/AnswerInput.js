@@ -7,7 +7,8 @@ import { mapCursorIndex } from './mapCursorIndex';
  * `formatText` reformats typed text, again without moving the cursor.
  */
 export function AnswerInput({ value, formatText, onChangeText, onBlur, ...props }) {
-  const shownTextRef = useRef(value);
+  const shownText = value ?? props.defaultValue;
+  const shownTextRef = useRef(shownText);
   const selectionRef = useRef(null);
   const typedCursorIndexRef = useRef(undefined);
   const isCursorPendingRef = useRef(false);
@@ -16,15 +17,15 @@ export function AnswerInput({ value, formatText, onChangeText, onBlur, ...props 
 
   useLayoutEffect(() => {
     const previousText = shownTextRef.current;
-    shownTextRef.current = value;
-    if (selectionRef.current && value !== previousText) {
+    shownTextRef.current = shownText;
+    if (selectionRef.current && shownText !== previousText) {
       selectionRef.current = {
-        start: mapCursorIndex(selectionRef.current.start, previousText, value),
-        end: mapCursorIndex(selectionRef.current.end, previousText, value),
+        start: mapCursorIndex(selectionRef.current.start, previousText, shownText),
+        end: mapCursorIndex(selectionRef.current.end, previousText, shownText),
       };
       setRestoredSelection(selectionRef.current);
     }
-  }, [value]);
+  }, [shownText]);
 
   useLayoutEffect(() => {
     isCursorPendingRef.current = false;

@@ -1,7 +1,9 @@
 import { formatNumber, LIMITS } from '@constata/core';
 import { Text } from '../../components';
+import { useEditorState } from '../../hooks/useEditorState';
 import { useTranslation } from '../../hooks/useTranslation';
 import { AnswerInput } from './AnswerInput';
+import { useTextProps } from './useTextProps';
 
 const COUNTER_THRESHOLD = 0.9 * LIMITS.textLength;
 
@@ -16,30 +18,33 @@ function LengthCounter({ length }) {
 
 export function TextEditor({
   field,
+  fieldPath,
   label,
-  value,
   isReadOnly,
   hasError,
   onChange,
   onFocus,
   onBlur,
 }) {
-  const text = value ?? '';
+  const textProps = useTextProps(fieldPath, onChange);
+  const countedLength = useEditorState(editor => {
+    const { length } = editor.getValue(fieldPath) ?? '';
+    return length >= COUNTER_THRESHOLD ? length : null;
+  });
 
   return (
     <>
       <AnswerInput
         aria-label={label}
-        value={text}
         multiline={Boolean(field.isMultiline)}
         enterKeyHint={field.isMultiline ? 'enter' : 'done'}
         isReadOnly={isReadOnly}
         hasError={hasError}
-        onChangeText={nextText => onChange(nextText === '' ? null : nextText)}
         onFocus={onFocus}
         onBlur={onBlur}
+        {...textProps}
       />
-      {text.length >= COUNTER_THRESHOLD && <LengthCounter length={text.length} />}
+      {countedLength && <LengthCounter length={countedLength} />}
     </>
   );
 }

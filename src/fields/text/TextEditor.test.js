@@ -1,5 +1,6 @@
 import { LIMITS } from '@constata/core';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { applyRemoteEdit, renderFormFill } from '../../../dev/testing/formFillHarness';
 
 const renderTextField = () => renderFormFill([{ id: 'notes', type: 'text' }]);
@@ -10,6 +11,36 @@ function typeWithCursorAt(text, cursorIndex) {
   const selection = { start: cursorIndex, end: cursorIndex };
   fireEvent(getInput(), 'selectionChange', { nativeEvent: { selection } });
 }
+
+test('typed text is stored without being written back to the input', async () => {
+  const { editor } = await renderTextField();
+  fireEvent.changeText(getInput(), 'c');
+
+  fireEvent.changeText(getInput(), 'crack');
+
+  expect(editor.getValue('notes')).toBe('crack');
+  expect(getInput()).toHaveProp('defaultValue', 'c');
+});
+
+test('a new font scale does not reset the input to an older text', async () => {
+  await renderTextField();
+  fireEvent.changeText(getInput(), 'c');
+  fireEvent.changeText(getInput(), 'crack');
+
+  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1.15 } }));
+
+  expect(getInput()).toHaveProp('defaultValue', 'crack');
+});
+
+test('a remote edit can return to the text that was typed last', async () => {
+  const { editor } = await renderTextField();
+  fireEvent.changeText(getInput(), 'crack');
+  applyRemoteEdit(editor, 'notes', 'hole');
+
+  applyRemoteEdit(editor, 'notes', 'crack');
+
+  expect(getInput()).toHaveProp('value', 'crack');
+});
 
 test('a remote edit keeps the cursor at its character', async () => {
   const { editor } = await renderTextField();
