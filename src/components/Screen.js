@@ -48,7 +48,7 @@ export function Screen({
             {children}
           </KeyboardAwareScrollView>
         ) : (
-          children
+          <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
         {Boolean(footer) && (
           <KeyboardStickyView

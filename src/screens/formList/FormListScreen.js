@@ -114,6 +114,6 @@ export function FormListScreen() {
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  search: { paddingTop: spacing.md },
+  search: { marginTop: spacing.md },
   row: { paddingTop: 10 },
 }));
