@@ -7,8 +7,7 @@ import { mapCursorIndex } from './mapCursorIndex';
  * `formatText` reformats typed text, again without moving the cursor.
  */
 export function AnswerInput({ value, formatText, onChangeText, onBlur, ...props }) {
-  const shownText = value ?? props.defaultValue;
-  const shownTextRef = useRef(shownText);
+  const shownTextRef = useRef(value);
   const selectionRef = useRef(null);
   const typedCursorIndexRef = useRef(undefined);
   const isCursorPendingRef = useRef(false);
@@ -17,15 +16,15 @@ export function AnswerInput({ value, formatText, onChangeText, onBlur, ...props 
 
   useLayoutEffect(() => {
     const previousText = shownTextRef.current;
-    shownTextRef.current = shownText;
-    if (selectionRef.current && shownText !== previousText) {
+    shownTextRef.current = value;
+    if (selectionRef.current && value !== previousText) {
       selectionRef.current = {
-        start: mapCursorIndex(selectionRef.current.start, previousText, shownText),
-        end: mapCursorIndex(selectionRef.current.end, previousText, shownText),
+        start: mapCursorIndex(selectionRef.current.start, previousText, value),
+        end: mapCursorIndex(selectionRef.current.end, previousText, value),
       };
       setRestoredSelection(selectionRef.current);
     }
-  }, [shownText]);
+  }, [value]);
 
   useLayoutEffect(() => {
     isCursorPendingRef.current = false;

@@ -1,29 +1,24 @@
-import { useTheme } from '@rneui/themed';
 import { useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useEditorState } from '../../hooks/useEditorState';
 
 /**
  * Returns the props that connect an input to the text answer at `fieldPath`. A controlled input
- * renders on each keystroke and writes its text back to the native view. This one is controlled
- * only once the answer has differed from the typed text: after a refused or a remote edit.
+ * renders on each keystroke and writes its text back to the native view, so `value` is undefined
+ * for as long as the answer is exactly what was typed into the empty input.
+ *
+ * `defaultValue` cannot extend this to a stored answer: both platforms reset the native text to it,
+ * for example when the colour scheme changes.
  */
 export function useTextProps(fieldPath, onChange) {
-  const editor = useDraftEditor();
-  const getAnswer = () => editor.getValue(fieldPath) ?? '';
-  const typedTextRef = useRef(getAnswer());
+  const typedTextRef = useRef('');
   const [isControlled, setIsControlled] = useState(false);
-  const value = useEditorState(() =>
-    isControlled || getAnswer() !== typedTextRef.current ? getAnswer() : undefined,
-  );
+  const value = useEditorState(editor => {
+    const answer = editor.getValue(fieldPath) ?? '';
+    return isControlled || answer !== typedTextRef.current ? answer : undefined;
+  });
   if (value !== undefined && !isControlled) {
     setIsControlled(true);
   }
-
-  // A new colour or font scale resets the native text to `defaultValue`, so both must refresh it.
-  useTheme();
-  useWindowDimensions();
 
   async function onChangeText(text) {
     typedTextRef.current = text;
@@ -32,5 +27,5 @@ export function useTextProps(fieldPath, onChange) {
     }
   }
 
-  return isControlled ? { value, onChangeText } : { defaultValue: getAnswer(), onChangeText };
+  return { value, onChangeText };
 }
