@@ -83,13 +83,12 @@ export function createReplica({ form, editorId, deviceId, clock, outbox = [] }) 
         !areValuesEqual(value, getSharedValue(form, previousValues, fieldPath));
       const isWithheld = ({ fieldPath }) =>
         !editLog.getWinningEdit(fieldPath) && !isPathVisible(form, values, fieldPath);
-      // Undo restores a row's cells as they were, but the session may have newer ones.
+      // Undo restores a row's cells as they were, but another participant may have changed them.
       const isRestoredCell = ({ fieldPath }) => {
         const rowPath = getEnclosingRowPath(form, fieldPath);
+        const winningEdit = rowPath && editLog.getWinningEdit(fieldPath);
         return (
-          rowPath &&
-          !getValueAtPath(form, previousValues, rowPath) &&
-          editLog.getWinningEdit(fieldPath)
+          winningEdit && !isOwnEdit(winningEdit) && !getValueAtPath(form, previousValues, rowPath)
         );
       };
       const edits = listSharedEdits(form, values, fieldPaths).filter(

@@ -25,6 +25,16 @@ describe('undoing the deletion of a row', () => {
     expect(guest.editor.getValue('keys.A.name')).toBe('Cellar');
   });
 
+  test('shares an answer that this phone completed after the deletion', async () => {
+    const { host, guest } = await startTwoPhones(ROW);
+    host.enterValues({ 'keys.A': null });
+
+    host.enterValues({ ...ROW, 'keys.A.name': 'Garage' });
+    await advanceTime();
+
+    expect(guest.editor.getValue('keys.A.name')).toBe('Garage');
+  });
+
   test('keeps an answer that arrived after the deletion', async () => {
     const { host, guest } = await startTwoPhones(ROW);
     guest.setOnline(false);

@@ -120,8 +120,8 @@ describe('Submit', () => {
     await pressButton('Letzigraben');
 
     await act(async () => finishCaptures());
-    await pressButton('Done');
 
+    expect(await screen.findByText(/The form was not sent/)).toBeOnTheScreen();
     expect(services.drafts.getDraft(editor.draftId).status).toBe('editing');
   });
 

@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useContext, useState } from 'react';
+import { showToast } from '../../components';
 import { useLiveSubmitConfirmation } from '../../components/live';
 import { TableRowsContext } from '../../contexts/TableRowsContext';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useStorageErrorHandler } from './useStorageErrorHandler';
 import { useValidation } from './useValidation';
 
 /** Validates and queues the draft. `showField(fieldPath)` is called with the first error. */
 export function useSubmit(showField) {
+  const { t } = useTranslation('formFill');
   const navigation = useNavigation();
   const { media, submissions } = useServices();
   const handleStorageError = useStorageErrorHandler();
@@ -18,16 +21,24 @@ export function useSubmit(showField) {
   const { errorPaths, validateDraft } = useValidation();
   const confirmLiveSubmit = useLiveSubmitConfirmation(draftId);
 
+  // The user can leave the form or open a row while Submit waits for a photo or a participant.
+  function verifyFormIsShown() {
+    const isShown = navigation.isFocused() && !isRowOpen();
+    if (!isShown) {
+      showToast({ tone: 'warning', message: t('submitAbandoned') });
+    }
+    return isShown;
+  }
+
   async function validateAndQueue() {
     await media.waitForCaptures(draftId);
     const [firstErrorPath] = await validateDraft();
-    // The user may have left the form or opened a row while a photo was still being processed.
-    if (!navigation.isFocused() || isRowOpen()) {
+    if (!verifyFormIsShown()) {
       return;
     }
     if (firstErrorPath) {
       showField(firstErrorPath);
-    } else if (await confirmLiveSubmit()) {
+    } else if ((await confirmLiveSubmit()) && verifyFormIsShown()) {
       await submissions.submitDraft(draftId);
       navigation.replace('Confirmation', { draftId });
     }
