@@ -24,7 +24,10 @@ function FieldEditor({ field, fieldPath, hasError, onEdits, onFocusChange }) {
   const isReadOnly = useIsDraftReadOnly();
   const liveFocus = useLiveFocus(editor.draftId, fieldPath);
   const { Editor, readsOwnValue } = FIELD_TYPES[field.type];
-  const value = useEditorState(() => (readsOwnValue ? undefined : editor.getValue(fieldPath)));
+  const value = useEditorState(
+    () => (readsOwnValue ? undefined : editor.getValue(fieldPath)),
+    fieldPath,
+  );
 
   function handleFocus() {
     liveFocus.onFocus();

@@ -24,7 +24,7 @@ export const FIELD_TYPES = {
   number: { icon: 'calculator-outline', Editor: NumberEditor },
   date: { icon: 'calendar-outline', Editor: DateEditor },
   reflist: { icon: 'list-outline', Editor: ReferenceListEditor },
-  table: { icon: 'grid-outline', Editor: TableEditor },
+  table: { icon: 'grid-outline', Editor: TableEditor, readsOwnValue: true },
   photo: { icon: CAMERA_ICONS.photo, Editor: MediaGridEditor },
   video: { icon: CAMERA_ICONS.video, Editor: MediaGridEditor },
   voice: { icon: 'mic-outline', Editor: VoiceEditor },

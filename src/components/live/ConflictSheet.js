@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { describeEdit } from '../../controllers/live/describeEdit';
 import { useApplyEdits } from '../../hooks/useApplyEdits';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
-import { useEditorState } from '../../hooks/useEditorState';
+import { useEditorState, useFieldValue } from '../../hooks/useEditorState';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
@@ -54,7 +54,7 @@ function Conflict({ edit, onRestore }) {
   const { fieldPath } = edit;
   const rowPath = getEnclosingRowPath(editor.form, fieldPath);
   const isRowDeleted = useEditorState(() => rowPath !== null && !editor.getValue(rowPath));
-  const value = useEditorState(() => editor.getValue(fieldPath));
+  const value = useFieldValue(fieldPath);
   const { text } = describeEdit(editor, { fieldPath, value }, i18n.language);
 
   return (

@@ -60,6 +60,7 @@ export function createDraftEditor({
     getError: formState.getError,
     getSaveStatus: autosave.getStatus,
     save: autosave.saveChanges,
+    /** `listener(edits)` gets no `edits` if only the errors or the save status have changed. */
     subscribe: stateListeners.addListener,
     onEdits: editListeners.addListener,
     onClosed: closeListeners.addListener,
@@ -78,7 +79,7 @@ export function createDraftEditor({
       const previousValues = formState.writeEdits(edits);
       autosave.recordChange();
       editListeners.notifyListeners({ edits, origin, previousValues });
-      stateListeners.notifyListeners();
+      stateListeners.notifyListeners(edits);
       return null;
     },
 

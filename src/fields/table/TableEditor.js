@@ -1,23 +1,16 @@
 import { getMaxItemCount } from '@constata/core';
-import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Button, InlineMessage, Text } from '../../components';
+import { useEditorState } from '../../hooks/useEditorState';
 import { useTranslation } from '../../hooks/useTranslation';
 import { makeStyles } from '../../theme/makeStyles';
 import { useAddRow } from './useAddRow';
 
 /** The head of a table. Its rows follow as separate items of the virtualised field list. */
-export function TableEditor({ field, value, isReadOnly, onEdits }) {
-  // No frame waits for the count: a new row opens its editor, and a deleted one is struck out.
-  const rowCount = useDeferredValue(value?.length ?? 0);
-  return (
-    <TableSummary field={field} rowCount={rowCount} isReadOnly={isReadOnly} onEdits={onEdits} />
-  );
-}
-
-const TableSummary = memo(({ field, rowCount, isReadOnly, onEdits }) => {
+export function TableEditor({ field, fieldPath, isReadOnly, onEdits }) {
   const styles = useStyles();
   const { t } = useTranslation('fields');
+  const rowCount = useEditorState(editor => editor.getValue(fieldPath)?.length ?? 0);
   const addRow = useAddRow(field, onEdits);
   const isFull = rowCount >= getMaxItemCount(field);
 
@@ -41,7 +34,7 @@ const TableSummary = memo(({ field, rowCount, isReadOnly, onEdits }) => {
       {isFull && !isReadOnly && <InlineMessage tone="neutral" message={t('table.full')} />}
     </>
   );
-});
+}
 
 const useStyles = makeStyles(({ spacing }) => ({
   summary: {

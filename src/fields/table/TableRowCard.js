@@ -1,5 +1,5 @@
 import { formatValue, isValueFilled, localizeText, resolveFieldPath } from '@constata/core';
-import { useContext, useDeferredValue } from 'react';
+import { useContext } from 'react';
 import { View } from 'react-native';
 import { Badge, Card, Icon, InlineMessage, Text, Touchable } from '../../components';
 import { TableRowsContext } from '../../contexts/TableRowsContext';
@@ -25,9 +25,7 @@ function summarizeRow(row, columns, context) {
 
 // Deleting a row renumbers all rows after it. That renders only their badges, after the deletion.
 function RowNumberBadge({ rowPath }) {
-  const rowNumber = useDeferredValue(
-    useEditorState(editor => getRowState(editor, rowPath).rowNumber),
-  );
+  const rowNumber = useEditorState(editor => getRowState(editor, rowPath).rowNumber);
   return <Badge testID={`rowNumber-${rowNumber}`} label={String(rowNumber)} />;
 }
 
@@ -36,7 +34,7 @@ function useRowContent(rowPath) {
   return useEditorState(editor => {
     const { rowNumber, ...content } = getRowState(editor, rowPath, findRow(rowPath));
     return { ...content, errorPath: editor.getError(rowPath)?.fieldPath };
-  });
+  }, rowPath);
 }
 
 /** The summary of the table row at `fieldPath`. It opens the row editor. */

@@ -15,7 +15,7 @@ export function useTextProps(fieldPath, onChange) {
   const value = useEditorState(editor => {
     const answer = editor.getValue(fieldPath) ?? '';
     return isControlled || answer !== typedTextRef.current ? answer : undefined;
-  });
+  }, fieldPath);
   if (value !== undefined && !isControlled) {
     setIsControlled(true);
   }

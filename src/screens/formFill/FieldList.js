@@ -46,13 +46,10 @@ export function FieldList({ fieldPaths, scrollTarget }) {
   const styles = useStyles();
   const [focusedPath, setFocusedPath] = useState(null);
   const previousPaths = usePaintedValue(fieldPaths);
-  // New cards are slow to mount, so the tap that adds them is painted first.
-  const isAdditionDeferred = !focusedPath && fieldPaths.length > previousPaths.length;
-  const shownPaths = isAdditionDeferred ? previousPaths : fieldPaths;
   const drawDistance = useDrawDistance({ previousPaths, fieldPaths, focusedPath });
   const applyEdits = useApplyEdits();
   const highlightedPath = scrollTarget?.fieldPath;
-  const scrollProps = useScrollToIndex(scrollTarget, shownPaths.indexOf(highlightedPath));
+  const scrollProps = useScrollToIndex(scrollTarget, fieldPaths.indexOf(highlightedPath));
 
   // The key stops a recycled cell from carrying one field's focus and state over to another.
   // A row card has neither, so it is recycled.
@@ -71,7 +68,7 @@ export function FieldList({ fieldPaths, scrollTarget }) {
 
   return (
     <List
-      data={shownPaths}
+      data={fieldPaths}
       drawDistance={drawDistance}
       keyExtractor={getItemKey}
       getItemType={getItemType}

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Chip, ProgressBar, Text } from '../../components';
 import { summarizeSections } from '../../controllers/formFill/summarizeSections';
@@ -31,15 +31,10 @@ const SectionTab = memo(
 );
 
 /** One tab per visible section, above the form's progress. */
-export function SectionTabs(props) {
-  // An answer is painted before the counts that it changes.
-  const outline = useDeferredValue(useEditorState(editor => editor.getOutline()));
-  return <OutlineTabs outline={outline} {...props} />;
-}
-
-const OutlineTabs = memo(({ outline, sectionId, errorPaths, onSelect }) => {
+export function SectionTabs({ sectionId, errorPaths, onSelect }) {
   const styles = useStyles();
   const { t } = useTranslation('formList');
+  const outline = useEditorState(editor => editor.getOutline());
   const sections = summarizeSections(outline, errorPaths);
   const { progress } = outline;
 
@@ -79,7 +74,7 @@ const OutlineTabs = memo(({ outline, sectionId, errorPaths, onSelect }) => {
       <ProgressBar percent={progress} style={styles.progress} />
     </View>
   );
-});
+}
 
 const useStyles = makeStyles(({ colors, spacing }) => ({
   bar: { backgroundColor: colors.card },

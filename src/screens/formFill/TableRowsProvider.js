@@ -6,7 +6,7 @@ import { createDeletedRows } from '../../controllers/formFill/deletedRows';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useServices } from '../../hooks/useServices';
 import { useTranslation } from '../../hooks/useTranslation';
-import { PausableEditorProvider } from './PausableEditorProvider';
+import { EditorChangesProvider } from './EditorChangesProvider';
 import { RowEditor } from './RowEditor';
 
 /** Shows the editor of a table row above `children`, the form, and holds the deleted rows. */
@@ -37,9 +37,7 @@ export function TableRowsProvider({ children }) {
   return (
     <TableRowsContext value={value}>
       <View aria-hidden={isOpen} collapsable={false} style={styles.form}>
-        <PausableEditorProvider editor={editor} isPaused={isOpen}>
-          {children}
-        </PausableEditorProvider>
+        <EditorChangesProvider isPaused={isOpen}>{children}</EditorChangesProvider>
       </View>
       {isOpen && (
         <Overlay label={t('table.rowEditor')} onClose={value.closeRow}>

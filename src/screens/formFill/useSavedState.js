@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useContext, useEffect, useState } from 'react';
+import { EditorChangesContext } from '../../contexts/EditorChangesContext';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useServices } from '../../hooks/useServices';
 
@@ -10,7 +11,8 @@ const SAVED_STATUS_DELAY_MS = 300;
  */
 export function useSavedState() {
   const { getDraft } = useServices().drafts;
-  const { draftId, getSaveStatus, subscribe } = useDraftEditor();
+  const { draftId, getSaveStatus } = useDraftEditor();
+  const addListener = useContext(EditorChangesContext);
   const [status, setStatus] = useState(getSaveStatus);
   const [title, setTitle] = useState(getDraft(draftId)?.title);
 
@@ -20,7 +22,7 @@ export function useSavedState() {
       setStatus('saved');
       setTitle(getDraft(draftId)?.title);
     }
-    const unsubscribe = subscribe(() => {
+    const removeListener = addListener(() => {
       clearTimeout(timer);
       if (getSaveStatus() === 'saved') {
         timer = setTimeout(showCompletedSave, SAVED_STATUS_DELAY_MS);
@@ -30,9 +32,9 @@ export function useSavedState() {
     });
     return () => {
       clearTimeout(timer);
-      unsubscribe();
+      removeListener();
     };
-  }, [draftId, getDraft, getSaveStatus, subscribe]);
+  }, [draftId, getDraft, getSaveStatus, addListener]);
 
   return { status, title };
 }

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
+import { DraftEditorContext } from '../../contexts/DraftEditorContext';
 import { useServices } from '../../hooks/useServices';
+import { EditorChangesProvider } from './EditorChangesProvider';
 import { OpeningScreen } from './OpeningScreen';
-import { PausableEditorProvider } from './PausableEditorProvider';
 
 /** Wraps a screen whose route has a `draftId`, so that it renders with that draft's editor open. */
 export function withDraftEditor(DraftScreen) {
@@ -50,7 +51,9 @@ function useOpenedEditor(draftId) {
 function DraftEditorProvider({ draftId, children }) {
   const { editor, error, retryOpening } = useOpenedEditor(draftId);
   return editor ? (
-    <PausableEditorProvider editor={editor}>{children}</PausableEditorProvider>
+    <DraftEditorContext value={editor}>
+      <EditorChangesProvider>{children}</EditorChangesProvider>
+    </DraftEditorContext>
   ) : (
     <OpeningScreen draftId={draftId} error={error} onRetry={retryOpening} />
   );

@@ -20,7 +20,8 @@ function hasFieldCard(editor, fieldPath) {
  */
 export function withVisibleField(FieldScreen) {
   return function VisibleFieldScreen(props) {
-    const isVisible = useEditorState(editor => hasFieldCard(editor, props.route.params.fieldPath));
+    const { fieldPath } = props.route.params;
+    const isVisible = useEditorState(editor => hasFieldCard(editor, fieldPath), fieldPath);
     return isVisible ? <FieldScreen {...props} /> : <HiddenFieldScreen {...props} />;
   };
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { showToast } from '../../components';
 import { useApplyEdits } from '../../hooks/useApplyEdits';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
-import { useEditorState } from '../../hooks/useEditorState';
+import { useFieldValue } from '../../hooks/useEditorState';
 import { useTranslation } from '../../hooks/useTranslation';
 
 // About a millimetre.
@@ -26,7 +26,7 @@ export function usePolygonEditing(fieldPath) {
   const editor = useDraftEditor();
   const applyEdits = useApplyEdits();
   const [previousAreas, setPreviousAreas] = useState([]);
-  const { vertices, isClosed } = describeArea(useEditorState(() => editor.getValue(fieldPath)));
+  const { vertices, isClosed } = describeArea(useFieldValue(fieldPath));
 
   function showRefusal(errorCode, params) {
     showToast({ tone: 'warning', message: t(`errors.${errorCode}`, params) });

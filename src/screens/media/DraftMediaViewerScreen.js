@@ -1,7 +1,7 @@
 import { joinFieldPath, resolveFieldPath } from '@constata/core';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useIsDraftReadOnly } from '../../hooks/useDraftProperty';
-import { useEditorState } from '../../hooks/useEditorState';
+import { useFieldValue } from '../../hooks/useEditorState';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
 import { MediaViewer } from './MediaViewer';
 import { useAttachmentUpdate } from './useAttachmentUpdate';
@@ -12,7 +12,7 @@ export function DraftMediaViewerScreen({ navigation, route }) {
   const localizeText = useLocalizeText();
   const updateAttachment = useAttachmentUpdate();
   const isEditable = !useIsDraftReadOnly();
-  const attachments = useEditorState(() => editor.getValue(fieldPath));
+  const attachments = useFieldValue(fieldPath);
   const { field } = resolveFieldPath(editor.form, fieldPath);
 
   const changeCaption = ({ id }, caption) =>

@@ -2,7 +2,7 @@ import { MAX_ANNOTATION_COUNT } from '@constata/core';
 import { useState } from 'react';
 import { EmptyState, Text } from '../../components';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
-import { useEditorState } from '../../hooks/useEditorState';
+import { useFieldValue } from '../../hooks/useEditorState';
 import { useTranslation } from '../../hooks/useTranslation';
 import { AnnotationCanvas } from './AnnotationCanvas';
 import { AnnotationToolbar } from './AnnotationToolbar';
@@ -16,7 +16,7 @@ export function PhotoAnnotationScreen({ navigation, route }) {
   const { t } = useTranslation('media');
   const editor = useDraftEditor();
   const updateAttachment = useAttachmentUpdate();
-  const photo = useEditorState(() => editor.getValue(fieldPath));
+  const photo = useFieldValue(fieldPath);
   const [tool, setTool] = useState({ shape: 'arrow', color: 'red' });
 
   if (!photo) {
