@@ -7,10 +7,16 @@ import { installNativeModuleStubs } from '../dev/testing/installNativeModuleStub
 // Nitro's objects are created in C++.
 jest.mock('react-native-nitro-modules', () => ({
   NitroModules: {
-    createHybridObject: () => ({ createDeviceFactory: () => new Promise(() => {}) }),
+    createHybridObject: () => ({
+      createDeviceFactory: () => new Promise(() => {}),
+      thumbHashToBase64String() {},
+      thumbhashFromBase64String() {},
+    }),
   },
   getHostComponent: name => name,
 }));
+// Metro loads this package's `react-native` entry. Its `main` entry lacks a file.
+jest.mock('react-native-nitro-image', () => require('react-native-nitro-image/src'));
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 

@@ -21,7 +21,6 @@ export function installNativeModuleStubs() {
   }
 
   Object.assign(NativeModules, {
-    CreateThumbnail: {},
     ReactNativeFs: {
       ...EVENT_EMITTER,
       getConstants: () => ({ CachesDirectoryPath: '/cache', DocumentDirectoryPath: '/documents' }),

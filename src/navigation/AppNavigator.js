@@ -9,6 +9,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { selectIsSignInExpired, selectMemberPrincipal } from '../store/accountSlice';
 import { getRoutes, INITIAL_STATES } from './routes';
+import { useCaptureRecovery } from './useCaptureRecovery';
 import { useIncomingLinks } from './useIncomingLinks';
 import { useSessionEndRedirect } from './useSessionEndRedirect';
 import { useSubmissionToasts } from './useSubmissionToasts';
@@ -35,6 +36,7 @@ export function AppNavigator() {
   const isMotionReduced = useReducedMotion();
   const navigationRef = useNavigationContainerRef();
   useIncomingLinks(navigationRef);
+  useCaptureRecovery(navigationRef, accountStatus);
   useSubmissionToasts(navigationRef);
   useSessionEndRedirect(navigationRef);
 

@@ -1,4 +1,5 @@
 import { createMediaStore } from '../api/mediaStore';
+import { createCameraController } from '../controllers/media/cameraController';
 import { createCaptureImporter } from '../controllers/media/captureImporter';
 import { createCaptureTracker } from '../controllers/media/captureTracker';
 import { createDownloader } from '../controllers/media/downloader';
@@ -12,8 +13,8 @@ import { selectIsOnline } from '../store/connectivitySlice';
 
 /** An entry point may replace the instance's MediaStore through `adapters.mediaStore`. */
 export function createMediaServices(services) {
-  const { adapters, store, drafts, forms, submissions } = services;
-  const { fileSystem, logger } = adapters;
+  const { adapters, store, storage, drafts, forms, submissions } = services;
+  const { fileSystem, mediaPicker, logger } = adapters;
   const isOnline = () => selectIsOnline(store.getState());
   const getMediaStore = principal =>
     adapters.mediaStore ??
@@ -43,6 +44,7 @@ export function createMediaServices(services) {
       loadUri: downloader.loadUri,
       findThumbnailUri: downloader.findThumbnailUri,
     },
+    camera: createCameraController({ store, storage, drafts, mediaPicker, logger }),
     voiceNotes: createVoiceNotesController(adapters),
     fileCleaner,
     sessionUploads: createSessionUploads({ store, drafts, uploadAttachment, logger }),

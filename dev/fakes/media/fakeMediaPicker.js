@@ -8,6 +8,13 @@ const DEFAULT_FILES = {
 /** Returns one new file per pick, unless a test has called `setNextResult`. */
 export function createFakeMediaPicker(fileSystem) {
   let nextResult = null;
+  let orphanedCapture = null;
+
+  function createCapture(mediaType, { content, ...overrides } = {}) {
+    const file = { ...DEFAULT_FILES[mediaType], ...overrides };
+    const uri = fileSystem.createCacheFile(content ?? createFakeMediaContent(file.mime));
+    return { ...file, uri };
+  }
 
   return {
     async pickMedia({ mediaType }) {
@@ -16,11 +23,14 @@ export function createFakeMediaPicker(fileSystem) {
       if (!Array.isArray(result)) {
         throw result;
       }
-      return result.map(({ content, ...overrides }) => {
-        const file = { ...DEFAULT_FILES[mediaType], ...overrides };
-        const uri = fileSystem.createCacheFile(content ?? createFakeMediaContent(file.mime));
-        return { ...file, uri };
-      });
+      return result.map(overrides => createCapture(mediaType, overrides));
+    },
+
+    findOrphanedCapture: async () => orphanedCapture && (async () => orphanedCapture),
+
+    /** Writes a file as the camera app does after the app's process has ended. */
+    writeOrphanedCapture(mediaType) {
+      orphanedCapture = createCapture(mediaType);
     },
 
     /** `result` is an error, or per file the properties (or `content`) that differ from the default. */

@@ -2,18 +2,17 @@ import { getMaxItemCount } from '@constata/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { ActionMenu, Text } from '../../components';
+import { ActionMenu, InlineMessage, Text } from '../../components';
 import { MediaGrid } from '../../components/media/MediaGrid';
 import { MediaTile } from '../../components/media/MediaTile';
 import { PermissionNotice } from '../../components/media/PermissionNotice';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
-import { usePermission } from '../../hooks/usePermission';
-import { useServices } from '../../hooks/useServices';
 import { useTranslation } from '../../hooks/useTranslation';
 import { AddTile } from './AddTile';
 import { getLimitParams } from './getLimitParams';
 import { UploadNotice } from './UploadNotice';
 import { useAttachmentActions } from './useAttachmentActions';
+import { useMediaSources } from './useMediaSources';
 
 const GALLERY_ICON = 'images-outline';
 export const CAMERA_ICONS = { photo: 'camera-outline', video: 'videocam-outline' };
@@ -22,43 +21,38 @@ export const CAMERA_ICONS = { photo: 'camera-outline', video: 'videocam-outline'
 export function MediaGridEditor({ field, fieldPath, label, value, isReadOnly, ...callbacks }) {
   const { t } = useTranslation('media');
   const navigation = useNavigation();
-  const { mediaPicker } = useServices().adapters;
   const { draftId, principal } = useDraftEditor();
-  const camera = usePermission('camera');
   const { isAdding, addCaptures, removeAttachment } = useAttachmentActions({
     field,
     fieldPath,
     ...callbacks,
+  });
+  const { isCameraDenied, addFromCamera, addFromGallery } = useMediaSources({
+    mediaType: field.type,
+    fieldPath,
+    addCaptures,
   });
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const attachments = value ?? [];
   const freeCount = getMaxItemCount(field) - attachments.length;
   const canAdd = !isReadOnly && freeCount > 0;
-  const isCameraDenied = camera.status === 'denied';
-
-  async function pickFiles(source) {
-    const isAllowed = source === 'gallery' || (await camera.requestPermission());
-    return isAllowed
-      ? mediaPicker.pickMedia({ mediaType: field.type, source, maxCount: freeCount })
-      : [];
-  }
 
   function openMenu() {
     Keyboard.dismiss();
     setIsMenuOpen(true);
   }
 
-  const addFrom = source => addCaptures(() => pickFiles(source));
+  const openGallery = () => addFromGallery(freeCount);
   const openViewer = attachmentId =>
     navigation.navigate('DraftMediaViewer', { draftId, fieldPath, attachmentId });
   const sourceActions = [
     {
       icon: CAMERA_ICONS[field.type],
       label: t(`${field.type}.capture`),
-      onPress: () => addFrom('camera'),
+      onPress: addFromCamera,
     },
-    { icon: GALLERY_ICON, label: t('chooseFromGallery'), onPress: () => addFrom('gallery') },
+    { icon: GALLERY_ICON, label: t('chooseFromGallery'), onPress: openGallery },
   ];
 
   if (isReadOnly && attachments.length === 0) {
@@ -84,11 +78,14 @@ export function MediaGridEditor({ field, fieldPath, label, value, isReadOnly, ..
             label={t(`${field.type}.add`)}
             isFullWidth={attachments.length === 0}
             isLoading={isAdding}
-            onPress={isCameraDenied ? () => addFrom('gallery') : openMenu}
+            onPress={isCameraDenied ? openGallery : openMenu}
           />
         )}
       </MediaGrid>
       {canAdd && isCameraDenied && <PermissionNotice permission="camera" />}
+      {isAdding && field.type === 'video' && (
+        <InlineMessage tone="neutral" message={t('video.preparing')} />
+      )}
       <UploadNotice field={field} fieldPath={fieldPath} attachments={attachments} />
       <ActionMenu
         isOpen={isMenuOpen}

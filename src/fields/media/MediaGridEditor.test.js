@@ -137,3 +137,13 @@ test('a new row that is left while its photo is being resized keeps the photo', 
 
   await waitFor(() => expect(app.editor.getValue('defects')[0]?.cells.photos).toHaveLength(1));
 });
+
+test('a video field says that its video is being prepared', async () => {
+  app = await renderFormFill([{ id: 'clips', type: 'video' }]);
+  jest.spyOn(app.adapters.mediaPicker, 'pickMedia').mockReturnValue(new Promise(() => {}));
+
+  await pressButton('Add a video');
+  await pressButton('Record a video');
+
+  expect(await screen.findByText(/^Preparing the video/)).toBeOnTheScreen();
+});

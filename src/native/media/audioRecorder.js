@@ -1,6 +1,6 @@
 import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
-import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { createSound } from 'react-native-nitro-sound';
+import { keepScreenOn } from './keepScreenOn';
 
 // Android refreshes its metering at most every 100 ms.
 const METERING_INTERVAL_SECONDS = 0.1;
@@ -24,11 +24,11 @@ export function createAudioRecorder() {
       const path = `${CachesDirectoryPath}/recording-${Date.now()}.m4a`;
       await sound.startRecorder(path, AUDIO_SETTINGS, IS_METERING_ENABLED);
       // Auto-lock would end the recording.
-      activateKeepAwake();
+      const releaseScreen = keepScreenOn('recording');
 
       return {
         async stop() {
-          deactivateKeepAwake();
+          releaseScreen();
           sound.removeRecordBackListener();
           return { uri: await sound.stopRecorder(), mime: 'audio/mp4' };
         },

@@ -1,8 +1,7 @@
 import { LIMITS, PHOTO_JPEG_QUALITY, PHOTO_LONG_EDGE_PIXELS } from '@constata/core';
-import { Platform } from 'react-native';
-import { createThumbnail } from 'react-native-create-thumbnail';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { convertUriToPath } from './convertUriToPath';
+import { findOrphanedCapture } from './findOrphanedCapture';
+import { prepareVideo } from './prepareVideo';
 
 // Android's photo picker throws for a `selectionLimit` above the system's maximum.
 const MAX_SELECTION_COUNT = 50;
@@ -23,27 +22,10 @@ function mapPhotoAsset({ uri, type, width, height }) {
   return { uri, mime: type === 'image/png' ? type : 'image/jpeg', width, height };
 }
 
-/** Resolves to the first frame of the video at `uri`, or to null: the video is usable without. */
-function createThumbnailUri(uri) {
-  const url = Platform.OS === 'ios' ? convertUriToPath(uri) : uri;
-  return createThumbnail({ url }).then(
-    ({ path }) => path,
-    () => null,
-  );
-}
-
-// Android truncates `duration` to whole seconds; iOS overshoots `durationLimit` by a fraction.
-async function mapVideoAsset({ uri, type, duration }) {
-  return {
-    uri,
-    mime: type,
-    durationMs: Math.floor(duration) * 1000,
-    thumbnailUri: await createThumbnailUri(uri),
-  };
-}
-
 export function createMediaPicker() {
   return {
+    findOrphanedCapture,
+
     /**
      * `mediaType` is 'photo' or 'video' and `source` is 'camera' or 'gallery'. Resolves to temporary
      * files, none if the user cancels. An error's `code` is 'cameraUnavailable' or 'captureFailed'.
@@ -58,7 +40,7 @@ export function createMediaPicker() {
           result.errorCode === 'camera_unavailable' ? 'cameraUnavailable' : 'captureFailed';
         throw error;
       }
-      const mapAsset = mediaType === 'photo' ? mapPhotoAsset : mapVideoAsset;
+      const mapAsset = mediaType === 'photo' ? mapPhotoAsset : prepareVideo;
       return Promise.all((result.assets ?? []).map(mapAsset));
     },
   };

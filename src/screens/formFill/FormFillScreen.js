@@ -1,3 +1,4 @@
+import { resolveFieldPath } from '@constata/core';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
@@ -31,14 +32,17 @@ export function FormFillScreen(props) {
 
 function FormContent({ navigation, route }) {
   const { draftId, focusFieldPath, isSubmitRequested } = route.params;
-  const { principal } = useDraftEditor();
+  const { form, principal } = useDraftEditor();
   const { sectionId, scrollTarget, showSection, showField } = useSectionNavigation();
   const { submitDraft, isSubmitting, errorPaths } = useSubmit(showField);
 
   // Clearing the param lets the same field be requested again.
   const consumeFocusRequest = useEffectEvent(fieldPath => {
     navigation.setParams({ focusFieldPath: undefined });
-    showField(fieldPath);
+    // Opening the draft can have moved it to a form version without that field.
+    if (resolveFieldPath(form, fieldPath)) {
+      showField(fieldPath);
+    }
   });
   useEffect(() => {
     if (focusFieldPath) {

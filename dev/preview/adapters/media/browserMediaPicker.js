@@ -41,6 +41,9 @@ async function readVideo(file) {
 /** Opens the browser's file chooser in place of both the camera and the gallery. */
 export function createBrowserMediaPicker() {
   return {
+    // The chooser closes with the page.
+    findOrphanedCapture: async () => null,
+
     async pickMedia({ mediaType, source, maxCount }) {
       const files = await chooseFiles({
         accept: mediaType === 'photo' ? 'image/*' : 'video/*',
