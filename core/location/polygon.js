@@ -15,6 +15,11 @@ export function removeRepeatedVertices(vertices) {
   return repeatsFirstVertex ? distinctVertices.slice(0, -1) : distinctVertices;
 }
 
+/** Returns the geodesic area in m² that `vertices` (`{ lat, lon }`, in either winding) enclose. */
+export function calculatePolygonArea(vertices) {
+  return getAreaOfPolygon(vertices);
+}
+
 /** Returns the edges between `vertices` as `[start, end]`; the last one closes the polygon. */
 export function listEdges(vertices) {
   return vertices.map((vertex, index) => [vertex, vertices[(index + 1) % vertices.length]]);
@@ -71,7 +76,7 @@ export function validatePolygon(vertices) {
   if (findCrossingEdgeIndexes(polygon).length > 0) {
     return { isValid: false, errorCode: 'crossingEdges' };
   }
-  const areaM2 = Number(getAreaOfPolygon(polygon).toFixed(2));
+  const areaM2 = Number(calculatePolygonArea(polygon).toFixed(2));
   return areaM2 < MIN_AREA_M2
     ? { isValid: false, errorCode: 'emptyArea' }
     : { isValid: true, value: { polygon, areaM2 } };

@@ -1,5 +1,6 @@
 import { buildForm } from '../../dev/testing/formBuilders.js';
 import { validateResponse } from '../forms/index.js';
+import { LIMITS } from '../limits.js';
 import { validatePolygon } from './polygon.js';
 import { projectOutline } from './region.js';
 
@@ -66,4 +67,13 @@ test('the outline of a rectangle keeps its proportions', () => {
   const [southWest, , northEast] = projectOutline(RECTANGLE, { width: 100, height: 100 });
 
   expect((northEast.x - southWest.x) / (southWest.y - northEast.y)).toBeCloseTo(2, 1);
+});
+
+test.each([
+  [LIMITS.polygonVertexCount, []],
+  [LIMITS.polygonVertexCount + 1, ['invalidValue']],
+])('an area of %i vertices gives the errors %j', (vertexCount, expectedCodes) => {
+  const points = Array.from({ length: vertexCount }, (_, index) => [index, index ** 2 / 100]);
+
+  expect(getErrorCodes(validatePolygon(buildVertices(...points)).value)).toEqual(expectedCodes);
 });
