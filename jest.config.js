@@ -59,10 +59,6 @@ module.exports = {
       testRegex: SERVER_TEST_PATTERNS,
       resolver: '<rootDir>/dev/testing/jest/serverResolver.cjs',
       setupFiles: ['<rootDir>/dev/testing/jest/setUpServer.js'],
-      // This dependency of pdfmake has only an `import` export, which `require` cannot resolve.
-      moduleNameMapper: {
-        '^@pdfmake/svg-to-pdfkit$': '<rootDir>/node_modules/@pdfmake/svg-to-pdfkit/src/index.js',
-      },
     },
   ],
 };

@@ -1,4 +1,12 @@
+import { buffer as collectStream } from 'node:stream/consumers';
+import PdfDocument from 'pdfkit';
 import { FONT_PATHS } from './fonts.js';
+
+/** A4, in points. */
+export const PAGE_WIDTH = 595.28;
+export const PAGE_HEIGHT = 841.89;
+export const PAGE_MARGIN = 48;
+export const CONTENT_WIDTH = PAGE_WIDTH - 2 * PAGE_MARGIN;
 
 /** The light theme's tokens. */
 export const PDF_COLORS = {
@@ -14,11 +22,21 @@ export const PDF_COLORS = {
   error: '#C62828',
 };
 
-/** Returns the pdfmake document for `definition`, which may use the font Inter and no file or URL. */
-export async function createPdf(definition) {
-  const { default: pdfmake } = await import('pdfmake');
-  pdfmake.setFonts({ Inter: { normal: FONT_PATHS[400], bold: FONT_PATHS[600] } });
-  pdfmake.setUrlAccessPolicy(() => false);
-  pdfmake.setLocalAccessPolicy(filePath => Object.values(FONT_PATHS).includes(filePath));
-  return pdfmake.createPdf(definition);
+/** Sets the font of the following text in `pdf`, and returns `pdf`. */
+export function selectFont(pdf, { isBold = false, fontSize = 9.5 }) {
+  return pdf.font(FONT_PATHS[isBold ? 600 : 400], fontSize);
+}
+
+/** Resolves to the bytes of a PDFKit document with `options`, after `drawPages(pdf)` has filled it. */
+export async function createPdf(options, drawPages) {
+  const pdf = new PdfDocument({
+    size: [PAGE_WIDTH, PAGE_HEIGHT],
+    margin: 0,
+    autoFirstPage: false,
+    font: FONT_PATHS[400],
+    ...options,
+  });
+  await drawPages(pdf);
+  pdf.end();
+  return collectStream(pdf);
 }

@@ -1,78 +1,83 @@
 import { localizeText } from '@constata/core';
 import QRCode from 'qrcode';
-import { createPdf, PDF_COLORS as COLORS } from '../pages/createPdf.js';
+import sharp from 'sharp';
+import {
+  CONTENT_WIDTH,
+  createPdf,
+  PAGE_MARGIN,
+  PAGE_WIDTH,
+  PDF_COLORS as COLORS,
+  selectFont,
+} from '../pages/createPdf.js';
 import { LOGO_SVG } from '../pages/layout.js';
 import { STRINGS } from './strings.js';
 
-// Lengths are in points, on an A4 page.
-const PAGE_WIDTH = 596;
-const PAGE_MARGIN = 48;
+// Lengths are in points.
 const HEADER_HEIGHT = 104;
-const TITLE_AREA_HEIGHT = 190;
-const QR_CODE_SIZE = 340;
+const LOGO = { y: 30, size: 44, dpi: 600 };
+const NAME_OFFSET = LOGO.size + 14;
+const TITLE_CENTER_Y = 215;
+const QR_CODE = { y: 314, size: 340 };
+const URL_Y = 790;
 const LONG_TEXT_LENGTH = 40;
 const LONG_TEXT_FONT_SCALE = 0.6;
+const CENTERED = { width: CONTENT_WIDTH, align: 'center' };
 // Level Q still scans when a quarter of the code is dirty or torn.
-const QR_OPTIONS = { errorCorrectionLevel: 'Q' };
+const QR_OPTIONS = { errorCorrectionLevel: 'Q', scale: 16 };
 
 export function renderQrCodePng(url) {
-  return QRCode.toBuffer(url, { ...QR_OPTIONS, scale: 16 });
+  return QRCode.toBuffer(url, QR_OPTIONS);
 }
 
 function getFontScale(texts) {
   return texts.some(text => text.length > LONG_TEXT_LENGTH) ? LONG_TEXT_FONT_SCALE : 1;
 }
 
-function buildHeader(instanceName) {
-  const fontSize = 18 * getFontScale([instanceName]);
-  const names = [{ text: instanceName, bold: true, fontSize }, 'Constata'];
-  return {
-    columns: [
-      { svg: LOGO_SVG, width: 44, height: 44 },
-      { stack: names, color: COLORS.onPrimary, alignment: 'left', marginTop: 3 },
-    ],
-    columnGap: 14,
-    margin: [PAGE_MARGIN, 32, PAGE_MARGIN, 0],
-  };
+async function drawHeader(pdf, instanceName) {
+  const logo = await sharp(Buffer.from(LOGO_SVG), { density: LOGO.dpi }).png().toBuffer();
+  pdf.rect(0, 0, PAGE_WIDTH, HEADER_HEIGHT).fill(COLORS.primary);
+  pdf.image(logo, PAGE_MARGIN, LOGO.y, { width: LOGO.size });
+  selectFont(pdf, { isBold: true, fontSize: 18 * getFontScale([instanceName]) })
+    .fillColor(COLORS.onPrimary)
+    .text(instanceName, PAGE_MARGIN + NAME_OFFSET, LOGO.y + 3, {
+      width: CONTENT_WIDTH - NAME_OFFSET,
+    });
+  selectFont(pdf, { fontSize: 13 }).text('Constata');
 }
 
-function buildTitleArea(formTitle, languages) {
+function drawTitles(pdf, formTitle, languages) {
   const titles = [...new Set(languages.map(language => localizeText(formTitle, language)))];
   const scale = getFontScale(titles);
   const [mainTitle, ...translations] = titles;
-  const stack = [
-    { text: mainTitle, bold: true, fontSize: 38 * scale, marginBottom: 6 },
+  const texts = [
+    { text: mainTitle, isBold: true, fontSize: 38 * scale, color: COLORS.text },
     ...translations.map(text => ({ text, fontSize: 20 * scale, color: COLORS.secondaryText })),
   ];
-  return {
-    layout: 'noBorders',
-    table: {
-      widths: ['*'],
-      heights: TITLE_AREA_HEIGHT,
-      body: [[{ stack, verticalAlignment: 'middle' }]],
-    },
-  };
+  const height = texts.reduce(
+    (sum, title) => sum + selectFont(pdf, title).heightOfString(title.text, CENTERED),
+    0,
+  );
+  pdf.y = Math.max(HEADER_HEIGHT, TITLE_CENTER_Y - height / 2);
+  for (const title of texts) {
+    selectFont(pdf, title).fillColor(title.color).text(title.text, PAGE_MARGIN, pdf.y, CENTERED);
+  }
 }
 
 /** Returns an A4 PDF with the QR code of `url`, in all `languages` of the instance. */
-export async function renderPosterPdf({ url, formTitle, instanceName, languages }) {
-  const headerBand = { type: 'rect', x: 0, y: 0, w: PAGE_WIDTH, h: HEADER_HEIGHT };
-  const pdf = await createPdf({
-    info: { title: localizeText(formTitle, languages[0]), author: instanceName },
-    pageMargins: [PAGE_MARGIN, HEADER_HEIGHT + 16, PAGE_MARGIN, 64],
-    defaultStyle: { font: 'Inter', fontSize: 13, color: COLORS.text, alignment: 'center' },
-    background: { canvas: [{ ...headerBand, color: COLORS.primary }] },
-    header: buildHeader(instanceName),
-    content: [
-      buildTitleArea(formTitle, languages),
-      { svg: await QRCode.toString(url, { ...QR_OPTIONS, type: 'svg' }), width: QR_CODE_SIZE },
-      {
-        stack: languages.map(language => STRINGS[language].posterInstruction),
-        lineHeight: 1.45,
-        marginTop: 8,
-      },
-    ],
-    footer: { text: url, fontSize: 9, color: COLORS.secondaryText, margin: [PAGE_MARGIN, 12] },
+export function renderPosterPdf({ url, formTitle, instanceName, languages }) {
+  const info = { Title: localizeText(formTitle, languages[0]), Author: instanceName };
+  const instructions = languages.map(language => STRINGS[language].posterInstruction).join('\n');
+
+  return createPdf({ info }, async pdf => {
+    await drawHeader(pdf.addPage(), instanceName);
+    drawTitles(pdf, formTitle, languages);
+    const { y, size } = QR_CODE;
+    pdf.image(await renderQrCodePng(url), (PAGE_WIDTH - size) / 2, y, { width: size });
+    selectFont(pdf, { fontSize: 13 })
+      .fillColor(COLORS.text)
+      .text(instructions, PAGE_MARGIN, y + size + 8, { ...CENTERED, lineGap: 7 });
+    selectFont(pdf, { fontSize: 9 })
+      .fillColor(COLORS.secondaryText)
+      .text(url, PAGE_MARGIN, URL_Y, CENTERED);
   });
-  return pdf.getBuffer();
 }

@@ -9,21 +9,27 @@ import {
 import { PDF_COLORS as COLORS } from '../../pages/createPdf.js';
 import {
   buildChoice,
+  buildFullWidthRow,
   buildLabel,
   buildLabelledRow,
-  buildRule,
+  buildRow,
+  buildSpacer,
   COLUMN_WIDTH,
   formatDateTime,
-  isShortText,
 } from './elements.js';
 
 const PHOTOS_PER_ROW = 3;
-const SIGNATURE_SIZE = [190, 70];
+const PHOTO_SIZE = { width: COLUMN_WIDTH, height: COLUMN_WIDTH };
+const SIGNATURE_SIZE = { width: 190, height: 70 };
 const OUTLINE_SIZE = { width: COLUMN_WIDTH, height: 110 };
 
-function buildImage(attachment, fit, { imagesByAttachment, strings }) {
+function buildImage(attachment, maxSize, { imagesByAttachment, strings }) {
   const image = imagesByAttachment.get(attachment);
-  return image ? { image, fit } : buildLabel(strings.unreadableImage);
+  if (!image) {
+    return buildLabel(strings.unreadableImage);
+  }
+  const height = Math.min(maxSize.height, (maxSize.width * image.height) / image.width);
+  return { height, draw: (pdf, x, y) => pdf.image(image.jpeg, x, y, { height }) };
 }
 
 function formatCaption({ caption = '' }) {
@@ -31,59 +37,51 @@ function formatCaption({ caption = '' }) {
 }
 
 function buildPhotoRows(label, photos, report) {
-  const tiles = photos.map(photo => ({
+  const cells = photos.map(photo => ({
     width: COLUMN_WIDTH,
-    stack: [
-      buildImage(photo, [COLUMN_WIDTH, COLUMN_WIDTH], report),
-      photo.caption && { text: formatCaption(photo), fontSize: 8, marginTop: 3 },
-    ].filter(Boolean),
-  }));
-  const rows = Array.from({ length: Math.ceil(tiles.length / PHOTOS_PER_ROW) }, (_, rowIndex) => ({
-    stack: [
-      {
-        columns: tiles.slice(rowIndex * PHOTOS_PER_ROW, (rowIndex + 1) * PHOTOS_PER_ROW),
-        margin: [0, 4],
-      },
+    items: [
+      buildImage(photo, PHOTO_SIZE, report),
+      ...(photo.caption ? [buildSpacer(3), { text: formatCaption(photo), fontSize: 8 }] : []),
     ],
-    unbreakable: true,
   }));
-  rows[0].stack.unshift({ ...buildLabel(label), marginTop: 4 });
-  rows.at(-1).stack.push(buildRule());
-  return rows;
+  const rowCount = Math.ceil(cells.length / PHOTOS_PER_ROW);
+  const rows = Array.from({ length: rowCount }, (_, rowIndex) => {
+    const rowCells = cells.slice(rowIndex * PHOTOS_PER_ROW, (rowIndex + 1) * PHOTOS_PER_ROW);
+    return buildRow(rowCells, rowIndex < rowCount - 1 && { rule: null });
+  });
+  const labelProperties = { paddingBottom: 0, rule: null, isKeptWithNext: true };
+  return [buildFullWidthRow([buildLabel(label)], labelProperties), ...rows];
 }
 
 function buildSignatureRows(label, signatures, report) {
   return signatures.map(signature =>
     buildLabelledRow(label, [
       buildImage(signature, SIGNATURE_SIZE, report),
-      { text: signature.signing.signerName, bold: true, marginTop: 2 },
+      buildSpacer(2),
+      { text: signature.signing.signerName, isBold: true },
       buildLabel(formatDateTime(signature.signing.signedAt)),
     ]),
   );
 }
 
 function buildAreaRows(label, area, report, field) {
-  const { width: w, height: h } = OUTLINE_SIZE;
-  const canvas = [
-    { type: 'rect', x: 0, y: 0, w, h, r: 6, color: COLORS.background },
-    {
-      type: 'polyline',
-      points: projectOutline(area.polygon, OUTLINE_SIZE),
-      closePath: true,
-      color: COLORS.primaryTint,
-      lineColor: COLORS.primary,
-      lineWidth: 1.5,
-      lineJoin: 'round',
-    },
-  ];
-  return [buildLabelledRow(label, [formatValue(field, area, report), { canvas, marginTop: 4 }])];
+  const { width, height } = OUTLINE_SIZE;
+  function drawOutline(pdf, x, y) {
+    const points = projectOutline(area.polygon, OUTLINE_SIZE);
+    pdf.roundedRect(x, y, width, height, 6).fill(COLORS.background);
+    pdf.lineWidth(1.5).lineJoin('round');
+    pdf.polygon(...points.map(point => [x + point.x, y + point.y]));
+    pdf.fillAndStroke(COLORS.primaryTint, COLORS.primary);
+  }
+  const text = formatValue(field, area, report);
+  return [buildLabelledRow(label, [{ text }, buildSpacer(4), { height, draw: drawOutline }])];
 }
 
 function buildRecordingRows(label, recordings, { strings }, field) {
   return recordings.map(recording => {
     const duration = formatDuration(recording.durationMs);
     const parts = [strings[field.type], duration, formatCaption(recording)];
-    return buildLabelledRow(label, parts.filter(Boolean).join(' · '));
+    return buildLabelledRow(label, [{ text: parts.filter(Boolean).join(' · ') }]);
   });
 }
 
@@ -109,12 +107,11 @@ export function buildAnswerText(field, value, report) {
   return { text: value.isUnverified ? `${text} (${report.strings.unverified})` : text };
 }
 
-/** Returns the nodes for `value`, the answer to `field`, which is not a table. */
+/** Returns the rows for `value`, the answer to `field`, which is not a table. */
 export function buildAnswerRows(field, value, report, labelPrefix = '') {
   const label = labelPrefix + localizeText(field.label, report.language);
   if (!isTextField(field)) {
     return ROW_BUILDERS_BY_TYPE[field.type](label, value, report, field);
   }
-  const answer = buildAnswerText(field, value, report);
-  return [buildLabelledRow(label, answer, { canBreak: !isShortText(answer.text) })];
+  return [buildLabelledRow(label, [buildAnswerText(field, value, report)])];
 }

@@ -1,15 +1,13 @@
 import { listDefects, localizeText } from '@constata/core';
-import { PDF_COLORS as COLORS } from '../../pages/createPdf.js';
+import { CONTENT_WIDTH, PDF_COLORS as COLORS } from '../../pages/createPdf.js';
 import {
   buildChoice,
-  buildHeading,
+  buildFullWidthRow,
+  buildHeadingRow,
   buildLabel,
   buildRow,
   COLUMN_GAP,
   COLUMN_WIDTH,
-  CONTENT_WIDTH,
-  isShortText,
-  prependHeading,
 } from './elements.js';
 
 const CHOICE_WIDTH = 118;
@@ -34,19 +32,18 @@ function buildDefectRow(defect, report) {
   const location = tableField
     ? `${localizeText(tableField.label, language)} · ${strings.row} ${rowNumber}`
     : localizeText(section.title, language);
-  const description = getDescription(defect, report);
-  const columns = [
+  const label = { text: localizeText(field.label, language), isBold: true };
+  return buildRow([
+    { width: COLUMN_WIDTH, items: [label, buildLabel(location)] },
+    { width: DESCRIPTION_WIDTH, items: [{ text: getDescription(defect, report) }] },
     {
-      stack: [{ text: localizeText(field.label, language), bold: true }, buildLabel(location)],
-      width: COLUMN_WIDTH,
+      width: CHOICE_WIDTH,
+      items: [buildChoice(localizeText(item.label, language), item.severity)],
     },
-    { text: description, width: DESCRIPTION_WIDTH },
-    { ...buildChoice(localizeText(item.label, language), item.severity), width: CHOICE_WIDTH },
-  ];
-  return buildRow({ columns }, { canBreak: !isShortText(description) });
+  ]);
 }
 
-/** Returns the nodes that list the defects; none if no answer of `report` rates a condition. */
+/** Returns the rows that list the defects; none if no answer of `report` rates a condition. */
 export function buildDefectSummary(report) {
   const { form, values, listsById, strings } = report;
   const chosenItems = Object.values(listsById).flatMap(list => list.items);
@@ -54,10 +51,9 @@ export function buildDefectSummary(report) {
     return [];
   }
   const defects = listDefects(form, values, listsById);
-  const heading = buildHeading(`${strings.defects} (${defects.length})`, COLORS.text);
   const rows = defects.map(defect => buildDefectRow(defect, report));
-  return prependHeading(
-    heading,
-    rows.length > 0 ? rows : [buildRow(buildChoice(strings.noDefects, 'none'))],
-  );
+  return [
+    buildHeadingRow(`${strings.defects} (${defects.length})`, COLORS.text),
+    ...(rows.length > 0 ? rows : [buildFullWidthRow([buildChoice(strings.noDefects, 'none')])]),
+  ];
 }

@@ -20,7 +20,7 @@ function buildAnnotationLayer(attachment, { width, height }) {
   return { input: Buffer.from(svg) };
 }
 
-async function convertToDataUrl(bytes, attachment) {
+async function convertToJpeg(bytes, attachment) {
   const { data, info } = await sharp(bytes, { failOn: 'none', autoOrient: true })
     .resize(LONG_EDGE_PIXELS, LONG_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
@@ -31,13 +31,13 @@ async function convertToDataUrl(bytes, attachment) {
     .composite(layers)
     .jpeg({ quality: JPEG_QUALITY })
     .toBuffer();
-  return `data:image/jpeg;base64,${jpeg.toString('base64')}`;
+  return { jpeg, width: info.width, height: info.height };
 }
 
 /**
- * Returns a Map from each photo and signature attachment in `values` to a data URL of it: upright,
- * reduced and with its annotations. A file that cannot be decoded maps to null, so that it does
- * not cost everyone the report.
+ * Returns a Map from each photo and signature attachment in `values` to `{ jpeg, width, height }`:
+ * upright, reduced and with its annotations. A file that cannot be decoded maps to null, so that it
+ * does not cost everyone the report.
  */
 export async function loadImages({ blobStore, logError }, form, values) {
   const entries = listAttachments(form, values).filter(({ field }) =>
@@ -46,7 +46,7 @@ export async function loadImages({ blobStore, logError }, form, values) {
   async function loadImage({ attachment }) {
     const bytes = await blobStore.readBlob(getUploadBlobId(attachment.remoteKey));
     try {
-      return [attachment, await convertToDataUrl(bytes, attachment)];
+      return [attachment, await convertToJpeg(bytes, attachment)];
     } catch (error) {
       logError(new Error(`Upload ${attachment.remoteKey} cannot be decoded`, { cause: error }));
       return [attachment, null];
