@@ -26,22 +26,13 @@ import { downloadReportText } from './pages/reportPage.js';
 import { createSamplePhotos } from './pages/sampleMedia.js';
 import { drawSignature, saveSignature, signField } from './pages/signaturePage.js';
 import { pickSuggestion } from './pages/swissFieldsPage.js';
+import { readDraft } from './support/draftAccess.js';
 import { expect, test } from './support/fixtures.js';
 
 const ROOMS = HANDOVER.sections.filter(({ firstFieldId }) => firstFieldId.endsWith('-floor'));
 const PHOTOS_PER_ROOM = 5;
 const TENANT_REMARK = 'One cellar key follows by post';
 const UPLOAD_TIMEOUT = { timeout: 180_000 };
-
-/** Returns the id and the values of the only draft on `phone`. */
-function readDraft({ page }) {
-  return page.evaluate(async () => {
-    const { drafts, store } = window.services;
-    const editor = await drafts.openDraft(store.getState().drafts.ids[0]);
-    await editor.release();
-    return { draftId: editor.draftId, values: editor.getValues() };
-  });
-}
 
 async function countRoomPhotos(phone) {
   const { values } = await readDraft(phone);

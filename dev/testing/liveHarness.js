@@ -43,8 +43,8 @@ async function createPhone(app, draftId) {
 }
 
 /** Returns a phone that hosts a session on a draft with `valuesByPath`. */
-export async function startHostPhone(valuesByPath) {
-  const { app, editor } = await startAppWithDraft(LIVE_FIELDS, valuesByPath);
+export async function startHostPhone(valuesByPath, fields = LIVE_FIELDS) {
+  const { app, editor } = await startAppWithDraft(fields, valuesByPath);
   await app.services.liveSessions.startSession(editor.draftId);
   return createPhone(app, editor.draftId);
 }

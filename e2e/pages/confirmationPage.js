@@ -1,7 +1,9 @@
 import { expect } from '@playwright/test';
 
-export function expectSent({ page, t }) {
-  return expect(page.getByRole('heading', { name: t('formList:confirmation.sent') })).toBeVisible();
+export function expectSent({ page, t }, options) {
+  return expect(page.getByRole('heading', { name: t('formList:confirmation.sent') })).toBeVisible(
+    options,
+  );
 }
 
 export function expectQueued({ page, t }) {

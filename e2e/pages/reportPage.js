@@ -5,6 +5,9 @@ import { extractPdfText } from '../../dev/testing/extractPdfText.js';
 export async function downloadReportText({ page, t }, buttonKey, languageName) {
   const downloadEvent = page.waitForEvent('download', { timeout: 120_000 });
   await page.getByRole('button', { name: t(buttonKey) }).click();
-  await page.getByRole('button', { name: languageName, exact: true }).click();
+  // A form in one language offers no choice.
+  if (languageName) {
+    await page.getByRole('button', { name: languageName, exact: true }).click();
+  }
   return extractPdfText(await readFile(await (await downloadEvent).path()));
 }

@@ -5,7 +5,7 @@ import { useDraftEditor } from './useDraftEditor';
 
 /**
  * Returns `selectState(editor)` and re-renders only when that result differs in content. An edit
- * at `fieldPath` renders at once. Any other edit renders after its own field has been painted.
+ * at `fieldPath` renders at once. Any other edit renders later, after the edited field.
  */
 export function useEditorState(selectState, fieldPath) {
   const editor = useDraftEditor();

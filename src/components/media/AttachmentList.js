@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/makeStyles';
 import { MediaGrid } from './MediaGrid';
-import { MediaTile } from './MediaTile';
+import { MediaTiles } from './MediaTiles';
 import { VoicePlayer } from './VoicePlayer';
 
 /** The read-only photos, videos or voice notes of one field, which is named `label`. */
@@ -25,21 +25,17 @@ export function AttachmentList({ scope, fieldType, label, attachments }) {
     );
   }
 
-  const openViewer = attachmentId =>
+  const openViewer = ({ id: attachmentId }) =>
     navigation.navigate('MediaViewer', { scope, fieldType, label, attachments, attachmentId });
 
   return (
     <MediaGrid>
-      {attachments.map((attachment, index) => (
-        <MediaTile
-          key={attachment.id}
-          scope={scope}
-          fieldType={fieldType}
-          attachment={attachment}
-          number={index + 1}
-          onPress={() => openViewer(attachment.id)}
-        />
-      ))}
+      <MediaTiles
+        scope={scope}
+        fieldType={fieldType}
+        attachments={attachments}
+        onOpen={openViewer}
+      />
     </MediaGrid>
   );
 }

@@ -1,4 +1,6 @@
+import { convertValuesToEdits } from '@constata/core';
 import { advanceTime, installFakeTimers } from '../../../dev/testing/fakeClock';
+import { buildLargestTable } from '../../../dev/testing/largestResponses';
 import {
   startHostPhone,
   startParticipantPhone,
@@ -81,6 +83,17 @@ describe('joining', () => {
     const { guest } = await startTwoPhones(Object.fromEntries(rowEntries));
 
     expect(guest.editor.getValue('keys')).toHaveLength(250);
+  });
+
+  test('a table with the most rows and columns is shared completely', async () => {
+    const { fields, values } = buildLargestTable();
+    const edits = convertValuesToEdits({ fields }, values);
+    const valuesByPath = Object.fromEntries(edits.map(edit => [edit.fieldPath, edit.value]));
+
+    const guest = await startParticipantPhone(await startHostPhone(valuesByPath, fields));
+    await advanceTime(20000);
+
+    expect(guest.editor.getValues()).toEqual(values);
   });
 
   test('a member of the instance joins with their account', async () => {

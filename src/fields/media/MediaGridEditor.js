@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { ActionMenu, InlineMessage, Text } from '../../components';
 import { MediaGrid } from '../../components/media/MediaGrid';
-import { MediaTile } from '../../components/media/MediaTile';
+import { MediaTiles } from '../../components/media/MediaTiles';
 import { PermissionNotice } from '../../components/media/PermissionNotice';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -44,7 +44,7 @@ export function MediaGridEditor({ field, fieldPath, label, value, isReadOnly, ..
   }
 
   const openGallery = () => addFromGallery(freeCount);
-  const openViewer = attachmentId =>
+  const openViewer = ({ id: attachmentId }) =>
     navigation.navigate('DraftMediaViewer', { draftId, fieldPath, attachmentId });
   const sourceActions = [
     {
@@ -61,17 +61,13 @@ export function MediaGridEditor({ field, fieldPath, label, value, isReadOnly, ..
   return (
     <>
       <MediaGrid>
-        {attachments.map((attachment, index) => (
-          <MediaTile
-            key={attachment.id}
-            scope={{ draftId, principal }}
-            fieldType={field.type}
-            attachment={attachment}
-            number={index + 1}
-            onPress={() => openViewer(attachment.id)}
-            onRemove={isReadOnly ? null : () => removeAttachment(attachment)}
-          />
-        ))}
+        <MediaTiles
+          scope={{ draftId, principal }}
+          fieldType={field.type}
+          attachments={attachments}
+          onOpen={openViewer}
+          onRemove={isReadOnly ? null : removeAttachment}
+        />
         {canAdd && (
           <AddTile
             icon={isCameraDenied ? GALLERY_ICON : CAMERA_ICONS[field.type]}

@@ -147,3 +147,16 @@ test('a video field says that its video is being prepared', async () => {
 
   expect(await screen.findByText(/^Preparing the video/)).toBeOnTheScreen();
 });
+
+test('a field with many photos shows the earlier ones on request', async () => {
+  app = await renderFormFill([PHOTOS]);
+  app.adapters.mediaPicker.setNextResult(Array(25).fill({}));
+  await pressButton('Add a photo');
+  await pressButton('Choose from the gallery');
+  await findButton('Photo 25');
+  expect(queryButton('Photo 3')).not.toBeOnTheScreen();
+
+  await pressButton('Show earlier ones (+3)');
+
+  expect(queryButton('Photo 1')).toBeOnTheScreen();
+});

@@ -18,20 +18,21 @@ export function SectionActions({ sectionId, onSelectSection }) {
   const { t } = useTranslation('formFill');
   const navigation = useNavigation();
   const localizeText = useLocalizeText();
-  const { draftId } = useDraftEditor();
-  const nextSection = useEditorState(editor => findNextSection(editor, sectionId));
+  const editor = useDraftEditor();
+  const nextSection = useEditorState(() => findNextSection(editor, sectionId));
   const { canMark, canUndo, markRest, undoMarking } = useInOrderAction(sectionId);
 
   const reviewAction = {
     icon: 'reader-outline',
     label: t('review'),
-    onPress: () => navigation.navigate('Review', { draftId }),
+    onPress: () => navigation.navigate('Review', { draftId: editor.draftId }),
   };
   const nextAction = nextSection
     ? {
         icon: 'arrow-forward',
         label: t('nextSection', { name: localizeText(nextSection.title) }),
-        onPress: () => onSelectSection(nextSection.id),
+        // The last answer may have revealed a section that is not rendered yet.
+        onPress: () => onSelectSection(findNextSection(editor, sectionId)?.id ?? sectionId),
       }
     : reviewAction;
 

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { roomFields, roomSections } from '../../../dev/seed/forms/handoverRooms';
 import { pressButton, queryButton } from '../../../dev/testing/buttons';
 import { applyRemoteEdit, loadValues, renderFormFill } from '../../../dev/testing/formFillHarness';
@@ -132,6 +132,18 @@ describe('Mark the rest as in order', () => {
     await pressButton('Undo');
 
     expect(editor.getValues()).toEqual({ floor: 'ok', walls: null });
+  });
+
+  test('two taps before the next render keep the Undo', async () => {
+    await renderRooms();
+    const button = queryButton('Mark the rest as in order');
+
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    expect(queryButton('Undo')).toBeOnTheScreen();
   });
 
   test('Undo keeps an answer that was changed afterwards', async () => {

@@ -30,7 +30,8 @@ export function useInOrderAction(sectionId) {
 
   async function markRest() {
     const edits = getMarkEdits();
-    if (await applyEdits(edits)) {
+    // A second tap can arrive before the button is gone, and must not clear the Undo.
+    if (edits.length > 0 && (await applyEdits(edits))) {
       recordAppliedEdits(edits);
     }
   }

@@ -19,7 +19,7 @@ export function useSavedState() {
   useEffect(() => {
     let timer;
     function showCompletedSave() {
-      setStatus('saved');
+      setStatus(getSaveStatus());
       setTitle(getDraft(draftId)?.title);
     }
     const removeListener = addListener(() => {

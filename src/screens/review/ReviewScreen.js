@@ -5,11 +5,11 @@ import {
   listSignatures,
   validateResponse,
 } from '@constata/core';
-import { useSyncExternalStore } from 'react';
 import { Banner, Button, Header, Screen } from '../../components';
 import { ReviewList } from '../../components/review/ReviewList';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useCanSubmitDraft, useDraftProperty } from '../../hooks/useDraftProperty';
+import { useEditorState } from '../../hooks/useEditorState';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
 import { useTranslation } from '../../hooks/useTranslation';
 
@@ -18,8 +18,8 @@ export function ReviewScreen({ navigation, route }) {
   const { draftId, signaturePath } = route.params;
   const { t } = useTranslation('review');
   const localizeText = useLocalizeText();
-  const { form, listsById, principal, subscribe, getValues } = useDraftEditor();
-  const values = useSyncExternalStore(subscribe, getValues);
+  const { form, listsById, principal } = useDraftEditor();
+  const values = useEditorState(editor => editor.getValues());
   const subtitle = useDraftProperty('title') || localizeText(form.title);
   const canSubmit = useCanSubmitDraft();
   const listProps = { form, listsById, scope: { principal, draftId } };

@@ -8,7 +8,7 @@ export function ResponseCard({ summary }) {
   const formTitle = useLocalizeText()(summary.formTitle);
   const submissionTime = formatDateTime(summary.submittedAt);
   return (
-    <Card isPadded={false}>
+    <Card testID="response-card" isPadded={false}>
       <ListRow
         icon="checkmark-done-outline"
         tone="success"
