@@ -1,3 +1,5 @@
+import { listFieldsAndColumns } from './answers.js';
+import { splitFieldPath } from './fieldPaths.js';
 import { memoizeByObject } from './memoizeByObject.js';
 import { isValueFilled } from './valueTypes.js';
 import { isFieldVisible } from './visibility.js';
@@ -22,9 +24,14 @@ export const getSections = memoizeByObject(form => {
   return sections;
 });
 
-const getControllingFieldIds = memoizeByObject(
-  form => new Set(form.fields.map(field => field.condition?.fieldId)),
+const getControllingIds = memoizeByObject(
+  form => new Set(listFieldsAndColumns(form).map(field => field.condition?.fieldId)),
 );
+
+/** Returns whether a condition reads the field or column at `fieldPath`, or its table. */
+export function isControllingPath(form, fieldPath) {
+  return splitFieldPath(fieldPath).some(id => getControllingIds(form).has(id));
+}
 
 /**
  * Returns the sections that have visible fields, as `{ id, title, fields, answeredCount,
@@ -48,8 +55,5 @@ export function buildOutline(form, values) {
 
 /** Returns whether changing the field `fieldId` from `previousValue` to `value` can alter the outline. */
 export function canChangeOutline(form, fieldId, previousValue, value) {
-  return (
-    isValueFilled(previousValue) !== isValueFilled(value) ||
-    getControllingFieldIds(form).has(fieldId)
-  );
+  return isValueFilled(previousValue) !== isValueFilled(value) || isControllingPath(form, fieldId);
 }

@@ -1,6 +1,7 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useConfirm } from '../components';
 import { listAffectedSignatures } from '../controllers/formFill/listAffectedSignatures';
+import { createTypingTracker } from '../controllers/formFill/typingTracker';
 import { joinNames } from '../i18n/joinNames';
 import { useDraftEditor } from './useDraftEditor';
 import { useTranslation } from './useTranslation';
@@ -13,9 +14,13 @@ export function useSignatureGuard() {
   const { t } = useTranslation('review');
   const editor = useDraftEditor();
   const confirm = useConfirm();
+  const typing = useMemo(() => createTypingTracker(editor.form), [editor]);
+  useEffect(() => editor.onEdits(typing.recordEdits), [editor, typing]);
+
   return useCallback(
     edits => {
-      const signatures = listAffectedSignatures(editor, edits);
+      // The check hashes all signed answers. A text's first keystroke has already passed it.
+      const signatures = typing.isContinuation(edits) ? [] : listAffectedSignatures(editor, edits);
       if (signatures.length === 0) {
         return null;
       }
@@ -26,6 +31,6 @@ export function useSignatureGuard() {
         confirmLabel: t('signature.editConfirm'),
       });
     },
-    [confirm, editor, t],
+    [confirm, editor, t, typing],
   );
 }

@@ -4,7 +4,7 @@ import { findMalformedEditError, findSignedRowError } from '../drafts/editLimits
 /** Returns the signatures that are valid now and would be outdated or hidden after `edits`. */
 export function listAffectedSignatures(editor, edits) {
   const { form, getValue, getValues } = editor;
-  // Runs on every keystroke, so an unsigned form must not reach the hashing.
+  // An unsigned form must not reach the hashing.
   const canBeSigned = getSignableFields(form).some(field => isValueFilled(getValue(field.id)));
   if (!canBeSigned || findMalformedEditError(form, edits) || findSignedRowError(editor, edits)) {
     return [];

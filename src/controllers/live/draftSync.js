@@ -2,10 +2,9 @@ import {
   createLogicalClock,
   createReplica,
   decodeEditDocument,
+  isControllingPath,
   listDroppedUploads,
-  listFieldsAndColumns,
   MAX_CLOCK_LEAD_MS,
-  splitFieldPath,
 } from '@constata/core';
 import isEqual from 'fast-deep-equal';
 import { createAutosave } from '../drafts/autosave';
@@ -28,7 +27,6 @@ export function createDraftSync({
   logger,
 }) {
   const { form, principal } = editor;
-  const controllingIds = new Set(listFieldsAndColumns(form).map(field => field.condition?.fieldId));
   let { conflicts } = storedOutbox;
   let lastValues = editor.getValues();
   let clock;
@@ -101,10 +99,6 @@ export function createDraftSync({
     publishEdits(replica.recordUnsharedValues(editor.getValues(), joinedAtMs));
   }
 
-  function canRevealField(fieldPath) {
-    return splitFieldPath(fieldPath).some(id => controllingIds.has(id));
-  }
-
   function handleDraftEdits({ edits, origin }) {
     const previousValues = lastValues;
     const fieldPaths = getFieldPaths(edits);
@@ -115,7 +109,7 @@ export function createDraftSync({
     if (origin === 'user') {
       dismissConflicts(fieldPaths);
     }
-    if (hasAllEdits && fieldPaths.some(canRevealField)) {
+    if (hasAllEdits && fieldPaths.some(fieldPath => isControllingPath(form, fieldPath))) {
       shareUnsharedValues();
     }
   }
