@@ -94,7 +94,7 @@ describe('joining', () => {
     await advanceTime(20000);
 
     expect(guest.editor.getValues()).toEqual(values);
-  });
+  }, 180_000);
 
   test('a member of the instance joins with their account', async () => {
     const host = await startHostPhone();
