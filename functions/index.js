@@ -20,7 +20,8 @@ export const api = onRequest(
   {
     region: REGION,
     invoker: 'public',
-    memory: '1GiB',
+    // The lookup indexes and two reports with 500 photos together exceed 1 GiB.
+    memory: '2GiB',
     concurrency: 40,
     maxInstances: 20,
     timeoutSeconds: 300,

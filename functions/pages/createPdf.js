@@ -1,4 +1,3 @@
-import { buffer as collectStream } from 'node:stream/consumers';
 import PdfDocument from 'pdfkit';
 import { FONT_PATHS } from './fonts.js';
 
@@ -38,5 +37,5 @@ export async function createPdf(options, drawPages) {
   });
   await drawPages(pdf);
   pdf.end();
-  return collectStream(pdf);
+  return Buffer.concat(await pdf.toArray());
 }
