@@ -11,6 +11,7 @@ import {
 } from '../pages/formFillPage.js';
 import { openForm, searchFormList } from '../pages/formListPage.js';
 import {
+  endSession,
   fillJoinForm,
   getJoinLink,
   getLiveBar,
@@ -52,6 +53,18 @@ test('joining', async ({ openPhone }) => {
   await phone.page.route('**/api/sessions/join', route => route.fulfill({ status: 409, json }));
   await submitForm();
   await captureWithText(phone, 'join-full', 'live:join.errors.sessionFull');
+});
+
+test('second session', async ({ createMember, openPhone }) => {
+  const host = await openHandover({ createMember, openPhone });
+  const guest = await openPhone();
+  await joinAsGuest(guest, await startSession(host));
+  await waitUntilLive(guest);
+  await endSession(host);
+  await captureScreenshot(host, 'ended-toast');
+
+  await startSession(host);
+  await captureWithText(host, 'earlier-participant', 'live:participants.statuses.earlier');
 });
 
 test('starting', async ({ createMember, openPhone }) => {

@@ -107,12 +107,19 @@ export function removeParticipant(context, sessionId, { participantId, isRemoved
     if (isRemoved) {
       transaction.update(reference, { code: await generateUnusedCode(context, transaction) });
     }
-    const participant = participants.find(({ id }) => id === participantId);
+    const participant = [...participants, ...formerParticipants].find(
+      ({ id }) => id === participantId,
+    );
     if (participant) {
-      const fields = buildParticipantFields(
-        participants.filter(other => other !== participant),
-        [...formerParticipants, { ...participant, isRemoved }],
-      );
+      const isOther = other => other !== participant;
+      const fields = buildParticipantFields(participants.filter(isOther), [
+        ...formerParticipants.filter(isOther),
+        {
+          ...participant,
+          isRemoved: isRemoved || Boolean(participant.isRemoved),
+          hasReceipt: false,
+        },
+      ]);
       transaction.update(reference, fields);
     }
     receipts.forEach(receipt => transaction.delete(receipt.ref));

@@ -205,3 +205,40 @@ describe('removing and leaving', () => {
     expect(await session.getParticipantIds()).toEqual([session.host.id, guest.id]);
   });
 });
+
+describe('a guest of an earlier session of the draft', () => {
+  let guest;
+
+  async function restartSession() {
+    await session.requestEnd().expect(200);
+    await session.requestStart().expect(200);
+  }
+
+  const getFormerParticipants = async () =>
+    (await session.reference.get()).get('formerParticipants');
+
+  beforeEach(async () => {
+    guest = await session.joinAsGuest({ guestKey: GUEST_KEY });
+    await restartSession();
+  });
+
+  test('stays listed as the holder of a receipt in each later session', async () => {
+    await restartSession();
+
+    expect(await getFormerParticipants()).toMatchObject([{ id: guest.id, hasReceipt: true }]);
+  });
+
+  test('loses the receipt when the host removes them', async () => {
+    await session.requestRemoval(guest).expect(200);
+
+    expect(await session.listReceipts()).toEqual([]);
+    expect(await getFormerParticipants()).toMatchObject([{ hasReceipt: false }]);
+  });
+
+  test('becomes a participant again on joining', async () => {
+    await session.joinAsGuest({ guestKey: GUEST_KEY, code: await session.getCode() });
+
+    expect(await session.getParticipantIds()).toContain(guest.id);
+    expect(await getFormerParticipants()).toEqual([]);
+  });
+});

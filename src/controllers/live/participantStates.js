@@ -39,3 +39,14 @@ export function listParticipantStates(liveSession, requiredPingId = 0) {
     };
   });
 }
+
+/** Returns, for the host, those who joined only an earlier session of the draft and still get a copy. */
+export function listEarlierParticipants({ session, isHost }) {
+  return session.formerParticipants
+    .filter(({ hasReceipt }) => isHost && hasReceipt)
+    .map(participant => ({
+      ...participant,
+      role: getRole(session, participant.id),
+      status: 'earlier',
+    }));
+}

@@ -3,7 +3,10 @@ import { Fragment } from 'react';
 import { View } from 'react-native';
 import { Card, Divider, Icon, IconButton, ListRow, SectionHeading, Text } from '../../components';
 import { ParticipantAvatar } from '../../components/live/ParticipantAvatar';
-import { listParticipantStates } from '../../controllers/live/participantStates';
+import {
+  listEarlierParticipants,
+  listParticipantStates,
+} from '../../controllers/live/participantStates';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useLocalizeText } from '../../hooks/useLocalizeText';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -14,6 +17,7 @@ const STATUS_COLORS = {
   sending: 'success',
   connecting: 'neutral',
   unknown: 'neutral',
+  earlier: 'neutral',
   reconnecting: 'warning',
   disconnected: 'warning',
 };
@@ -37,7 +41,7 @@ export function ParticipantList({ liveSession, onRemove }) {
     <>
       <SectionHeading title={t('title')} badge={count} />
       <Card isPadded={false}>
-        {participants.map((participant, index) => (
+        {[...participants, ...listEarlierParticipants(liveSession)].map((participant, index) => (
           <Fragment key={participant.id}>
             {index > 0 && <Divider style={styles.divider} />}
             <ParticipantRow
