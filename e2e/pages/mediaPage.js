@@ -12,13 +12,12 @@ export function getTile({ t }, card, fieldType, number) {
 
 /** Picks `files` of sampleMedia.js from the gallery and waits until they are attached. */
 export async function addFromGallery(phone, card, files, fieldType = 'photo') {
-  const tiles = getTile(phone, card, fieldType, '\\d+');
-  const previousCount = await tiles.count();
+  const previousCount = await getTile(phone, card, fieldType, '\\d+').count();
   await getButton(phone, `media:${fieldType}.add`, {}, card).click();
   const chooserEvent = phone.page.waitForEvent('filechooser');
   await getButton(phone, 'media:chooseFromGallery').click();
   await (await chooserEvent).setFiles(files);
-  await expect(tiles.nth(previousCount + files.length - 1)).toBeVisible();
+  await expect(getTile(phone, card, fieldType, previousCount + files.length)).toBeVisible();
 }
 
 export async function startRecording(phone, card, minSeconds) {

@@ -79,6 +79,23 @@ test('photos', async () => {
   await captureScreenshot(phone, 'removed');
 });
 
+test('many photos', async () => {
+  const card = await showCard(phone, 'photos');
+  await addFromGallery(phone, card, await createSamplePhotos(25));
+  await getButton(phone, 'media:showEarlier', { number: 3 }).scrollIntoViewIfNeeded();
+  await captureScreenshot(phone, 'many-photos');
+});
+
+test('preparing a video', async () => {
+  await showCard(phone, 'video');
+  await getButton(phone, 'media:video.add').click();
+  const chooserEvent = phone.page.waitForEvent('filechooser');
+  await getButton(phone, 'media:chooseFromGallery').click();
+  await chooserEvent;
+  await phone.page.getByText(phone.t('media:video.preparing')).scrollIntoViewIfNeeded();
+  await captureScreenshot(phone, 'video-preparing');
+});
+
 test('video and voice note', async () => {
   const videoCard = await showCard(phone, 'video');
   await addFromGallery(phone, videoCard, [await createSampleVideo(phone)], 'video');

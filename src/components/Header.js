@@ -7,7 +7,8 @@ import { HeaderAction, SINGLE_LINE_PROPS } from './HeaderAction';
 import { Text } from './Text';
 
 // The title's minimum width plus the bar's padding, and an icon action plus its gap.
-const RESERVED_TITLE_WIDTH = 140;
+const RESERVED_TITLE_WIDTH = 165;
+const RESERVED_ROOT_TITLE_WIDTH = 140;
 const ICON_ACTION_WIDTH = 50;
 
 /**
@@ -24,7 +25,8 @@ export function Header({ title, subtitle, variant = 'back', onBack, actions = []
   const isRoot = variant === 'root';
   const shownActions = actions.filter(Boolean);
   const otherControlCount = isRoot ? shownActions.length - 1 : shownActions.length;
-  const maxActionWidth = width - RESERVED_TITLE_WIDTH - otherControlCount * ICON_ACTION_WIDTH;
+  const titleWidth = isRoot ? RESERVED_ROOT_TITLE_WIDTH : RESERVED_TITLE_WIDTH;
+  const maxActionWidth = width - titleWidth - otherControlCount * ICON_ACTION_WIDTH;
   const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
 
   const subtitleText = Boolean(subtitle) && (

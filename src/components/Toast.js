@@ -6,13 +6,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useTranslation } from '../hooks/useTranslation';
 import { AppThemeProvider } from '../theme/AppThemeProvider';
 import { makeStyles } from '../theme/makeStyles';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { TONE_ICONS } from './toneIcons';
 import { Touchable } from './Touchable';
 
+const SUCCESS_DURATION_MS = 2500;
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
 // Toasts stay clear of the header and the footer, so that their actions stay reachable.
@@ -31,11 +34,12 @@ const TOAST_CONFIG = {
  * and so appears at the bottom, where it covers no tab and is within the thumb's reach.
  */
 export function showToast({ message, tone = 'success', action }) {
+  const durationMs = tone === 'success' ? SUCCESS_DURATION_MS : DURATION_MS;
   Toast.show({
     type: 'notice',
     // On Android the library does not lift a toast above the keyboard.
     position: action && !Keyboard.isVisible() ? 'bottom' : 'top',
-    visibilityTime: action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+    visibilityTime: action ? DURATION_WITH_ACTION_MS : durationMs,
     props: { message, tone, action },
   });
 }
@@ -62,6 +66,7 @@ export function ToastHost() {
 
 function ToastContent({ isVisible, message, tone, action }) {
   const styles = useStyles();
+  const { t } = useTranslation();
   useAnnouncement(isVisible ? message : null);
 
   function runAction() {
@@ -79,12 +84,20 @@ function ToastContent({ isVisible, message, tone, action }) {
       <Text {...TEXT_PROPS} weight="medium" color="text" style={styles.message}>
         {message}
       </Text>
-      {action && (
+      {action ? (
         <Touchable style={styles.action} onPress={runAction}>
           <Text {...TEXT_PROPS} weight="bold" color="primary">
             {action.label}
           </Text>
         </Touchable>
+      ) : (
+        <IconButton
+          icon="close"
+          size={20}
+          label={t('dismiss')}
+          style={styles.closeButton}
+          onPress={() => Toast.hide()}
+        />
       )}
     </View>
   );
@@ -104,6 +117,7 @@ const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing }) => ({
     borderRadius: radii.button,
   },
   message: { flex: 1, paddingVertical: 6 },
+  closeButton: { marginRight: -spacing.sm },
   action: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

@@ -122,6 +122,15 @@ test("a toast's action runs once and hides the toast", async () => {
   expect(screen.queryByText('Row deleted')).not.toBeOnTheScreen();
 });
 
+test('a toast without an action can be dismissed', async () => {
+  renderComponent(<ToastHost />);
+  act(() => showToast({ message: 'Row duplicated' }));
+
+  await userEvent.press(getButton('Dismiss message'));
+
+  expect(screen.queryByText('Row duplicated')).not.toBeOnTheScreen();
+});
+
 test.each([
   ['Anna Maria Keller', 'AK'],
   [' émile ', 'É'],
