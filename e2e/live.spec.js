@@ -175,3 +175,35 @@ test('a silent outage shows "Reconnecting…" within 6 s, and the edit arrives a
   await guest.page.route(firestoreUrl, route => route.continue());
   await expect(getInput(host, 'tenant')).toHaveValue('Rossi');
 });
+
+test('a second session shares the answers as they were changed after the first', async ({
+  host,
+  guest,
+  openPhone,
+}) => {
+  await fillField(guest, 'tenant', 'Rossi');
+  await expect(getInput(host, 'tenant')).toHaveValue('Rossi');
+  await getTopmostButton(host, 'live:title').click();
+  await endSession(host);
+  await fillField(host, 'tenant', 'Favre');
+  const secondGuest = await openPhone();
+
+  await joinAsGuest(secondGuest, await startSession(host), 'Marie Favre');
+  await returnToForm(host);
+
+  await expect(getInput(secondGuest, 'tenant')).toHaveValue('Favre');
+  await expect(getInput(host, 'tenant')).toHaveValue('Favre');
+});
+
+test('the host removes a guest of the first session in the second', async ({ host, guest }) => {
+  await getTopmostButton(host, 'live:title').click();
+  await endSession(host);
+  await startSession(host);
+  const removeButton = getTopmostButton(host, 'live:participants.remove', { name: 'Luca Rossi' });
+
+  await removeButton.click();
+  await getTopmostButton(host, 'live:remove.action').click();
+
+  await expect(removeButton).toBeHidden();
+  await expect(getText(guest, 'live:ended.ended.title')).toBeVisible();
+});

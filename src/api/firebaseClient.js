@@ -39,8 +39,11 @@ export function createFirebaseClient({ firebaseConfig, storageKey, adapters }) {
   const userRestoration = auth.authStateReady().then(restoreUser).catch(logger.logError);
 
   async function loadFirestore() {
-    const { getFirestore } = await import('firebase/firestore');
-    const firestore = getFirestore(app);
+    const sdk = await import('firebase/firestore');
+    // A draft's sessions share one id. The default cache would replay the previous session's documents.
+    const garbageCollector = sdk.memoryEagerGarbageCollector();
+    const localCache = sdk.memoryLocalCache({ garbageCollector });
+    const firestore = sdk.initializeFirestore(app, { localCache });
     connection.configureFirestore(firestore);
     return firestore;
   }
