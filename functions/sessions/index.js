@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { getFillableForm } from '../forms/formAccess.js';
 import { assertCallerAllowed, identifyCaller, requireCaller } from '../http/callers.js';
 import { idSchema, parseInput } from '../http/validation.js';
+import { listReceiptHolders } from './participantReceipts.js';
 import { joinSessionAsGuest, joinSessionAsMember, removeParticipant } from './participants.js';
 import { findSession, getSessionStatus } from './sessionAccess.js';
 import {
@@ -49,6 +50,7 @@ function createRouter(context) {
         expiresAt: session.expiresAt.toDate(),
         participants: describeParticipants(session.participants),
         formerParticipants: describeParticipants(session.formerParticipants),
+        receiptHolders: session.receiptHolders,
       },
       serverTime: context.getNow(),
       ...credentials,
@@ -77,7 +79,8 @@ function createRouter(context) {
     const input = parseInput(startSchema, body);
     const form = await getFillableForm(context, caller, input);
     const session = await startSession(context, { host: caller, draftId: input.draftId, form });
-    response.json(buildReply({ session }));
+    const receiptHolders = await listReceiptHolders(context, session.id);
+    response.json(buildReply({ session: { ...session, receiptHolders } }));
   });
 
   router.post('/sessions/join', async (request, response) => {

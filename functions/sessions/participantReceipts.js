@@ -1,3 +1,4 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { deleteMatchingDocuments, SCHEMA_VERSION } from '../storage/documents.js';
 import { calculateSha256 } from '../storage/hashing.js';
 
@@ -5,14 +6,24 @@ function querySessionReceipts({ firestore }, sessionId) {
   return firestore.collection('receipts').where('sessionId', '==', sessionId);
 }
 
+async function listUnassignedReceipts(context, sessionId) {
+  const { docs } = await querySessionReceipts(context, sessionId).get();
+  return docs.filter(receipt => !receipt.get('responseId'));
+}
+
 /** Stores the hash of `receiptToken`, with which a participant later reaches the response. */
-export function createParticipantReceipt(
-  context,
-  transaction,
-  { receiptToken, sessionId, participantId },
-) {
+export function createParticipantReceipt(context, transaction, { receiptToken, ...fields }) {
   const reference = context.firestore.collection('receipts').doc(calculateSha256(receiptToken));
-  transaction.set(reference, { schemaVersion: SCHEMA_VERSION, sessionId, participantId });
+  transaction.set(reference, { schemaVersion: SCHEMA_VERSION, ...fields });
+}
+
+/** Returns `{ id, displayName }` of each participant who has a receipt, of earlier sessions too. */
+export async function listReceiptHolders(context, sessionId) {
+  const receipts = await listUnassignedReceipts(context, sessionId);
+  const namesById = new Map(
+    receipts.map(receipt => [receipt.get('participantId'), receipt.get('displayName')]),
+  );
+  return [...namesById].map(([id, displayName = '–']) => ({ id, displayName }));
 }
 
 export function queryParticipantReceipts(context, sessionId, participantId) {
@@ -24,7 +35,7 @@ export function deleteSessionReceipts(context, sessionId) {
 }
 
 export async function assignReceiptsToResponse(context, sessionId, responseId) {
-  const { docs } = await querySessionReceipts(context, sessionId).get();
-  const unassignedDocuments = docs.filter(document => !document.get('responseId'));
-  await Promise.all(unassignedDocuments.map(document => document.ref.update({ responseId })));
+  const receipts = await listUnassignedReceipts(context, sessionId);
+  const changes = { responseId, displayName: FieldValue.delete() };
+  await Promise.all(receipts.map(receipt => receipt.ref.update(changes)));
 }

@@ -66,6 +66,7 @@ function addParticipant(context, sessionId, { id, displayName, code, receiptToke
         receiptToken,
         sessionId,
         participantId: id,
+        displayName,
       });
     }
     return { ...session, ...fields };
@@ -107,19 +108,14 @@ export function removeParticipant(context, sessionId, { participantId, isRemoved
     if (isRemoved) {
       transaction.update(reference, { code: await generateUnusedCode(context, transaction) });
     }
-    const participant = [...participants, ...formerParticipants].find(
-      ({ id }) => id === participantId,
-    );
+    // Someone from an earlier session is recorded without a name, which all participants could read.
+    const earlierParticipant = receipts.empty ? null : { id: participantId };
+    const participant = participants.find(({ id }) => id === participantId) ?? earlierParticipant;
     if (participant) {
-      const isOther = other => other !== participant;
-      const fields = buildParticipantFields(participants.filter(isOther), [
-        ...formerParticipants.filter(isOther),
-        {
-          ...participant,
-          isRemoved: isRemoved || Boolean(participant.isRemoved),
-          hasReceipt: false,
-        },
-      ]);
+      const fields = buildParticipantFields(
+        participants.filter(other => other !== participant),
+        [...formerParticipants, { ...participant, isRemoved }],
+      );
       transaction.update(reference, fields);
     }
     receipts.forEach(receipt => transaction.delete(receipt.ref));

@@ -42,15 +42,6 @@ export function assertCallerIsHost(caller, session) {
   }
 }
 
-/** Returns the people of the closed `session` who keep a receipt, so that the host can revoke it. */
-function listReceiptHolders(session) {
-  const holders = [
-    ...session.participants.filter(({ id }) => id !== session.hostUserId),
-    ...session.formerParticipants.filter(({ hasReceipt }) => hasReceipt),
-  ];
-  return holders.map((holder, index) => ({ ...holder, joinIndex: index + 1, hasReceipt: true }));
-}
-
 /**
  * Opens the session of `draftId`, or returns it if it is open. A draft keeps one session id, so
  * the media and receipts of its earlier sessions stay valid; the code and participants are new.
@@ -83,7 +74,7 @@ export async function startSession(context, { host, draftId, form }) {
       retainUntil: new Date(expiresAt.getTime() + LIMITS.sessionRetentionMs),
       participants: [{ id: host.id, displayName: host.displayName, joinedAt: now, joinIndex: 0 }],
       participantIds: [host.id],
-      formerParticipants: session ? listReceiptHolders(session) : [],
+      formerParticipants: [],
       isSubmitted: session?.isSubmitted ?? false,
     });
   });

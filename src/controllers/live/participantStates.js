@@ -40,13 +40,16 @@ export function listParticipantStates(liveSession, requiredPingId = 0) {
   });
 }
 
-/** Returns, for the host, those who joined only an earlier session of the draft and still get a copy. */
-export function listEarlierParticipants({ session, isHost }) {
-  return session.formerParticipants
-    .filter(({ hasReceipt }) => isHost && hasReceipt)
-    .map(participant => ({
-      ...participant,
-      role: getRole(session, participant.id),
+/** Returns those who joined only an earlier session and still get a copy. Only the host knows them. */
+export function listEarlierParticipants({ session }) {
+  const { participants, formerParticipants, receiptHolders = [] } = session;
+  const joinedIds = [...participants, ...formerParticipants].map(({ id }) => id);
+  return receiptHolders
+    .filter(({ id }) => !joinedIds.includes(id))
+    .map((holder, index) => ({
+      ...holder,
+      joinIndex: joinedIds.length + index,
+      role: getRole(session, holder.id),
       status: 'earlier',
     }));
 }
