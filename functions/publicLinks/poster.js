@@ -45,6 +45,15 @@ async function drawHeader(pdf, instanceName) {
   selectFont(pdf, { fontSize: 13 }).text('Constata');
 }
 
+/** Returns `title` with a font size at which none of its words is split. */
+function fitLongestWord(pdf, title) {
+  const wordWidths = title.text
+    .split(' ')
+    .map(word => selectFont(pdf, title).widthOfString(`${word} `));
+  const scale = Math.min(1, CONTENT_WIDTH / Math.max(...wordWidths));
+  return { ...title, fontSize: Math.floor(title.fontSize * scale) };
+}
+
 function drawTitles(pdf, formTitle, languages) {
   const titles = [...new Set(languages.map(language => localizeText(formTitle, language)))];
   const scale = getFontScale(titles);
@@ -52,7 +61,7 @@ function drawTitles(pdf, formTitle, languages) {
   const texts = [
     { text: mainTitle, isBold: true, fontSize: 38 * scale, color: COLORS.text },
     ...translations.map(text => ({ text, fontSize: 20 * scale, color: COLORS.secondaryText })),
-  ];
+  ].map(title => fitLongestWord(pdf, title));
   const height = texts.reduce(
     (sum, title) => sum + selectFont(pdf, title).heightOfString(title.text, CENTERED),
     0,

@@ -47,7 +47,8 @@ function buildPhotoRows(label, photos, report) {
   const rowCount = Math.ceil(cells.length / PHOTOS_PER_ROW);
   const rows = Array.from({ length: rowCount }, (_, rowIndex) => {
     const rowCells = cells.slice(rowIndex * PHOTOS_PER_ROW, (rowIndex + 1) * PHOTOS_PER_ROW);
-    return buildRow(rowCells, rowIndex < rowCount - 1 && { rule: null });
+    const row = buildRow(rowCells, { isUnbreakable: true });
+    return rowIndex < rowCount - 1 ? { ...row, rule: null } : row;
   });
   const labelProperties = { paddingBottom: 0, rule: null, isKeptWithNext: true };
   return [buildFullWidthRow([buildLabel(label)], labelProperties), ...rows];

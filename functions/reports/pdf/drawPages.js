@@ -10,6 +10,7 @@ import {
 import { COLUMN_GAP, COLUMN_WIDTH } from './elements.js';
 import { measureRow } from './measureRow.js';
 import { getRowHeight, paginateRows } from './paginateRows.js';
+import { replaceMissingGlyphs } from './replaceMissingGlyphs.js';
 
 const VERTICAL_PAGE_MARGIN = 60;
 const MARGIN_LINE_OFFSET = 24;
@@ -46,7 +47,8 @@ function drawRows(pdf, rows) {
   }
 }
 
-function drawMarginLine(pdf, [leftText, rightText], y) {
+function drawMarginLine(pdf, texts, y) {
+  const [leftText, rightText] = texts.map(replaceMissingGlyphs);
   const rightOffset = CONTENT_WIDTH - COLUMN_WIDTH;
   selectFont(pdf, { fontSize: 8 })
     .fillColor(COLORS.secondaryText)

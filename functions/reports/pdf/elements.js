@@ -1,6 +1,7 @@
 // A report is a list of rows. Lengths are in points.
 //
-// Row:  { cells, paddingTop, paddingBottom, rule?, bandColor?, isKeptWithNext?, gridPart? }
+// Row:  { cells, paddingTop, paddingBottom, rule?, bandColor?, isKeptWithNext?, isUnbreakable?,
+//       gridPart? }
 //       A page that starts with the gridPart 'body' first repeats the preceding 'header' rows.
 // Cell: { width, items }, with its items below each other
 // Item: { text, color?, isBold?, fontSize? } or { height, draw(pdf, x, y)? }

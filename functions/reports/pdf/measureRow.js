@@ -1,12 +1,13 @@
 import { PAGE_MARGIN, selectFont } from '../../pages/createPdf.js';
 import { COLUMN_GAP } from './elements.js';
+import { replaceMissingGlyphs } from './replaceMissingGlyphs.js';
 import { wrapText } from './wrapText.js';
 
 const LINE_SPACING = 1.1;
 
 function splitIntoLines(pdf, item, width) {
   const height = LINE_SPACING * selectFont(pdf, item).currentLineHeight();
-  const texts = wrapText(item.text, width, text => pdf.widthOfString(text));
+  const texts = wrapText(replaceMissingGlyphs(item.text), width, text => pdf.widthOfString(text));
   return texts.map(text => ({ text, height, style: item }));
 }
 

@@ -1,4 +1,4 @@
-// A photo with its caption, or about 16 lines of text.
+// About 16 lines of text.
 const MAX_UNBROKEN_HEIGHT = 220;
 
 const sumHeights = items => items.reduce((sum, { height }) => sum + height, 0);
@@ -11,8 +11,9 @@ const sumRowHeights = rows => rows.reduce((sum, row) => sum + getRowHeight(row),
 
 /** Returns the height that must be free for `rows[index]` and the rows kept with it to start. */
 function getRequiredHeight(rows, index) {
-  const height = Math.min(getRowHeight(rows[index]), MAX_UNBROKEN_HEIGHT);
-  return rows[index].isKeptWithNext && index + 1 < rows.length
+  const row = rows[index];
+  const height = Math.min(getRowHeight(row), row.isUnbreakable ? Infinity : MAX_UNBROKEN_HEIGHT);
+  return row.isKeptWithNext && index + 1 < rows.length
     ? height + getRequiredHeight(rows, index + 1)
     : height;
 }

@@ -30,6 +30,12 @@ test('a long row starts on the current page and continues on the next ones', () 
   ]);
 });
 
+test('a long, unbreakable row moves to the next page', () => {
+  const photos = buildRow('photos', 30, { isUnbreakable: true });
+
+  expect(describePages(buildRow('first', 45), photos)).toEqual([['first 45'], ['photos 30']]);
+});
+
 test('a heading moves with the row after it', () => {
   const heading = buildRow('heading', 1, { isKeptWithNext: true });
 

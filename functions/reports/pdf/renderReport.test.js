@@ -96,6 +96,12 @@ test('a text that is taller than a page is complete', async () => {
   expect(await extractPdfText(pdf)).toContain('End of the text');
 });
 
+test('a character that the font lacks is shown as a box', async () => {
+  const pdf = await renderAnswer({ type: 'text' }, 'Mieter 王 zahlt CHF 1250');
+
+  expect(await extractPdfText(pdf)).toContain('answer Mieter □ zahlt CHF 1250');
+});
+
 test('regression 14: a JPEG with EXIF orientation 6 is upright', async () => {
   const content = await createWhiteImage().withMetadata({ orientation: 6 }).toBuffer();
 

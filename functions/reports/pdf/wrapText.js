@@ -17,17 +17,20 @@ function wrapParagraph(paragraph, maxWidth, measureWidth) {
   const lines = [];
   let line = '';
   let lineWidth = 0;
-  for (const word of splitIntoWords(paragraph)) {
-    for (const part of measureWidth(word) > maxWidth ? [...word] : [word]) {
-      const width = measureWidth(part);
-      if (line && lineWidth + width > maxWidth) {
-        lines.push(line);
-        line = '';
-        lineWidth = 0;
-      }
-      line += part;
-      lineWidth += width;
+
+  function appendPart(part) {
+    if (line && lineWidth + measureWidth(part.trimEnd()) > maxWidth) {
+      lines.push(line);
+      line = '';
+      lineWidth = 0;
     }
+    line += part;
+    lineWidth += measureWidth(part);
+  }
+
+  for (const word of splitIntoWords(paragraph)) {
+    const parts = measureWidth(word.trimEnd()) > maxWidth ? [...word] : [word];
+    parts.forEach(appendPart);
   }
   return [...lines, line];
 }

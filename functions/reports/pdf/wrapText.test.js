@@ -5,6 +5,7 @@ const countCharacters = text => [...text].length;
 
 test.each([
   ['between words', 'Kratzer im Parkett', ['Kratzer im ', 'Parkett']],
+  ['around a word that fills a line', 'Im Kellerabteil ist', ['Im ', 'Kellerabteil ', 'ist']],
   ['after a hyphen', 'La Chaux-de-Fonds', ['La Chaux-de-', 'Fonds']],
   ['inside a word that is wider than a line', 'Wohnungsübergabe', ['Wohnungsüber', 'gabe']],
   ['at each line end', 'Bad\r\n\nKüche', ['Bad', '', 'Küche']],
