@@ -1,6 +1,6 @@
 // Runs in the Jest projects `app` (iOS) and `android`.
 import { render, screen, userEvent } from '@testing-library/react-native';
-import { AppRegistry, Platform } from 'react-native';
+import { AppRegistry, NativeModules, Platform } from 'react-native';
 import { findButton, pressButton } from '../dev/testing/buttons';
 import { installNativeModuleStubs } from '../dev/testing/installNativeModuleStubs';
 
@@ -28,12 +28,11 @@ function renderRegisteredRoot() {
 
 beforeAll(() => {
   installNativeModuleStubs();
+  global.fetch = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
   require('../index');
 }, 300_000);
 
-beforeEach(() => {
-  global.fetch = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
-});
+beforeEach(() => fetch.mockClear());
 
 describe(`index.js on ${Platform.OS}`, () => {
   test('registers the component that the native projects start', () => {
@@ -46,6 +45,18 @@ describe(`index.js on ${Platform.OS}`, () => {
     await findButton('Connect to my workspace');
 
     expect(fetch).not.toHaveBeenCalled();
+  });
+
+  test('a root that is mounted again does not reload the stored state', async () => {
+    renderRegisteredRoot();
+    await findButton('Connect to my workspace');
+    screen.unmount();
+    const getKeys = jest.spyOn(NativeModules.RNAsyncStorage, 'getKeys');
+
+    renderRegisteredRoot();
+    await findButton('Connect to my workspace');
+
+    expect(getKeys).not.toHaveBeenCalled();
   });
 
   test('uses HTTPS even for an address typed with http://', async () => {

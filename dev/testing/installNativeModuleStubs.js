@@ -25,6 +25,7 @@ export function installNativeModuleStubs() {
       ...EVENT_EMITTER,
       getConstants: () => ({ CachesDirectoryPath: '/cache', DocumentDirectoryPath: '/documents' }),
       exists: async () => false,
+      readDir: async () => [],
     },
     ReactNativeKCKeepAwake: {},
     RNAsyncStorage: { getKeys: async () => [], getValues: async () => [] },

@@ -24,6 +24,8 @@ const FOOTER_HEIGHT = 76;
 const LARGE_TEXT_FOOTER_HEIGHT = 102;
 // At the largest text size, a toast would cover the field that it refers to.
 const TEXT_PROPS = { variant: 'secondary', maxFontSizeMultiplier: 1.3 };
+// The library's swipe gesture would cancel a press once the finger has moved by 2 points.
+const BUTTON_PROPS = { cancelable: false };
 
 const TOAST_CONFIG = {
   notice: ({ isVisible, props }) => <ToastContent isVisible={isVisible} {...props} />,
@@ -85,13 +87,14 @@ function ToastContent({ isVisible, message, tone, action }) {
         {message}
       </Text>
       {action ? (
-        <Touchable style={styles.action} onPress={runAction}>
+        <Touchable {...BUTTON_PROPS} style={styles.action} onPress={runAction}>
           <Text {...TEXT_PROPS} weight="bold" color="primary">
             {action.label}
           </Text>
         </Touchable>
       ) : (
         <IconButton
+          {...BUTTON_PROPS}
           icon="close"
           size={20}
           label={t('dismiss')}

@@ -8,7 +8,7 @@ export function useCaptureRecovery(navigationRef, accountStatus) {
   // A change of `accountStatus` can make the draft accessible.
   useEffect(() => {
     async function showRecoveredField() {
-      const recovery = await camera.findRecovery();
+      const [recovery] = await camera.startRecoveries();
       if (recovery) {
         const { draftId, fieldPath } = recovery;
         navigationRef.navigate('FormFill', { draftId, focusFieldPath: fieldPath });

@@ -26,7 +26,14 @@ export function createFakeMediaPicker(fileSystem) {
       return result.map(overrides => createCapture(mediaType, overrides));
     },
 
-    findOrphanedCapture: async () => orphanedCapture && (async () => orphanedCapture),
+    findCameraFile: async () => orphanedCapture?.uri,
+    loadCameraFile: async () => orphanedCapture,
+
+    async deletePickerFiles(keptPaths) {
+      if (!keptPaths.includes(orphanedCapture?.uri)) {
+        orphanedCapture = null;
+      }
+    },
 
     /** Writes a file as the camera app does after the app's process has ended. */
     writeOrphanedCapture(mediaType) {

@@ -1,4 +1,4 @@
-import { isControllingPath, isValueFilled, resolveFieldPath } from '@constata/core';
+import { getValueAtPath, isControllingPath, isValueFilled, resolveFieldPath } from '@constata/core';
 
 const TYPING_PAUSE_MS = 2000;
 
@@ -6,15 +6,17 @@ const TYPING_PAUSE_MS = 2000;
 export function createTypingTracker(form) {
   let lastKeystroke = null;
 
-  const isFreeText = ({ fieldPath, value }) =>
+  const isTextChange = ({ fieldPath, value }, previousValues) =>
     isValueFilled(value) &&
+    value !== getValueAtPath(form, previousValues, fieldPath) &&
     resolveFieldPath(form, fieldPath).field.type === 'text' &&
     !isControllingPath(form, fieldPath);
 
   return {
     /** The listener for the editor's `onEdits`. */
-    recordEdits({ edits, origin }) {
-      const isKeystroke = origin === 'user' && edits.length === 1 && isFreeText(edits[0]);
+    recordEdits({ edits, origin, previousValues }) {
+      const isKeystroke =
+        origin === 'user' && edits.length === 1 && isTextChange(edits[0], previousValues);
       lastKeystroke = isKeystroke ? { fieldPath: edits[0].fieldPath, timeMs: Date.now() } : null;
     },
 

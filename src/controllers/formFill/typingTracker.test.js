@@ -13,7 +13,11 @@ const FORM = buildForm([
 
 function createTrackerAfterEdit(fieldPath, value, origin = 'user') {
   const tracker = createTypingTracker(FORM);
-  tracker.recordEdits({ edits: [{ fieldPath, value }], origin });
+  tracker.recordEdits({
+    edits: [{ fieldPath, value }],
+    origin,
+    previousValues: { remarks: 'Old' },
+  });
   return tracker;
 }
 
@@ -26,6 +30,7 @@ test('the next keystroke in the same text is a continuation', () => {
 test.each([
   ['another text', 'details', 'K', 'remarks'],
   ['a blank text', 'remarks', ' ', 'remarks'],
+  ['an unchanged text', 'remarks', 'Old', 'remarks'],
   ['a choice', 'floor', 'ok', 'floor'],
   ['a text that a condition reads', 'cause', 'wate', 'cause'],
 ])('an edit after one of %s is no continuation', (_name, previousPath, value, fieldPath) => {

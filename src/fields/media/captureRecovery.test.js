@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { findButton, pressButton } from '../../../dev/testing/buttons';
 import { buildForm } from '../../../dev/testing/formBuilders';
 import { renderFormFill } from '../../../dev/testing/formFillHarness';
+import { signInMember } from '../../../dev/testing/signInMember';
 
 const PHOTOS = { id: 'photos', type: 'photo' };
 
@@ -76,6 +77,17 @@ test("a member's photo is not recovered without that member's account", async ()
   await findButton('Connect to my workspace');
 
   expect(services.drafts.getDraft(app.editor.draftId)).toBeUndefined();
+});
+
+test('a photo is recovered once its member has signed in again', async () => {
+  const app = await renderFormFill([PHOTOS]);
+  await takeOrphanedPhoto(app);
+  app.adapters.keyValueStorage.entries.delete('account');
+  const relaunchedApp = await (await app.restart()).restart();
+
+  await act(() => signInMember(relaunchedApp));
+
+  expect(await findButton('Photo 1')).toBeOnTheScreen();
 });
 
 test('the draft opens if a form update has removed the field of the photo', async () => {

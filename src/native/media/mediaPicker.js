@@ -1,6 +1,6 @@
 import { LIMITS, PHOTO_JPEG_QUALITY, PHOTO_LONG_EDGE_PIXELS } from '@constata/core';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { findOrphanedCapture } from './findOrphanedCapture';
+import { deletePickerFiles, findCameraFile, loadCameraFile } from './pickerFiles';
 import { prepareVideo } from './prepareVideo';
 
 // Android's photo picker throws for a `selectionLimit` above the system's maximum.
@@ -24,7 +24,9 @@ function mapPhotoAsset({ uri, type, width, height }) {
 
 export function createMediaPicker() {
   return {
-    findOrphanedCapture,
+    findCameraFile,
+    loadCameraFile,
+    deletePickerFiles,
 
     /**
      * `mediaType` is 'photo' or 'video' and `source` is 'camera' or 'gallery'. Resolves to temporary

@@ -2,7 +2,7 @@ import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { createMediaPicker } from './mediaPicker';
 import { prepareVideo } from './prepareVideo';
 
-jest.mock('./findOrphanedCapture', () => ({}));
+jest.mock('./pickerFiles', () => ({}));
 jest.mock('./prepareVideo', () => ({ prepareVideo: jest.fn() }));
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),

@@ -41,8 +41,9 @@ async function readVideo(file) {
 /** Opens the browser's file chooser in place of both the camera and the gallery. */
 export function createBrowserMediaPicker() {
   return {
-    // The chooser closes with the page.
-    findOrphanedCapture: async () => null,
+    // The chooser closes with the page, and leaves no files.
+    findCameraFile: async () => undefined,
+    deletePickerFiles: async () => {},
 
     async pickMedia({ mediaType, source, maxCount }) {
       const files = await chooseFiles({

@@ -1,7 +1,7 @@
-import { readDir } from '@dr.pogodin/react-native-fs';
+import { readDir, unlink } from '@dr.pogodin/react-native-fs';
 import { getImageMetaData, getVideoMetaData } from 'react-native-compressor';
 import { loadImage } from 'react-native-nitro-image';
-import { findOrphanedCapture } from './findOrphanedCapture';
+import { deletePickerFiles, findCameraFile, loadCameraFile } from './pickerFiles';
 import { prepareVideo } from './prepareVideo';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({ readDir: jest.fn(), unlink: jest.fn() }));
@@ -14,11 +14,16 @@ jest.mock('./prepareVideo', () => ({ prepareVideo: jest.fn() }));
 
 const STARTED_AT_MS = Date.parse('2027-01-08T10:00:00Z');
 
-function findAmongCacheFiles(mediaType, properties) {
-  const name = 'rn_image_picker_lib_temp_1.jpg';
-  const file = { name, size: 4000, mtime: new Date(STARTED_AT_MS + 5000), ...properties };
-  readDir.mockResolvedValue([{ ...file, path: `/cache/${file.name}` }]);
-  return findOrphanedCapture({ mediaType, startedAtMs: STARTED_AT_MS });
+const REQUEST = { mediaType: 'photo', startedAtMs: STARTED_AT_MS };
+
+function buildFile({ name = 'rn_image_picker_lib_temp_1.jpg', ...properties } = {}) {
+  return {
+    name,
+    path: `/cache/${name}`,
+    size: 4000,
+    mtime: new Date(STARTED_AT_MS + 5000),
+    ...properties,
+  };
 }
 
 function createImage(width, height, degrees) {
@@ -38,7 +43,26 @@ test.each([
   ['of another media type', { name: 'rn_image_picker_lib_temp_1.mp4' }],
   ['of another library', { name: 'snapshot.jpg' }],
 ])('a file %s is ignored', async (_description, properties) => {
-  expect(await findAmongCacheFiles('photo', properties)).toBeNull();
+  readDir.mockResolvedValue([buildFile(properties)]);
+
+  expect(await findCameraFile(REQUEST)).toBeUndefined();
+});
+
+test('the first file since the request is found', async () => {
+  const firstFile = buildFile({ name: 'rn_image_picker_2.jpg', mtime: new Date(STARTED_AT_MS) });
+  readDir.mockResolvedValue([buildFile(), firstFile]);
+
+  expect(await findCameraFile(REQUEST)).toBe(firstFile.path);
+});
+
+test("only the picker's files that are not kept are deleted", async () => {
+  const [keptFile, staleFile] = [buildFile(), buildFile({ name: 'rn_image_picker_2.jpg' })];
+  readDir.mockResolvedValue([keptFile, staleFile, buildFile({ name: 'report.pdf' })]);
+  unlink.mockClear();
+
+  await deletePickerFiles([keptFile.path]);
+
+  expect(unlink.mock.calls).toEqual([[staleFile.path]]);
 });
 
 test.each([
@@ -48,21 +72,18 @@ test.each([
   getImageMetaData.mockResolvedValue({ Orientation });
   loadImage.mockResolvedValue(createImage(4000, 3000));
 
-  const loadCapture = await findAmongCacheFiles('photo');
+  const photo = await loadCameraFile({ mediaType: 'photo', filePath: '/cache/photo.jpg' });
 
-  expect(await loadCapture()).toEqual({ ...expected, mime: 'image/jpeg' });
+  expect(photo).toEqual({ ...expected, mime: 'image/jpeg' });
 });
 
 test('a video is prepared like one that the picker returns', async () => {
-  getVideoMetaData.mockResolvedValue({ duration: 9.4 });
-  const loadCapture = await findAmongCacheFiles('video', {
-    name: 'rn_image_picker_lib_temp_1.mp4',
-  });
+  getVideoMetaData.mockResolvedValue({ size: 4000, duration: 9.4 });
 
-  await loadCapture();
+  await loadCameraFile({ mediaType: 'video', filePath: '/cache/video.mp4' });
 
   expect(prepareVideo).toHaveBeenCalledWith({
-    uri: 'file:///cache/rn_image_picker_lib_temp_1.mp4',
+    uri: 'file:///cache/video.mp4',
     type: 'video/mp4',
     fileSize: 4000,
     duration: 9.4,
