@@ -1,6 +1,7 @@
 import { getInstanceSettings } from '../instance/instanceStore.js';
 import { findMember } from '../members/memberStore.js';
 import { assertPublicLinkActive, getPublicLink } from '../publicLinks/publicLinkStore.js';
+import { refuseEarlierParticipant } from '../sessions/participantReceipts.js';
 import { findSession, getSessionStatus } from '../sessions/sessionAccess.js';
 import { calculateSha256 } from '../storage/hashing.js';
 import { HttpError } from './HttpError.js';
@@ -53,6 +54,7 @@ async function identifyMember(context, claims) {
 async function identifyGuest(context, { uid, sessionId }) {
   const session = await findSession(context, sessionId);
   if (!session?.participantIds.includes(uid)) {
+    await refuseEarlierParticipant(context, sessionId, uid);
     throw createUnauthenticatedError(`The guest is not a participant of session ${sessionId}`);
   }
   if (getSessionStatus(context, session) !== 'open') {

@@ -1,4 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
+import { HttpError } from '../http/HttpError.js';
 import { deleteMatchingDocuments, SCHEMA_VERSION } from '../storage/documents.js';
 import { calculateSha256 } from '../storage/hashing.js';
 
@@ -28,6 +29,13 @@ export async function listReceiptHolders(context, sessionId) {
 
 export function queryParticipantReceipts(context, sessionId, participantId) {
   return querySessionReceipts(context, sessionId).where('participantId', '==', participantId);
+}
+
+/** Throws `sessionEnded` for a non-participant who joined an earlier session and was not removed. */
+export async function refuseEarlierParticipant(context, sessionId, callerId) {
+  if (!(await queryParticipantReceipts(context, sessionId, callerId).get()).empty) {
+    throw new HttpError(403, 'sessionEnded', `The caller's session ${sessionId} has ended`);
+  }
 }
 
 export function deleteSessionReceipts(context, sessionId) {

@@ -235,3 +235,16 @@ describe('a guest of an earlier session of the draft', () => {
     expect(await session.listReceipts()).toEqual([]);
   });
 });
+
+test.each(['joinAsGuest', 'joinAsMember'])(
+  'after %s, a restarted session counts as ended',
+  async joinMethod => {
+    const participant = await session[joinMethod]();
+    await session.requestEnd().expect(200);
+    await session.requestStart().expect(200);
+
+    const request = server.request.get(session.path).set(participant.headers);
+
+    expect(await getErrorCode(request)).toBe('sessionEnded');
+  },
+);

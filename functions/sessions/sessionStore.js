@@ -3,7 +3,11 @@ import { generateSessionCode, LIMITS } from '@constata/core';
 import { HttpError } from '../http/HttpError.js';
 import { deleteMatchingDocuments, SCHEMA_VERSION } from '../storage/documents.js';
 import { calculateSha256 } from '../storage/hashing.js';
-import { assignReceiptsToResponse, deleteSessionReceipts } from './participantReceipts.js';
+import {
+  assignReceiptsToResponse,
+  deleteSessionReceipts,
+  refuseEarlierParticipant,
+} from './participantReceipts.js';
 import {
   convertSnapshotToSession,
   findSession,
@@ -31,6 +35,7 @@ async function deleteSharedData(context, sessionId) {
 export async function getJoinedSession(context, caller, sessionId) {
   const session = await findSession(context, sessionId);
   if (!session?.participantIds.includes(caller.id)) {
+    await refuseEarlierParticipant(context, sessionId, caller.id);
     throw new HttpError(404, 'sessionNotFound', `The caller is in no session ${sessionId}`);
   }
   return session;
